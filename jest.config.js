@@ -1,0 +1,26 @@
+const transformIgnorePatterns = [
+  'node_modules/(?!(@?react-native[^/]*|@react-navigation|standard-navigation|@shopify|@reduxjs|react-redux|immer|nanoid)/)',
+];
+
+module.exports = {
+  testTimeout: 30000,
+  projects: [
+    {
+      displayName: 'services',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        './test/support/nativeMocks.js',
+      ],
+      transformIgnorePatterns,
+    },
+  ],
+};
