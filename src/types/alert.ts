@@ -1,0 +1,59 @@
+import type { Page, Sort } from './paging';
+
+export type TimeRange = '1h' | '24h' | '7d' | '30d';
+
+/** Epoch milliseconds, both ends included. */
+export interface TimeWindow {
+  from: number;
+  to: number;
+}
+
+export type AlertBand = 'Critical' | 'High' | 'Medium' | 'Low';
+
+export interface AlertRef {
+  docId: string;
+  index: string;
+}
+
+export interface Alert extends AlertRef {
+  timestamp: number;
+  ruleId?: string;
+  level: number;
+  description?: string;
+  agentId?: string;
+  agentName?: string;
+}
+
+export interface AlertDetail extends Alert {
+  groups: string[];
+  full: Record<string, unknown>;
+}
+
+export interface AlertCriteria {
+  minLevel?: number;
+  maxLevel?: number;
+  agentId?: string;
+  ruleId?: string;
+  text?: string;
+}
+
+export interface AlertFilter extends AlertCriteria {
+  window: TimeWindow;
+}
+
+export type AlertSort = Sort<'time' | 'level'>;
+
+export interface AlertPage extends Page<Alert> {
+  /** The exact number of matches. Only the first page has it. */
+  total?: number;
+  /** The indexer forbids wildcard queries, so the text was not looked for inside descriptions. */
+  descriptionsSkipped?: boolean;
+}
+
+/** One rule firing on one host. */
+export type AlertPair = Pick<Alert, 'ruleId' | 'agentId'>;
+
+export interface AlertPairTally {
+  newest: Alert;
+  count: number;
+}

@@ -1,0 +1,57 @@
+import type { Daemon } from './health';
+import type { Certificate, EndpointName } from './transport';
+
+/** A kind of data that an account may be refused, or that a server version may lack. */
+export type Subject =
+  | 'agents'
+  | 'inventory'
+  | 'health'
+  | 'alerts'
+  | 'vulnerabilities';
+
+type PlainKind =
+  | 'offline'
+  | 'cancelled'
+  | 'nameNotFound'
+  | 'refused'
+  | 'dropped'
+  | 'localNetworkDenied'
+  /** https was sent to a port that speaks plain http. */
+  | 'notTls'
+  /** http was sent to a port that speaks TLS. */
+  | 'needsTls'
+  | 'tls'
+  | 'clientCertificate'
+  | 'signInPage'
+  | 'gateway'
+  | 'credentialsRejected'
+  | 'addressBlocked'
+  | 'serverTimeout'
+  /** A shard failed or the search timed out, so any number would be too low. */
+  | 'partialResult'
+  | 'tooLarge'
+  | 'malformed'
+  /** The request is not on the read-only allow-list and was never sent. */
+  | 'notAllowed'
+  | 'noIndexer'
+  | 'storageFull'
+  | 'storage'
+  | 'storageTooNew'
+  | 'keychain'
+  | 'unexpected';
+
+/** Every way in which work can fail. It is plain data, and never holds a secret. */
+export type Failure = { endpoint?: EndpointName } & (
+  | { kind: PlainKind }
+  | { kind: 'timeout' | 'unreachable'; suspectVpn: boolean }
+  | { kind: 'untrustedCertificate'; host: string; certificate?: Certificate }
+  | { kind: 'certificateChanged'; pins: string[]; certificate?: Certificate }
+  | { kind: 'wrongService'; found: EndpointName | 'dashboard' | 'other' }
+  | { kind: 'redirected'; host?: string }
+  | { kind: 'rateLimited'; waitSeconds?: number }
+  | { kind: 'daemonsDown'; daemons: Daemon[] }
+  | { kind: 'forbidden'; subject: Subject }
+  | { kind: 'missingIndex'; subject: 'alerts' | 'vulnerabilities' }
+  | { kind: 'unsupportedVersion'; subject: Subject; version: string }
+  | { kind: 'serverError'; detail: string }
+);

@@ -1,0 +1,114 @@
+import type {
+  Alert,
+  AlertBand,
+  AlertDetail,
+  AlertFilter,
+  AlertPage,
+  AlertPair,
+  AlertPairTally,
+  AlertRef,
+  AlertSort,
+  TimeWindow,
+} from './alert';
+import type { IndexerHealth } from './health';
+import type { Cursor, Page } from './paging';
+import type {
+  AffectedHost,
+  Cve,
+  CveDetail,
+  DetectedCve,
+  GroupStamp,
+  PackageGroup,
+  PackageKey,
+  RatedPackage,
+  Severity,
+  VulnFilter,
+  VulnGroup,
+} from './vulnerability';
+
+export interface AlertReads {
+  alertCounts(
+    window: TimeWindow,
+    signal?: AbortSignal,
+  ): Promise<Record<AlertBand, number>>;
+  /** The time of the newest alert of any age; undefined when there is none. */
+  newestAlertAt(signal?: AbortSignal): Promise<number | undefined>;
+  /** The names of the five hosts with most alerts, busiest first. */
+  topHosts(window: TimeWindow, signal?: AbortSignal): Promise<string[]>;
+  /** 50 at a time. */
+  searchAlerts(
+    filter: AlertFilter,
+    sort: AlertSort,
+    from?: Cursor,
+    signal?: AbortSignal,
+  ): Promise<AlertPage>;
+  /** Undefined when the indexer no longer has it. */
+  alert(ref: AlertRef, signal?: AbortSignal): Promise<AlertDetail | undefined>;
+  /** Every rule and host pair that matches, with its newest alert and its exact count. */
+  alertPairs(
+    filter: AlertFilter,
+    signal?: AbortSignal,
+  ): Promise<AlertPairTally[]>;
+  /** Up to `limit` alerts of these pairs whose ids are not in `knownIds`, newer ones first. */
+  unseenAlerts(
+    filter: AlertFilter,
+    wanted: { pairs: AlertPair[]; knownIds: string[]; limit: number },
+    signal?: AbortSignal,
+  ): Promise<Alert[]>;
+}
+
+export interface VulnerabilityReads {
+  /** Findings: one CVE in one installed package on one host. */
+  findingCounts(signal?: AbortSignal): Promise<Record<Severity, number>>;
+  /** Up to 50 groups at a time, with exact counts. Only the last page can be empty. */
+  searchVulns(
+    filter: VulnFilter,
+    from?: Cursor,
+    signal?: AbortSignal,
+  ): Promise<Page<VulnGroup>>;
+  /** The whole group; undefined when it is no longer reported. */
+  packageGroup(
+    key: PackageKey,
+    signal?: AbortSignal,
+  ): Promise<PackageGroup | undefined>;
+  /** Highest score first, 50 at a time. */
+  packageCves(
+    key: PackageKey,
+    from?: Cursor,
+    signal?: AbortSignal,
+  ): Promise<Page<Cve>>;
+  /** Undefined when it is no longer reported. */
+  cve(cveId: string, signal?: AbortSignal): Promise<CveDetail | undefined>;
+  affectedHosts(
+    of: { key: PackageKey } | { cveId: string },
+    from?: Cursor,
+    signal?: AbortSignal,
+  ): Promise<Page<AffectedHost>>;
+  /** Up to `limit` host names for each key, in the keys' order. */
+  hostNames(
+    keys: PackageKey[],
+    limit: number,
+    signal?: AbortSignal,
+  ): Promise<string[][]>;
+  /** Every group whose highest severity is at least this. */
+  severeGroups(
+    atLeast: 'Critical' | 'High',
+    signal?: AbortSignal,
+  ): Promise<RatedPackage[]>;
+  /** A stamp for each of any number of keys; groups that are no longer reported are left out. */
+  groupStamps(keys: PackageKey[], signal?: AbortSignal): Promise<GroupStamp[]>;
+  /** Every CVE of the unfiltered group. */
+  groupCves(key: PackageKey, signal?: AbortSignal): Promise<DetectedCve[]>;
+}
+
+/** Reads the indexer. Every method rejects with a `FailureError` rather than give part of a result. */
+export interface IndexerClient extends AlertReads, VulnerabilityReads {
+  /** Checks, without sending the login, that an indexer answers at the address. */
+  identify(signal?: AbortSignal): Promise<void>;
+  health(signal?: AbortSignal): Promise<IndexerHealth>;
+  /** Whether the index holds any document. Rejects when it is missing or may not be searched. */
+  holds(
+    subject: 'alerts' | 'vulnerabilities',
+    signal?: AbortSignal,
+  ): Promise<boolean>;
+}

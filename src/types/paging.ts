@@ -1,0 +1,13 @@
+/** Where the next page starts. Only the client that made it can read it. */
+export type Cursor = string;
+
+export interface Page<T> {
+  items: T[];
+  /** Absent on the last page. */
+  next?: Cursor;
+}
+
+export interface Sort<Field extends string> {
+  field: Field;
+  dir: 'asc' | 'desc';
+}
