@@ -1,0 +1,43 @@
+import type { EndpointName } from '../types/transport';
+
+export const MAX_CREDENTIAL_LENGTH = 1000;
+
+export type CredentialProblem =
+  | 'usernameMissing'
+  | 'usernameHasColon'
+  | 'passwordMissing'
+  | 'credentialTooLong'
+  | 'credentialNotLatin1';
+
+/** The manager decodes Basic credentials as Latin-1; the indexer takes any character. */
+function encodingProblem(
+  text: string,
+  endpoint: EndpointName,
+): CredentialProblem | undefined {
+  if (text.length > MAX_CREDENTIAL_LENGTH) {
+    return 'credentialTooLong';
+  }
+  return endpoint === 'manager' && /[\u0100-\uffff]/.test(text)
+    ? 'credentialNotLatin1'
+    : undefined;
+}
+
+export function usernameProblem(
+  typed: string,
+  endpoint: EndpointName,
+): CredentialProblem | undefined {
+  const username = typed.trim();
+  if (username === '') {
+    return 'usernameMissing';
+  }
+  return username.includes(':')
+    ? 'usernameHasColon'
+    : encodingProblem(username, endpoint);
+}
+
+/** A password is never trimmed: it goes out exactly as typed. */
+export const passwordProblem = (
+  password: string,
+  endpoint: EndpointName,
+): CredentialProblem | undefined =>
+  password === '' ? 'passwordMissing' : encodingProblem(password, endpoint);

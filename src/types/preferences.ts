@@ -1,0 +1,19 @@
+import type { TimeRange } from './alert';
+import type { Sort } from './paging';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+export type HostSort = Sort<
+  'attention' | 'name' | 'id' | 'ip' | 'version' | 'lastSeen'
+>;
+
+export interface Preferences {
+  defaultRange: TimeRange;
+  appearance: Appearance;
+  biometricLock: boolean;
+  inboxMinLevel: number;
+  inboxMinSeverity: 'Critical' | 'High';
+  hostSort: HostSort;
+  /** ISO time of the Dashboard's last successful refresh. */
+  lastRefresh: string | null;
+}
