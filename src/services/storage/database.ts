@@ -1,0 +1,150 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { DatabaseFile, SqlConnection } from '../../types/device';
+import { FailureError, stopIfCancelled } from '../../utils/failure';
+import { watched } from '../../utils/watched';
+import { MIGRATIONS } from './migrations';
+
+/** What repositories run their queries on. */
+export type Db = SqliteRemoteDatabase;
+
+/** What a write can change. Screens that show a topic reload when it does. */
+export const TOPICS = [
+  'connection',
+  'preferences',
+  'history',
+  'savedViews',
+  'inbox',
+] as const;
+export type Topic = (typeof TOPICS)[number];
+
+export type Database = ReturnType<typeof createDatabase>;
+
+const dbOver = (sql: SqlConnection): Db =>
+  drizzle(
+    async (statement, params, method) => {
+      if (method === 'run') {
+        await sql.execute(statement, params);
+        return { rows: [] };
+      }
+      const rows = await sql.query(statement, params);
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    },
+    { casing: 'snake_case' },
+  );
+
+async function inTransaction<T>(
+  sql: SqlConnection,
+  work: () => Promise<T>,
+): Promise<T> {
+  await sql.execute('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await sql.execute('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has already rolled back, and would report that instead of the cause.
+    await sql.execute('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
+function storageError(error: unknown): FailureError {
+  if (error instanceof FailureError) {
+    return error;
+  }
+  const cause =
+    error instanceof Error && 'cause' in error ? error.cause : error;
+  return new FailureError({
+    kind: /disk is full/i.test(String(cause)) ? 'storageFull' : 'storage',
+  });
+}
+
+/** The app's database. All work goes through one queue, because transactions cannot overlap. */
+export function createDatabase(file: DatabaseFile) {
+  const queue = new Mutex();
+  const changes = watched<Topic[]>([]);
+  let opened: { sql: SqlConnection; db: Db } | undefined;
+
+  const enqueue = <T>(work: () => Promise<T>) =>
+    queue.runExclusive(work).catch(error => {
+      throw storageError(error);
+    });
+
+  function current() {
+    if (!opened) {
+      throw new FailureError({ kind: 'storage' });
+    }
+    return opened;
+  }
+
+  async function close() {
+    const sql = opened?.sql;
+    opened = undefined;
+    await sql?.close();
+  }
+
+  return {
+    onChange: changes.subscribe,
+
+    /** Opens and migrates the file. A new one counts as made only once `whenNew` has succeeded. */
+    open: (whenNew: () => Promise<void>) =>
+      enqueue(async () => {
+        await close();
+        const sql = await file.open();
+        try {
+          const version = Number(
+            (await sql.query('PRAGMA user_version'))[0]?.[0],
+          );
+          if (version > MIGRATIONS.length) {
+            throw new FailureError({ kind: 'storageTooNew' });
+          }
+          if (version === 0) {
+            await whenNew();
+          }
+          await sql.query('PRAGMA secure_delete = ON');
+          if (version < MIGRATIONS.length) {
+            await inTransaction(sql, async () => {
+              for (const statement of MIGRATIONS.slice(version).flat()) {
+                await sql.execute(statement);
+              }
+              await sql.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
+            });
+          }
+        } catch (error) {
+          await sql.close();
+          throw error;
+        }
+        opened = { sql, db: dbOver(sql) };
+      }),
+
+    read: <T>(work: (db: Db) => Promise<T>) =>
+      enqueue(() => work(current().db)),
+
+    /** Runs `work` in one transaction. Work whose `signal` fires before the commit writes nothing. */
+    async write<T>(
+      topics: Topic[],
+      work: (db: Db) => Promise<T>,
+      signal?: AbortSignal,
+    ): Promise<T> {
+      const result = await enqueue(async () => {
+        stopIfCancelled(signal);
+        const { sql, db } = current();
+        return inTransaction(sql, async () => {
+          const outcome = await work(db);
+          stopIfCancelled(signal);
+          return outcome;
+        });
+      });
+      changes.set([...topics]);
+      return result;
+    },
+
+    /** Closes the database and deletes its file. */
+    erase: () =>
+      enqueue(async () => {
+        await close();
+        await file.erase();
+      }),
+  };
+}

@@ -1,0 +1,34 @@
+import type { Connection } from '../../types/connection';
+import type { EndpointName } from '../../types/transport';
+import { partsOf } from '../../utils/connection';
+import type { Db } from './database';
+import { endpoints } from './schema';
+
+export async function readConnection(db: Db): Promise<Connection | undefined> {
+  const rows = await db.select().from(endpoints);
+  const settingsOf = (name: EndpointName) => {
+    const row = rows.find(each => each.name === name);
+    return row && { url: row.url, insecure: row.insecure, pins: row.pins };
+  };
+  const manager = settingsOf('manager');
+  return manager && { manager, indexer: settingsOf('indexer') };
+}
+
+export async function writeConnection(
+  db: Db,
+  connection: Connection,
+): Promise<void> {
+  const updatedAt = new Date().toISOString();
+  await db.delete(endpoints);
+  await db
+    .insert(endpoints)
+    .values(
+      partsOf(connection).map(([name, { url, insecure, pins }]) => ({
+        name,
+        url,
+        insecure,
+        pins,
+        updatedAt,
+      })),
+    );
+}

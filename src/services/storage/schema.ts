@@ -1,0 +1,55 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Preferences } from '../../types/preferences';
+import type { EndpointName } from '../../types/transport';
+
+// Columns are snake_case in the file. The tables are made by migrations.ts.
+
+export const endpoints = sqliteTable('endpoints', {
+  name: text().$type<EndpointName>().primaryKey(),
+  url: text().notNull(),
+  insecure: integer({ mode: 'boolean' }).notNull(),
+  pins: text({ mode: 'json' }).$type<string[]>().notNull(),
+  updatedAt: text().notNull(),
+});
+
+export const preferences = sqliteTable('preferences', {
+  defaultRange: text().$type<Preferences['defaultRange']>().notNull(),
+  appearance: text().$type<Preferences['appearance']>().notNull(),
+  biometricLock: integer({ mode: 'boolean' }).notNull(),
+  inboxMinLevel: integer().notNull(),
+  inboxMinSeverity: text().$type<Preferences['inboxMinSeverity']>().notNull(),
+  hostSort: text({ mode: 'json' }).$type<Preferences['hostSort']>().notNull(),
+  lastRefresh: text(),
+});
+
+/** A null count could not be read that day. */
+export const dailySnapshots = sqliteTable('daily_snapshots', {
+  date: text().primaryKey(),
+  agentsActive: integer(),
+  agentsDisconnected: integer(),
+  alertsTotal: integer(),
+  alertsHigh: integer(),
+  vulnCritical: integer(),
+  vulnHigh: integer(),
+  vulnMedium: integer(),
+  vulnLow: integer(),
+  topHosts: text({ mode: 'json' }).$type<string[]>(),
+});
+
+/** A package with no version has an empty one here. */
+export const groupHistory = sqliteTable('group_history', {
+  date: text().notNull(),
+  packageName: text().notNull(),
+  packageVersion: text().notNull(),
+  cveCount: integer().notNull(),
+  hostNames: text({ mode: 'json' }).$type<string[]>().notNull(),
+});
+
+export const savedViews = sqliteTable('saved_views', {
+  id: text().primaryKey(),
+  screen: text().$type<'alerts' | 'vulns'>().notNull(),
+  name: text().notNull(),
+  filters: text({ mode: 'json' }).notNull(),
+  sort: text({ mode: 'json' }).notNull(),
+  createdAt: text().notNull(),
+});
