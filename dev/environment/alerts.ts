@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { windowEndingAt } from '../../src/rules/timeRange';
 import { EVENT_MAKERS } from './alertsEvents';
 import { SEED_RULES } from './alertsRules';
-import { createDice } from './alertsDice';
+import { createDice } from './dice';
 import { pickEarly, skewed } from './skew';
 
 export interface SeedHost {

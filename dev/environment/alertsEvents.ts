@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { EventKind } from './alertsRules';
-import type { Dice } from './alertsDice';
+import type { Dice } from './dice';
 
 interface SeedEvent {
   groups: string[];

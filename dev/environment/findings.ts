@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { DEFAULT_HOST, type SeedHost, type SeedOptions } from './alerts';
-import { createDice, type Dice } from './alertsDice';
+import { createDice, type Dice } from './dice';
 import { catalogueCve, cataloguePackage } from './findingsCatalogue';
 import { cycle, skewed } from './skew';
 

@@ -1,5 +1,4 @@
-import { createHash } from 'node:crypto';
-import { createDice } from './alertsDice';
+import { createDice } from './dice';
 import { cycle } from './skew';
 
 const PACKAGES = [
@@ -84,10 +83,7 @@ export function cataloguePackage(position: number) {
 
 /** An invented CVE. A number always gives the same one. */
 export function catalogueCve(number: number) {
-  // Hashed, because neighbouring seeds start with nearly the same throws.
-  const dice = createDice(
-    createHash('sha1').update(String(number)).digest().readInt32BE(),
-  );
+  const dice = createDice(number);
   const rated = (severity: string, from: number, to: number) => ({
     severity,
     score: dice.between(from, to) / 10,

@@ -1,4 +1,4 @@
-import type { Dice } from './alertsDice';
+import type { Dice } from './dice';
 
 const STEPS = 2 ** 20;
 

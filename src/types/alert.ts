@@ -6,6 +6,11 @@ export type TimeRange = '1h' | '24h' | '7d' | '30d';
 export interface TimeWindow {
   from: number;
   to: number;
+  /**
+   * `to` is the present by the device's clock. The manager's clock may be ahead of it, so alerts
+   * that it has dated somewhat later count too.
+   */
+  endsNow?: boolean;
 }
 
 export type AlertBand = 'Critical' | 'High' | 'Medium' | 'Low';

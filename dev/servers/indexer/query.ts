@@ -27,9 +27,6 @@ function valueMatcher(field: string, test: (value: Value) => boolean): Matcher {
   };
 }
 
-const foldAscii = (text: string) =>
-  text.replace(/[A-Z]+/g, letters => letters.toLowerCase());
-
 /** Close to the standard analyser: lower-case words, with a space on each side of each. */
 const spacedWords = (text: string) =>
   ` ${(text.match(/[\p{L}\p{N}_]+(?:\.[\p{L}\p{N}_]+)*/gu) ?? [])
@@ -106,20 +103,25 @@ const FORMS: Record<string, QuerySchema> = {
       ),
   ),
 
-  // Only `*literal text*`: a wildcard that the user typed must arrive escaped.
-  wildcard: form(
+  // Only `.*literal text.*`: whatever the user typed must arrive escaped, or as a letter's cases.
+  regexp: form(
     soleEntry(
       FieldName,
-      v.strictObject({
-        value: v.pipe(v.string(), v.regex(/^\*(?:[^\\*?]|\\[\\*?])+\*$/)),
-        case_insensitive: v.literal(true),
-      }),
+      v.pipe(
+        v.string(),
+        v.maxLength(1000),
+        v.regex(/^\.\*(?:\[[^\]\\^-]+\]|\\[^a-zA-Z])+\.\*$/u),
+      ),
     ),
-    ([field, { value: pattern }]) => {
-      const text = foldAscii(pattern.slice(1, -1).replace(/\\(.)/g, '$1'));
-      return valueMatcher(field, value =>
-        foldAscii(String(value)).includes(text),
-      );
+    ([field, pattern]) => {
+      const literal = pattern
+        .slice(2, -2)
+        .replace(
+          /\\(.)/gsu,
+          (_, sign: string) => `\\u{${sign.codePointAt(0)?.toString(16)}}`,
+        );
+      const wanted = new RegExp(literal, 'u');
+      return valueMatcher(field, value => wanted.test(String(value)));
     },
   ),
 

@@ -45,11 +45,11 @@ function documentsAt(target: string, state: IndexerState) {
 
 function playFaults(request: StandInRequest, state: IndexerState): void {
   // Quotes inside JSON text are escaped, so only a key can look like this.
-  if (!state.expensiveQueries && request.body.includes('{"wildcard":')) {
+  if (!state.expensiveQueries && request.body.includes('{"regexp":')) {
     throw shardsFailed(400, 'all shards failed', {
       type: 'exception',
       reason:
-        "[wildcard] queries cannot be executed when 'search.allow_expensive_queries' is set to false.",
+        "[regexp] queries cannot be executed when 'search.allow_expensive_queries' is set to false.",
     });
   }
   if (request.query.get('allow_partial_search_results') !== 'false') {

@@ -1,0 +1,128 @@
+import { type IndexLayout, layoutOf } from './indexLayout';
+import type { IndexedDocument } from './mapping';
+
+const BULK_SIZE = 4000;
+
+type Mappings = Record<
+  string,
+  { mappings: { _meta?: { bartizanDataset?: string } } }
+>;
+
+export type Dataset = Awaited<ReturnType<typeof openDataset>>;
+
+const callerOf =
+  (url: string) =>
+  async <Reply>(method: string, path: string, body?: object | string) => {
+    const reply = await fetch(url.replace(/\/+$/, '') + path, {
+      method,
+      headers: { 'content-type': 'application/json' },
+      body: typeof body === 'object' ? JSON.stringify(body) : body,
+    });
+    if (!reply.ok) {
+      throw new Error(
+        `${method} ${path}: ${reply.status} ${await reply.text()}`,
+      );
+    }
+    return (await reply.json()) as Reply;
+  };
+
+/**
+ * Makes one named set of seeded indices the only Wazuh data that a search of the cluster sees.
+ * Other sets are closed, not deleted, so that a large one is seeded only once. Refuses, before it
+ * changes anything, a cluster with a Wazuh index that was not made here.
+ */
+export async function openDataset(url: string, name: string) {
+  const call = callerOf(url);
+  const existing = Object.entries(
+    await call<Mappings>('GET', '/*wazuh*/_mapping?expand_wildcards=all'),
+  );
+  const indicesOf = (isWanted: (dataset?: string) => boolean) =>
+    existing
+      .filter(([, { mappings }]) => isWanted(mappings._meta?.bartizanDataset))
+      .map(([index]) => index);
+
+  const foreign = indicesOf(dataset => !dataset);
+  if (foreign.length > 0) {
+    throw new Error(
+      `Nothing was seeded: the cluster holds Wazuh indices that the seeder did not make, such as ${foreign[0]}. Use an empty OpenSearch.`,
+    );
+  }
+
+  async function each(indices: string[], method: string, action = '') {
+    // A request line may hold 4 kB.
+    for (let start = 0; start < indices.length; start += 40) {
+      await call(
+        method,
+        `/${indices.slice(start, start + 40).join()}${action}`,
+      );
+    }
+  }
+
+  const own = new Set(indicesOf(dataset => dataset === name));
+  await each(
+    indicesOf(dataset => dataset !== name),
+    'POST',
+    '/_close',
+  );
+  await each([...own], 'POST', '/_open');
+
+  async function create(index: string, { settings, mappings }: IndexLayout) {
+    await call('PUT', `/${index}`, {
+      settings: { 'index.number_of_replicas': 0, ...settings },
+      mappings: { ...mappings, _meta: { bartizanDataset: name } },
+    });
+    own.add(index);
+  }
+
+  async function bulk(lines: object[]) {
+    const body = lines.map(line => `${JSON.stringify(line)}\n`).join('');
+    const { items } = body
+      ? await call<{ items?: object[] }>(
+          'POST',
+          '/_bulk?filter_path=items.*.error',
+          body,
+        )
+      : { items: undefined };
+    if (items) {
+      throw new Error(`A document was refused: ${JSON.stringify(items[0])}`);
+    }
+  }
+
+  const refresh = () => each([...own], 'POST', '/_refresh');
+
+  return {
+    call,
+    create,
+
+    async add(documents: Iterable<IndexedDocument>) {
+      const lines: object[] = [];
+      for (const { _index, _id, _source } of documents) {
+        if (!own.has(_index)) {
+          await create(_index, layoutOf(_index));
+        }
+        if (lines.push({ index: { _index, _id } }, _source) >= 2 * BULK_SIZE) {
+          await bulk(lines.splice(0));
+        }
+      }
+      await bulk(lines);
+      await refresh();
+    },
+
+    async remove(documents: IndexedDocument[]) {
+      await bulk(
+        documents.map(({ _index, _id }) => ({ delete: { _index, _id } })),
+      );
+      await refresh();
+    },
+
+    /** Deletes this set's indices, or those of them whose names start with the prefix. */
+    async drop(prefix = '') {
+      const doomed = [...own].filter(index => index.startsWith(prefix));
+      await each(doomed, 'DELETE');
+      doomed.forEach(index => own.delete(index));
+    },
+
+    count: async () =>
+      (await call<{ count: number }>('GET', '/wazuh-*/_count')).count,
+  };
+}

@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+import { ALERT_BANDS, BAND_LEVELS } from '../../rules/severity';
+import type { AlertBand, TimeWindow } from '../../types/alert';
+import { within } from './alertQuery';
+import type { Search } from './api';
+import {
+  aggregation,
+  DOCUMENTS,
+  extreme,
+  measureAll,
+  valuesOf,
+} from './measures';
+import { ALERT } from './names';
+
+const ranges = ALERT_BANDS.map(key => {
+  const { minLevel, maxLevel } = BAND_LEVELS[key];
+  return { key, from: minLevel, to: maxLevel && maxLevel + 1 };
+});
+
+const BANDS = aggregation(
+  'bands',
+  { range: { field: ALERT.level, missing: 0, keyed: true, ranges } },
+  ['buckets.*.doc_count'],
+  v.object({
+    buckets: v.object(v.entriesFromList(ALERT_BANDS, DOCUMENTS.read)),
+  }),
+);
+
+/** Each shard reports far more than five hosts, or one that is sixth everywhere would be missed. */
+const BUSIEST_HOSTS = valuesOf(ALERT.agentName, 5, { shard_size: 5000 });
+
+export const NEWEST_TIME = extreme('max', ALERT.time);
+
+export const readAlertCounts = async (
+  search: Search,
+  period: TimeWindow,
+): Promise<Record<AlertBand, number>> =>
+  (await measureAll(search, BANDS, within(period))).buckets;
+
+export const readTopHosts = (search: Search, period: TimeWindow) =>
+  measureAll(search, BUSIEST_HOSTS, within(period));
+
+export const readNewestTime = (search: Search) =>
+  measureAll(search, NEWEST_TIME);

@@ -1,0 +1,35 @@
+/** A condition in OpenSearch's query language. */
+export type Clause = object;
+
+/** Every one of the clauses that is given. */
+export const all = (
+  ...clauses: (Clause | false | '' | undefined)[]
+): Clause => ({
+  bool: { filter: clauses.filter(Boolean) },
+});
+
+export const either = (clauses: Clause[]): Clause => ({
+  bool: { should: clauses, minimum_should_match: 1 },
+});
+
+export const not = (clause: Clause): Clause => ({
+  bool: { must_not: [clause] },
+});
+
+export const is = (field: string, value: string): Clause => ({
+  term: { [field]: value },
+});
+
+export const hasId = (values: string[]): Clause => ({ ids: { values } });
+
+/** Any number of values in one clause. A blank among them also matches where the field is absent. */
+export function isOneOf(
+  field: string,
+  values: readonly (string | undefined)[],
+): Clause {
+  const distinct = new Set(values.map(value => value ?? ''));
+  const listed = { terms: { [field]: Array.from(distinct) } };
+  return distinct.has('')
+    ? either([listed, not({ exists: { field } })])
+    : listed;
+}

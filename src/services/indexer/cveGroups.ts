@@ -1,0 +1,87 @@
+import type {
+  CveDetail,
+  CveGroup,
+  PackageKey,
+  Severity,
+} from '../../types/vulnerability';
+import type { Search } from './api';
+import { all, type Clause } from './clauses';
+import { countedGroups } from './distinctCounts';
+import {
+  BY_CVE,
+  BY_PACKAGE,
+  CVE_RATING,
+  HIGHEST_SCORE,
+  ofCves,
+} from './findingQuery';
+import { allGroups } from './groups';
+import { findHits, textAt } from './hits';
+import { NO_MEASURE } from './measures';
+import { FINDING } from './names';
+
+const COUNTED = { hosts: FINDING.agentId };
+
+/** Every package of each CVE, on any host. */
+export async function packagesOf(search: Search, cveIds: string[]) {
+  const pairs = await allGroups(search, {
+    query: ofCves(cveIds),
+    by: { ...BY_CVE, sources: { ...BY_CVE.sources, ...BY_PACKAGE.sources } },
+    measure: NO_MEASURE,
+  });
+  const packages = new Map<string, PackageKey[]>(cveIds.map(id => [id, []]));
+  for (const { key, position } of pairs) {
+    packages.get(key)?.push(BY_PACKAGE.keyAt(position));
+  }
+  return (cveId: string) => packages.get(cveId) ?? [];
+}
+
+/** Counts each CVE's hosts within the scope. One that has none any more is left out. */
+export async function countCves(
+  search: Search,
+  cves: { key: string; severity: Severity }[],
+  scope: Clause,
+): Promise<CveGroup[]> {
+  const cveIds = cves.map(({ key }) => key);
+  const [packages, groups] = await Promise.all([
+    packagesOf(search, cveIds),
+    countedGroups(
+      search,
+      { query: all(scope, ofCves(cveIds)), by: BY_CVE, measure: HIGHEST_SCORE },
+      COUNTED,
+    ),
+  ]);
+  return cves.flatMap(({ key: cveId, severity }) =>
+    groups
+      .filter(({ key }) => key === cveId)
+      .map(({ value: score, counts }) => ({
+        by: 'cve' as const,
+        cveId,
+        severity,
+        score,
+        packages: packages(cveId),
+        hostCount: counts.hosts,
+      })),
+  );
+}
+
+export async function readCve(
+  search: Search,
+  cveId: string,
+): Promise<CveDetail | undefined> {
+  const query = ofCves([cveId]);
+  const [packages, [found], [hit]] = await Promise.all([
+    packagesOf(search, [cveId]),
+    countedGroups(search, { query, by: BY_CVE, measure: CVE_RATING }, COUNTED),
+    findHits(search, { size: 1, query, _source: [FINDING.description] }),
+  ]);
+  return (
+    found && {
+      by: 'cve',
+      cveId,
+      ...found.value,
+      packages: packages(cveId),
+      hostCount: found.counts.hosts,
+      description: hit && textAt(hit, FINDING.description),
+    }
+  );
+}

@@ -1,0 +1,108 @@
+import * as v from 'valibot';
+import type { Measure, Search } from './api';
+import type { Clause } from './clauses';
+import { aggregation, bucketsOf, measureAll, together } from './measures';
+import { ranInto } from './refusals';
+
+const GROUPS_PER_REQUEST = 5000;
+
+const Position = v.record(
+  v.string(),
+  v.nullable(v.union([v.string(), v.number()])),
+);
+
+/** A group's values, which are also its place in the order of all groups. */
+export type Position = v.InferOutput<typeof Position>;
+
+const POSITION: Measure<Position> = {
+  keep: ['key'],
+  read: v.pipe(
+    v.object({ key: Position }),
+    v.transform(bucket => bucket.key),
+  ),
+};
+
+interface Source {
+  field: string;
+  order?: 'asc' | 'desc';
+  /** Documents that lack the field form a group too. */
+  missing_bucket?: true;
+}
+
+/** The fields that documents are grouped by, in the order that sorts the groups. */
+export interface Dimension<Key> {
+  sources: Record<string, Source>;
+  keyAt(position: Position): Key;
+}
+
+export interface Grouping<Key, Value> {
+  query: Clause;
+  by: Dimension<Key>;
+  measure: Measure<Value>;
+}
+
+export interface Group<Key, Value> {
+  key: Key;
+  value: Value;
+  position: Position;
+}
+
+export interface Batch<Key, Value> {
+  groups: Group<Key, Value>[];
+  /** Absent when there are no more. */
+  next?: Position;
+}
+
+export const textOf = (value: Position[string] | undefined) =>
+  value ? String(value) : undefined;
+
+/** The groups after a position: `size` of them, or fewer if the cluster's bucket limit demands it. */
+export async function someGroups<Key, Value>(
+  search: Search,
+  grouping: Grouping<Key, Value>,
+  size: number,
+  after?: Position,
+): Promise<Batch<Key, Value>> {
+  const { query, by, measure } = grouping;
+  const sources = Object.entries(by.sources).map(([name, terms]) => ({
+    [name]: { terms },
+  }));
+  const bucket = together({ position: POSITION, value: measure });
+  const composite = aggregation(
+    'by',
+    { composite: { size, sources, after }, aggs: bucket.aggs },
+    bucket.keep.map(path => `buckets.${path}`),
+    bucketsOf(bucket.read),
+  );
+
+  try {
+    const buckets = await measureAll(search, composite, query);
+    return {
+      groups: buckets.map(({ position, value }) => ({
+        key: by.keyAt(position),
+        value,
+        position,
+      })),
+      next: buckets[size - 1]?.position,
+    };
+  } catch (error) {
+    if (ranInto('buckets', error) && size > 1) {
+      return someGroups(search, grouping, Math.ceil(size / 2), after);
+    }
+    throw error;
+  }
+}
+
+export async function allGroups<Key, Value>(
+  search: Search,
+  grouping: Grouping<Key, Value>,
+  size = GROUPS_PER_REQUEST,
+): Promise<Group<Key, Value>[]> {
+  let batch = await someGroups(search, grouping, size);
+  const found = [batch.groups];
+  while (batch.next) {
+    batch = await someGroups(search, grouping, batch.groups.length, batch.next);
+    found.push(batch.groups);
+  }
+  return found.flat();
+}

@@ -1,0 +1,109 @@
+import * as v from 'valibot';
+import type { Measure, Search } from './api';
+import type { Clause } from './clauses';
+
+export const NO_MEASURE: Measure<unknown> = { keep: [], read: v.unknown() };
+
+/** The number of documents in a group. */
+export const DOCUMENTS: Measure<number> = {
+  keep: ['doc_count'],
+  read: v.pipe(
+    v.object({ doc_count: v.number() }),
+    v.transform(bucket => bucket.doc_count),
+  ),
+};
+
+/** The measure made of one aggregation. Its name is in every bucket of a reply, so keep it short. */
+export const aggregation = <Value>(
+  name: string,
+  definition: object,
+  keep: string[],
+  result: v.GenericSchema<unknown, Value>,
+): Measure<Value> => ({
+  aggs: { [name]: definition },
+  keep: keep.map(path => `${name}.${path}`),
+  read: v.pipe(
+    v.object({ [name]: v.optional(v.unknown()) }),
+    v.transform((results): unknown => results[name]),
+    result,
+  ),
+});
+
+export const mapped = <From, To>(
+  measure: Measure<From>,
+  change: (value: From) => To,
+): Measure<To> => ({
+  ...measure,
+  read: v.pipe(measure.read, v.transform(change)),
+});
+
+/** Several measures in one request, each read into the key that it has here. */
+export function together<Values extends object>(measures: {
+  [Key in keyof Values]: Measure<Values[Key]>;
+}): Measure<Values> {
+  const parts = Object.entries<Measure<unknown>>(measures);
+  const byKey = <T>(make: (part: Measure<unknown>) => T) =>
+    Object.fromEntries(parts.map(([key, part]) => [key, make(part)]));
+  return {
+    aggs: Object.assign({}, ...parts.map(([, part]) => part.aggs)),
+    keep: parts.flatMap(([, part]) => part.keep),
+    read: v.pipe(
+      v.unknown(),
+      v.transform(results => byKey(() => results)),
+      v.object(byKey(part => part.read)),
+      v.transform(values => values as Values),
+    ),
+  };
+}
+
+/** Undefined when no document has the field. */
+export const extreme = (end: 'min' | 'max', field: string) =>
+  aggregation(
+    end,
+    { [end]: { field } },
+    ['value'],
+    v.pipe(
+      v.object({ value: v.nullable(v.number()) }),
+      v.transform(({ value }) => value ?? undefined),
+    ),
+  );
+
+/** A trimmed reply leaves out an aggregation that has no buckets. */
+export const bucketsOf = <Bucket>(bucket: v.GenericSchema<unknown, Bucket>) =>
+  v.pipe(
+    v.optional(v.object({ buckets: v.array(bucket) }), { buckets: [] }),
+    v.transform(({ buckets }) => buckets),
+  );
+
+/** Up to `size` values of a field, the commonest first unless the options say otherwise. */
+export const valuesOf = (field: string, size: number, options?: object) =>
+  mapped(
+    aggregation(
+      'of',
+      { terms: { field, size, ...options } },
+      ['buckets.key'],
+      bucketsOf(v.object({ key: v.string() })),
+    ),
+    buckets => buckets.map(bucket => bucket.key),
+  );
+
+/** Takes a measure over all that a search matches, and not over each group. */
+export const ofAllMatches = <Value>({
+  aggs,
+  keep,
+  read,
+}: Measure<Value>): Measure<Value> => ({
+  aggs,
+  keep: keep.map(path => `aggregations.${path}`),
+  read: v.pipe(
+    v.object({ aggregations: v.optional(v.unknown(), {}) }),
+    v.transform(reply => reply.aggregations),
+    read,
+  ),
+});
+
+export const measureAll = <Value>(
+  search: Search,
+  measure: Measure<Value>,
+  query?: Clause,
+): Promise<Value> => search({ query }, ofAllMatches(measure));

@@ -1,0 +1,119 @@
+import { packageRefKey } from '../../rules/packageKey';
+import { SEVERITIES } from '../../rules/severity';
+import type {
+  GroupStamp,
+  PackageGroup,
+  PackageKey,
+  RatedPackage,
+  Severity,
+} from '../../types/vulnerability';
+import type { Measure, Search } from './api';
+import { all, type Clause, isOneOf } from './clauses';
+import { countedGroups } from './distinctCounts';
+import { BY_PACKAGE, HIGHEST_SEVERITY, ofPackages } from './findingQuery';
+import { allGroups } from './groups';
+import { DOCUMENTS, extreme, NO_MEASURE, together, valuesOf } from './measures';
+import { FINDING } from './names';
+import { inParts } from './paging';
+
+const KEYS_PER_REQUEST = 2000;
+
+const COUNTED = { cves: FINDING.cveId, hosts: FINDING.agentId };
+
+const STAMP = together({
+  findings: DOCUMENTS,
+  lastDetectedAt: extreme('max', FINDING.detectedAt),
+});
+
+function finderIn<Found extends { key: PackageKey }>(groups: Found[]) {
+  const byKey = new Map(groups.map(group => [packageRefKey(group.key), group]));
+  return (key: PackageKey) => byKey.get(packageRefKey(key));
+}
+
+const toGroup = (
+  { key, severity }: RatedPackage,
+  counts: Record<keyof typeof COUNTED, number>,
+): PackageGroup => ({
+  by: 'package',
+  key,
+  severity,
+  cveCount: counts.cves,
+  hostCount: counts.hosts,
+});
+
+/** Counts each package's findings within the scope. One that has none any more is left out. */
+export async function countPackages(
+  search: Search,
+  packages: RatedPackage[],
+  scope: Clause,
+): Promise<PackageGroup[]> {
+  const query = all(scope, ofPackages(packages.map(({ key }) => key)));
+  const find = finderIn(
+    await countedGroups(
+      search,
+      { query, by: BY_PACKAGE, measure: NO_MEASURE },
+      COUNTED,
+    ),
+  );
+  return packages.flatMap(rated => {
+    const found = find(rated.key);
+    return found ? [toGroup(rated, found.counts)] : [];
+  });
+}
+
+export async function readPackageGroup(
+  search: Search,
+  key: PackageKey,
+): Promise<PackageGroup | undefined> {
+  const [found] = await countedGroups(
+    search,
+    { query: ofPackages([key]), by: BY_PACKAGE, measure: HIGHEST_SEVERITY },
+    COUNTED,
+  );
+  return found && toGroup({ key, severity: found.value }, found.counts);
+}
+
+const measureEach = async <Value>(
+  search: Search,
+  keys: PackageKey[],
+  measure: Measure<Value>,
+) =>
+  finderIn(
+    await inParts(keys, KEYS_PER_REQUEST, part =>
+      allGroups(search, { query: ofPackages(part), by: BY_PACKAGE, measure }),
+    ),
+  );
+
+export async function readHostNames(
+  search: Search,
+  keys: PackageKey[],
+  limit: number,
+): Promise<string[][]> {
+  const names = valuesOf(FINDING.agentName, limit, { order: { _key: 'asc' } });
+  const find = await measureEach(search, keys, names);
+  return keys.map(key => find(key)?.value ?? []);
+}
+
+export async function readGroupStamps(
+  search: Search,
+  keys: PackageKey[],
+): Promise<GroupStamp[]> {
+  const find = await measureEach(search, keys, STAMP);
+  return keys.flatMap(key => {
+    const found = find(key);
+    return found ? [{ key, ...found.value }] : [];
+  });
+}
+
+export async function readSevereGroups(
+  search: Search,
+  atLeast: Severity,
+): Promise<RatedPackage[]> {
+  const severe = SEVERITIES.slice(0, SEVERITIES.indexOf(atLeast) + 1);
+  const groups = await allGroups(search, {
+    query: isOneOf(FINDING.severity, severe),
+    by: BY_PACKAGE,
+    measure: HIGHEST_SEVERITY,
+  });
+  return groups.map(({ key, value }) => ({ key, severity: value }));
+}
