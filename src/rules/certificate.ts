@@ -1,0 +1,64 @@
+import ipaddr from 'ipaddr.js';
+import type { Certificate } from '../types/transport';
+import type { Address } from './address';
+
+export type CertificateDoubt =
+  | 'selfSigned'
+  | 'unknownIssuer'
+  | 'wrongName'
+  | 'noName'
+  | 'expired'
+  | 'notYetValid';
+
+/** The only names on the certificates that Wazuh makes for its manager and its all-in-one indexer. */
+const STOCK_NAMES = ['localhost', '127.0.0.1', 'wazuh.indexer'];
+
+const canonical = (name: string) =>
+  ipaddr.isValid(name) ? ipaddr.parse(name).toString() : name.toLowerCase();
+
+const covers = (name: string, host: string) =>
+  canonical(name) === canonical(host) ||
+  (!ipaddr.isValid(host) && canonical(name) === host.replace(/^[^.]+/, '*'));
+
+/** Explains, as far as the certificate shows, why the system refused it. It decides no trust. */
+export function doubtsAbout(
+  certificate: Certificate,
+  host: string,
+  now: number,
+): CertificateDoubt[] {
+  const {
+    subject,
+    issuer,
+    names,
+    notBefore = -Infinity,
+    notAfter = Infinity,
+  } = certificate;
+  const found: [CertificateDoubt, unknown][] = [
+    ['selfSigned', issuer === subject],
+    ['noName', names?.length === 0],
+    ['wrongName', names?.length && !names.some(name => covers(name, host))],
+    ['expired', now > notAfter],
+    ['notYetValid', now < notBefore],
+  ];
+  const doubts = found.flatMap(([doubt, holds]) => (holds ? [doubt] : []));
+  return doubts.length > 0 ? doubts : ['unknownIssuer'];
+}
+
+export const looksStock = ({ names = [] }: Certificate): boolean =>
+  names.length === 1 && names.every(name => STOCK_NAMES.includes(name));
+
+/** As openssl prints it: `AB:CD:…`. */
+export const formatFingerprint = (sha256: string): string =>
+  sha256.toUpperCase().replace(/..(?!$)/g, '$&:');
+
+/**
+ * Prints the fingerprint when run on the machine that serves the address. It asks that machine's
+ * own loopback, where nobody can sit in between.
+ */
+export function fingerprintCommand({ host, port }: Address): string {
+  const serverName =
+    /^[\w.-]+$/.test(host) && !ipaddr.isValid(host)
+      ? ` -servername ${host}`
+      : '';
+  return `openssl s_client -connect localhost:${port}${serverName} </dev/null 2>/dev/null | openssl x509 -noout -fingerprint -sha256`;
+}

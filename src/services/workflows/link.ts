@@ -1,0 +1,74 @@
+import type {
+  ClientFactory,
+  Clients,
+  ManagerSession,
+  Setup,
+} from '../../types/connection';
+import type { IndexerClient } from '../../types/indexerClient';
+import type { ManagerClient } from '../../types/managerClient';
+import { FailureError } from '../../utils/failure';
+import { watched } from '../../utils/watched';
+import type { Secrets } from '../storage/secrets';
+import type { Gate } from './gate';
+import { createLoginGuards } from './loginGuards';
+import { sessionHolder } from './sessionHolder';
+
+export type Link = ReturnType<typeof createLink>;
+
+type Work<Client, T> = (client: Client, signal: AbortSignal) => Promise<T>;
+
+/** The clients of the saved connection. They are lent out only through the gate. */
+export function createLink(
+  createClients: ClientFactory,
+  secrets: Secrets,
+  gate: Gate,
+) {
+  const { rejected, guardFor } = createLoginGuards();
+  const clients = watched<Clients | undefined>(undefined);
+
+  /** Lets a rejected login be tried once more. Only something that the user did may call this. */
+  const allowLogins = () => {
+    if (rejected.current().length > 0) {
+      rejected.set([]);
+    }
+  };
+
+  const lend = <Client, T>(
+    client: Client | undefined,
+    work: Work<Client, T>,
+    signal?: AbortSignal,
+  ) =>
+    gate.run(async inner => {
+      if (!client) {
+        throw new FailureError({
+          kind: clients.current() ? 'noIndexer' : 'cancelled',
+        });
+      }
+      return work(client, inner);
+    }, signal);
+
+  return {
+    allowLogins,
+    onRejection: rejected.subscribe,
+    onChange: (listener: (connected: boolean) => void) =>
+      clients.subscribe(now => listener(now !== undefined)),
+
+    connect(setup: Setup, session?: ManagerSession) {
+      // A token that could not be kept costs one more login at the next launch, and nothing else.
+      const keep = (next: ManagerSession) =>
+        secrets.write('session', setup.manager.url, next).catch(() => {});
+      allowLogins();
+      clients.set(createClients(setup, sessionHolder(session, keep), guardFor));
+    },
+
+    disconnect() {
+      allowLogins();
+      clients.set(undefined);
+    },
+
+    withManager: <T>(work: Work<ManagerClient, T>, signal?: AbortSignal) =>
+      lend(clients.current()?.manager, work, signal),
+    withIndexer: <T>(work: Work<IndexerClient, T>, signal?: AbortSignal) =>
+      lend(clients.current()?.indexer, work, signal),
+  };
+}
