@@ -1,0 +1,134 @@
+import type { TFunction } from 'i18next';
+import { doubtsAbout, looksStock } from '../rules/certificate';
+import { isAtLeast, oldestSupported } from '../rules/versions';
+import type { Failure } from '../types/failure';
+import type { Certificate } from '../types/transport';
+import { formatDay } from '../utils/format';
+import type { english } from './english';
+import { formatAge } from './formatAge';
+
+type Texts = typeof english.failures;
+type MessageKey = {
+  [Key in keyof Texts]: Texts[Key] extends { title: string } ? Key : never;
+}[keyof Texts];
+
+const FOUND = {
+  manager: 'foundManager',
+  indexer: 'foundIndexer',
+  dashboard: 'foundDashboard',
+  other: 'foundOther',
+} as const;
+
+const MOST_NAMES = 3;
+
+/** Why a certificate was refused, in a sentence or a few. */
+export function describeDoubts(
+  t: TFunction,
+  host: string,
+  certificate?: Certificate,
+): string {
+  if (!certificate) {
+    return t('failures.doubt.unknownIssuer');
+  }
+  const { names = [], notBefore = 0, notAfter = 0 } = certificate;
+  const values = {
+    host,
+    names:
+      names.slice(0, MOST_NAMES).join(', ') +
+      (names.length > MOST_NAMES ? '…' : ''),
+    from: formatDay(notBefore),
+    until: formatDay(notAfter),
+  };
+  return [
+    ...doubtsAbout(certificate, host, Date.now()).map(doubt =>
+      t(`failures.doubt.${doubt}`, values),
+    ),
+    ...(looksStock(certificate) ? [t('failures.doubt.stock')] : []),
+  ].join(' ');
+}
+
+function messageFor(
+  t: TFunction,
+  failure: Failure,
+): [MessageKey, Record<string, string>?] {
+  const ofIndexer = failure.endpoint === 'indexer';
+  switch (failure.kind) {
+    case 'refused':
+      return [ofIndexer ? 'indexerRefused' : 'refused'];
+    case 'credentialsRejected':
+      return [ofIndexer ? 'indexerRejected' : 'credentialsRejected'];
+    case 'forbidden':
+      if (ofIndexer) {
+        return [
+          failure.subject === 'health'
+            ? 'indexerHealthForbidden'
+            : 'indexerForbidden',
+        ];
+      }
+      return ['forbidden'];
+    case 'wrongService':
+      return [FOUND[failure.found]];
+    case 'missingIndex':
+      return [
+        failure.subject === 'alerts' ? 'noAlertsIndex' : 'noVulnerabilityIndex',
+      ];
+    case 'unsupportedVersion': {
+      const { version } = failure;
+      const oldest = oldestSupported(failure.subject);
+      return [
+        isAtLeast(version, oldest) ? 'versionTooNew' : 'versionTooOld',
+        { version, oldest },
+      ];
+    }
+    case 'untrustedCertificate':
+      return [
+        failure.kind,
+        { why: describeDoubts(t, failure.host, failure.certificate) },
+      ];
+    case 'redirected':
+      return [
+        failure.kind,
+        { target: failure.host || t('failures.anotherPage') },
+      ];
+    case 'rateLimited':
+      return [
+        failure.kind,
+        { wait: formatAge(t, (failure.waitSeconds ?? 60) * 1000) },
+      ];
+    case 'daemonsDown': {
+      const sentences = failure.daemons.map(({ name, state }) =>
+        t('failures.daemonIs', {
+          name,
+          state: t(`failures.daemonState.${state}`),
+        }),
+      );
+      return [failure.kind, { daemons: sentences.join('') }];
+    }
+    case 'serverError':
+      return [failure.kind, { detail: failure.detail }];
+    default:
+      return [failure.kind];
+  }
+}
+
+/** What happened, and what to do about it. */
+export function describeFailure(
+  t: TFunction,
+  failure: Failure,
+): { title: string; body: string } {
+  const [key, own] = messageFor(t, failure);
+  const replace = {
+    server: t(`failures.server.${failure.endpoint ?? 'either'}`),
+    subject:
+      'subject' in failure ? t(`failures.subject.${failure.subject}`) : '',
+    ...own,
+  };
+  const suspectVpn = 'suspectVpn' in failure && failure.suspectVpn;
+
+  return {
+    title: t(`failures.${key}.title`, { replace }),
+    body: t(suspectVpn ? 'failures.suspectVpn' : `failures.${key}.body`, {
+      replace,
+    }),
+  };
+}

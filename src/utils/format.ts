@@ -1,0 +1,27 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+
+const COUNT = new Intl.NumberFormat('en');
+
+/** `1,204` */
+export const formatCount = (count: number): string => COUNT.format(count);
+
+/** `12 Mar 2026` */
+export const formatDay = (time: number): string => format(time, 'd MMM yyyy');
+
+/** `02:41` today, and with as much of the date as it needs on other days. */
+export function formatMoment(time: number): string {
+  if (isToday(time)) {
+    return format(time, 'HH:mm');
+  }
+  return format(time, isThisYear(time) ? 'd MMM HH:mm' : 'd MMM yyyy HH:mm');
+}
+
+/** `12 Mar 2026 02:41:07` */
+export const formatExact = (time: number): string =>
+  format(time, 'd MMM yyyy HH:mm:ss');
+
+/** Joins the facts that are known with middle dots. */
+export const dotted = (...facts: (string | false | undefined)[]): string =>
+  facts.filter(Boolean).join(' · ');
