@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { queryFailure } from '../store/fromWorkflow';
+import { remoteApi } from '../store/remoteApi';
+import type { Failure } from '../types/failure';
+import { useAttended } from './useAttended';
+import { useRuntime } from './useRuntime';
+import { useStoreDispatch, useStoreState } from './useStoreState';
+import { useWhen } from './useWhen';
+
+const OFFLINE: Failure = { kind: 'offline' };
+
+/** What a screen needs to show a read from a server. With neither data nor failure, it is loading. */
+export interface Live<T> {
+  /** The last answer for the current argument. It stays when a refresh fails. */
+  data?: T;
+  fetchedAt?: number;
+  failure?: Failure;
+  fetching: boolean;
+  /** For the user's own taps and pulls only: it lets a rejected login be tried again. */
+  refresh(): void;
+}
+
+export interface RemoteQuery<T> {
+  currentData?: T;
+  error?: Parameters<typeof queryFailure>[0];
+  fulfilledTimeStamp?: number;
+  requestId?: string;
+  isFetching: boolean;
+  isUninitialized: boolean;
+  refetch(): unknown;
+}
+
+export interface LiveOptions {
+  /** Data older than this is reloaded when the user returns to the screen or the app. */
+  staleAfterMs?: number;
+  /** Lets the request finish after the user has left the screen, because more depends on it. */
+  keepRunning?: boolean;
+}
+
+/**
+ * Gives a `remoteApi` query the life that every screen wants. It reloads when the user or the network
+ * returns and its data is stale or failed, is cancelled when the user leaves, and never polls.
+ */
+export function useLive<T>(
+  query: RemoteQuery<T>,
+  { staleAfterMs = 60_000, keepRunning = false }: LiveOptions = {},
+): Live<T> {
+  const { link } = useRuntime();
+  const dispatch = useStoreDispatch();
+  const offline = useStoreState(({ status }) => status.network === 'none');
+  const focused = useIsFocused();
+  const attended = useAttended();
+
+  const { isFetching, isUninitialized, fulfilledTimeStamp: fetchedAt } = query;
+  const idle = !isFetching && !isUninitialized;
+  const outcome = idle && query.error ? queryFailure(query.error) : undefined;
+  const interrupted =
+    outcome?.kind === 'cancelled' || outcome?.kind === 'offline';
+  const failure = interrupted ? undefined : outcome;
+
+  useWhen(attended && interrupted, query.refetch);
+  useWhen(attended, () => {
+    const stale =
+      fetchedAt !== undefined &&
+      Math.abs(Date.now() - fetchedAt) > staleAfterMs;
+    if (idle && !interrupted && (failure || stale)) {
+      query.refetch();
+    }
+  });
+  useWhen(!focused && isFetching && !keepRunning, () => {
+    dispatch(remoteApi.util.getRunningQueriesThunk())
+      .find(({ requestId }) => requestId === query.requestId)
+      ?.abort();
+  });
+
+  return {
+    data: query.currentData,
+    fetchedAt,
+    failure: offline ? OFFLINE : failure,
+    fetching: isFetching,
+    refresh() {
+      link.allowLogins();
+      if (idle) {
+        query.refetch();
+      }
+    },
+  };
+}
