@@ -1,0 +1,26 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Severity } from '../types/vulnerability';
+import Pill, { type Mark } from './ui/Pill';
+
+/** For alert bands and vulnerability severities alike. */
+export const SEVERITY_MARKS: Record<Severity, Mark> = {
+  Critical: { tone: 'danger', glyph: 'alert-octagon' },
+  High: { tone: 'caution', glyph: 'alert' },
+  Medium: { tone: 'ink', glyph: 'alert-circle-outline' },
+  Low: { tone: 'muted', glyph: 'information-outline' },
+  Unrated: { tone: 'muted', glyph: 'help-circle-outline' },
+};
+
+const SeverityPill: React.FC<{ severity: Severity }> = ({ severity }) => {
+  const { t } = useTranslation();
+
+  return (
+    <Pill
+      {...SEVERITY_MARKS[severity]}
+      label={t(`common.severity.${severity}`)}
+    />
+  );
+};
+
+export default SeverityPill;

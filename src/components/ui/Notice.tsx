@@ -1,0 +1,92 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../contexts/PaletteContext';
+import { corner, GUTTER, space } from '../../styles/tokens';
+import AppText from './AppText';
+import Button, { type Action } from './Button';
+import ButtonRow from './ButtonRow';
+import Glyph from './Glyph';
+import type { Mark } from './Pill';
+import Tappable from './Tappable';
+
+interface NoticeProps extends Mark {
+  title: string;
+  body?: string;
+  /** Buttons under the text. Not for use together with `onPress`. */
+  actions?: Action[];
+  /** Makes the whole notice a button. */
+  onPress?(): void;
+  /** Adds the screen's margins, for use above a full-width list. */
+  inset?: boolean;
+  testID?: string;
+}
+
+/** A tinted box that says something about what is on the screen. */
+const Notice: React.FC<NoticeProps> = ({
+  tone,
+  glyph,
+  title,
+  body,
+  actions = [],
+  onPress,
+  inset,
+  testID,
+}) => {
+  const style = [
+    styles.notice,
+    inset && styles.inset,
+    { backgroundColor: usePalette().wash[tone] },
+  ];
+  const content = (
+    <>
+      <Glyph name={glyph} tone={tone} />
+      <View style={styles.words}>
+        <AppText kind="detail" weight="bold" tone={tone}>
+          {title}
+        </AppText>
+        {body ? <AppText kind="detail">{body}</AppText> : null}
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            <ButtonRow>
+              {actions.map(action => (
+                <Button key={action.label} {...action} />
+              ))}
+            </ButtonRow>
+          </View>
+        )}
+      </View>
+    </>
+  );
+
+  return onPress ? (
+    <Tappable
+      testID={testID}
+      onPress={onPress}
+      feedback="fade"
+      style={[style, styles.centred]}
+    >
+      {content}
+      <Glyph name="chevron-right" tone={tone} />
+    </Tappable>
+  ) : (
+    <View testID={testID} aria-live="polite" style={style}>
+      {content}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: space(2.5),
+    paddingHorizontal: space(3),
+    paddingVertical: space(2.5),
+    borderRadius: corner.card,
+  },
+  centred: { alignItems: 'center' },
+  inset: { marginHorizontal: GUTTER, marginVertical: space(1) },
+  words: { flex: 1 },
+  actions: { marginTop: space(2) },
+});
+
+export default Notice;
