@@ -1,0 +1,45 @@
+import React, { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { WindowInsetsProvider } from './src/contexts/WindowInsetsContext';
+import { RuntimeContext } from './src/hooks/useRuntime';
+import { createTranslator } from './src/localization/translator';
+import LaunchGate from './src/navigation/LaunchGate';
+import RootStack from './src/navigation/RootStack';
+import { createRuntime } from './src/services/workflows/runtime';
+import { createStore } from './src/store/createStore';
+import type { ClientFactory } from './src/types/connection';
+import type { DeviceServices } from './src/types/device';
+
+interface AppProps {
+  device: DeviceServices;
+  createClients: ClientFactory;
+}
+
+const App: React.FC<AppProps> = ({ device, createClients }) => {
+  const [runtime] = useState(() => createRuntime(device, createClients));
+  const [store] = useState(() => createStore(runtime));
+  const [translator] = useState(createTranslator);
+
+  return (
+    <RuntimeContext value={runtime}>
+      <Provider store={store}>
+        <I18nextProvider i18n={translator}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <WindowInsetsProvider>
+                <LaunchGate>
+                  <RootStack />
+                </LaunchGate>
+              </WindowInsetsProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </I18nextProvider>
+      </Provider>
+    </RuntimeContext>
+  );
+};
+
+export default App;

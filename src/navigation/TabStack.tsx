@@ -1,0 +1,43 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import React, { useMemo } from 'react';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useWide } from '../hooks/useWide';
+import AlertScreen from '../screens/alert/AlertScreen';
+import CveScreen from '../screens/cve/CveScreen';
+import HostScreen from '../screens/host/HostScreen';
+import PackageGroupScreen from '../screens/packageGroup/PackageGroupScreen';
+import type { Home, ScreenProps, StackParams } from '../types/routes';
+import { HOMES } from './homes';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** One tab: its first screen, and the details that can open on top of it. */
+const TabStack: React.FC<{ home: Home }> = ({ home }) => {
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  // The tab bar already keeps clear of its own edge.
+  const remaining = useMemo(
+    () => ({ ...insets, [wide ? 'left' : 'bottom']: 0 }),
+    [insets, wide],
+  );
+
+  return (
+    <SafeAreaInsetsContext value={remaining}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen
+          name={home}
+          component={HOMES[home].screen as React.FC<ScreenProps<Home>>}
+        />
+        <Stack.Screen name="Host" component={HostScreen} />
+        <Stack.Screen name="Alert" component={AlertScreen} />
+        <Stack.Screen name="PackageGroup" component={PackageGroupScreen} />
+        <Stack.Screen name="Cve" component={CveScreen} />
+      </Stack.Navigator>
+    </SafeAreaInsetsContext>
+  );
+};
+
+export default TabStack;

@@ -1,0 +1,6 @@
+import React from 'react';
+import Page from '../../components/ui/Page';
+
+const AlertsScreen: React.FC = () => <Page title="Alerts" />;
+
+export default AlertsScreen;

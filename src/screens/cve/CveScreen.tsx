@@ -1,0 +1,6 @@
+import React from 'react';
+import Page from '../../components/ui/Page';
+
+const CveScreen: React.FC = () => <Page title="Cve" />;
+
+export default CveScreen;

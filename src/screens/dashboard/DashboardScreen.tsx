@@ -1,0 +1,6 @@
+import React from 'react';
+import Page from '../../components/ui/Page';
+
+const DashboardScreen: React.FC = () => <Page title="Dashboard" />;
+
+export default DashboardScreen;

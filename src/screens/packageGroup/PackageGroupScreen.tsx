@@ -1,0 +1,6 @@
+import React from 'react';
+import Page from '../../components/ui/Page';
+
+const PackageGroupScreen: React.FC = () => <Page title="PackageGroup" />;
+
+export default PackageGroupScreen;
