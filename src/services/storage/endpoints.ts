@@ -20,15 +20,13 @@ export async function writeConnection(
 ): Promise<void> {
   const updatedAt = new Date().toISOString();
   await db.delete(endpoints);
-  await db
-    .insert(endpoints)
-    .values(
-      partsOf(connection).map(([name, { url, insecure, pins }]) => ({
-        name,
-        url,
-        insecure,
-        pins,
-        updatedAt,
-      })),
-    );
+  await db.insert(endpoints).values(
+    partsOf(connection).map(([name, { url, insecure, pins }]) => ({
+      name,
+      url,
+      insecure,
+      pins,
+      updatedAt,
+    })),
+  );
 }
