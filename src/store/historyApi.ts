@@ -1,0 +1,21 @@
+import { readLastGroupHistory } from '../services/storage/groupHistory';
+import { readSnapshots } from '../services/storage/snapshots';
+import type { DailySnapshot, DayKey, GroupHistoryRow } from '../types/history';
+import type { PackageKey } from '../types/vulnerability';
+import { fromDatabase, localApi } from './localApi';
+
+export const { useSnapshotsQuery, useLastGroupHistoryQuery } =
+  localApi.injectEndpoints({
+    endpoints: build => ({
+      snapshots: build.query<DailySnapshot[], { first: DayKey; last: DayKey }>({
+        queryFn: fromDatabase((db, { first, last }) =>
+          readSnapshots(db, first, last),
+        ),
+        providesTags: ['history'],
+      }),
+      lastGroupHistory: build.query<GroupHistoryRow | null, PackageKey>({
+        queryFn: fromDatabase(readLastGroupHistory),
+        providesTags: ['history'],
+      }),
+    }),
+  });
