@@ -1,0 +1,81 @@
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import type { Transport } from '../../src/types/transport';
+import { delay } from '../../src/utils/cancellation';
+import { callBridge } from '../bridge/client';
+import type { Disk } from './databaseFile';
+import type { KeychainVault } from './keychain';
+import { createStandInDevice } from './standInDevice';
+
+const DATABASE = '/bartizan.sqlite';
+
+const ignore = () => {};
+
+const transport: Transport = {
+  request: request =>
+    callBridge('request', request).catch(() => ({ failure: 'dropped' })),
+  cancel: id => callBridge('cancel', id).catch(ignore),
+  reset: () => callBridge('reset').catch(ignore),
+};
+
+async function openDisk(): Promise<Disk> {
+  const files = await caches.open('device');
+  const saved = await files.match(DATABASE);
+  return {
+    bytes: saved && new Uint8Array(await saved.arrayBuffer()),
+    keep: bytes => files.put(DATABASE, new Response(bytes as BufferSource)),
+  };
+}
+
+async function openVault(): Promise<KeychainVault> {
+  const profile = localStorage.getItem('profile') ?? crypto.randomUUID();
+  localStorage.setItem('profile', profile);
+
+  const vault: KeychainVault = {
+    items: await callBridge('loadKeychain', profile),
+    // A phone's keychain works offline, when the browser cannot reach the dev server.
+    async keep(items) {
+      vault.items = items;
+      if (navigator.onLine) {
+        await callBridge('keepKeychain', profile, items);
+      }
+    },
+  };
+  addEventListener('online', () => vault.keep(vault.items));
+  return vault;
+}
+
+/** The stand-in device of a browser tab. Its storage and its conditions survive a reload. */
+export async function createBrowserDevice() {
+  const [sqlite, disk, vault] = await Promise.all([
+    initSqlJs({ locateFile: () => wasmUrl }),
+    openDisk(),
+    openVault(),
+  ]);
+  const standIn = createStandInDevice({
+    sqlite,
+    disk,
+    vault,
+    transport,
+    glance: () => delay(100),
+    copyText: text => navigator.clipboard.writeText(text).catch(ignore),
+  });
+
+  const { set } = standIn.controls;
+  set({
+    ...JSON.parse(sessionStorage.getItem('conditions') ?? '{}'),
+    presence: 'active',
+  });
+  standIn.onChange(() =>
+    sessionStorage.setItem(
+      'conditions',
+      JSON.stringify(standIn.controls.conditions()),
+    ),
+  );
+  addEventListener('offline', () => set({ network: 'none' }));
+  addEventListener('online', () => set({ network: 'other' }));
+  document.addEventListener('visibilitychange', () =>
+    set({ presence: document.hidden ? 'background' : 'active' }),
+  );
+  return standIn;
+}

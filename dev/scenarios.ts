@@ -1,0 +1,97 @@
+import type { Stage } from './bridge/protocol';
+import { CURRENT_VERSION } from './environment/agent';
+import type { Fault } from './servers/faults';
+import { healthyIndexer, type IndexerState } from './servers/indexer/state';
+import { healthyManager, type ManagerState } from './servers/manager/state';
+import type { ServerOptions, StandInServer } from './servers/server';
+import { fleetFor } from './servers/startManager';
+import {
+  documentsFor,
+  type StandInOptions,
+  type StandIns,
+} from './servers/startStandIns';
+
+interface Part<State> extends Pick<ServerOptions, 'certificate'> {
+  state?: Partial<State>;
+  fault?: Fault;
+}
+
+interface Scenario extends StandInOptions {
+  manager?: Part<ManagerState>;
+  indexer?: Part<IndexerState>;
+}
+
+const both = (part: Part<never>): Scenario => ({
+  manager: part,
+  indexer: part,
+});
+
+const SCENARIOS: Record<string, Scenario> = {
+  'A usual day': {},
+  'Nothing enrolled': { fleetSize: 0, alerts: 0 },
+  '10,000 hosts': { fleetSize: 10_000, alerts: 20_000, findings: 20_000 },
+  '100,000 hosts': { fleetSize: 100_000 },
+  'Wazuh 4.4': { version: '4.4.5', findings: 0 },
+  'Wazuh 5.0': { version: '5.0.0' },
+  'Self-signed certificates': both({ certificate: 'selfSigned' }),
+  'Expired certificates': both({ certificate: 'expired' }),
+  'Certificates for another name': both({ certificate: 'wrongName' }),
+  'Slow servers': both({ fault: { delayMs: 2500 } }),
+  'Tokens last ten seconds': {
+    manager: { state: { tokenLifetimeSeconds: 10 } },
+  },
+  'Manager rejects the login': { manager: { state: { reject: 'everything' } } },
+  'Manager blocks the address': {
+    manager: { state: { addressBlocked: true } },
+  },
+  'Manager limits the rate': { manager: { state: { requestsPerMinute: 0 } } },
+  'Manager daemon stopped': {
+    manager: { state: { daemons: { analysisd: 'stopped' } } },
+  },
+  'Manager stalls': { manager: { fault: 'stall' } },
+  'Indexer drops connections': { indexer: { fault: 'drop' } },
+  'Indexer lost a shard': {
+    indexer: { state: { status: 'red', failedShard: true } },
+  },
+};
+
+function arrange<State extends object>(
+  server: StandInServer & { state: State },
+  healthy: State,
+  { state, fault, certificate = 'trusted' }: Part<State> = {},
+) {
+  Object.assign(server.state, healthy, state);
+  server.setCertificate(certificate);
+  server.log.length = 0;
+  server.faults.clear();
+  if (fault) {
+    server.faults.always(fault);
+  }
+}
+
+/** Switches running stand-ins between scenarios. Their addresses stay the same. */
+export function createStage({ manager, indexer, setup }: StandIns): Stage {
+  const scenarios = Object.keys(SCENARIOS);
+  let playing = scenarios[0]!;
+
+  return {
+    describe: () => ({ scenarios, scenario: playing, setup: setup() }),
+    play(name) {
+      const scenario = SCENARIOS[name]!;
+      const { version = CURRENT_VERSION } = scenario;
+      const agents = fleetFor(scenario);
+      arrange(
+        manager,
+        { ...healthyManager(), version, agents },
+        scenario.manager,
+      );
+      arrange(
+        indexer,
+        healthyIndexer(documentsFor(agents, scenario)),
+        scenario.indexer,
+      );
+      manager.expireTokens();
+      playing = name;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { buildPreview } from '../../dev/preview/built';
+
+export default () => buildPreview('development');
