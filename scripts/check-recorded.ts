@@ -1,0 +1,34 @@
+/**
+ * `npm run check:recorded` holds the stand-in manager, and the client's reading of replies, against
+ * recordings of a real manager. `RECORDINGS` names their folder.
+ */
+import { existsSync } from 'node:fs';
+import { type Check, FOLDER } from './recorded/recordings';
+import { standInChecks } from './recorded/standInChecks';
+
+async function report(subject: string, checks: Check[]) {
+  let passed = 0;
+  for (const { name, run } of checks) {
+    try {
+      await run();
+      passed += 1;
+    } catch (error) {
+      console.error(`FAILED ${name}\n${error}\n`);
+    }
+  }
+  console.log(`${subject}: ${passed} of ${checks.length} checks passed.`);
+  if (passed === 0 || passed < checks.length) {
+    process.exitCode = 1;
+  }
+}
+
+async function checkAll() {
+  await report('Stand-in as 4.14', standInChecks('4.14'));
+  await report('Stand-in as 5.0', standInChecks('5.0'));
+}
+
+if (existsSync(FOLDER)) {
+  checkAll();
+} else {
+  console.log(`The check did not run: there are no recordings in ${FOLDER}.`);
+}
