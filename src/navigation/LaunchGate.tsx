@@ -1,36 +1,64 @@
 import React, { useEffect } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import CrashBoundary from '../components/CrashBoundary';
 import SnackHost from '../components/ui/SnackHost';
 import { PaletteProvider, usePalette } from '../contexts/PaletteContext';
 import { useStoreDispatch, useStoreState } from '../hooks/useStoreState';
+import LaunchFailureScreen from '../screens/launch/LaunchFailureScreen';
+import ResetScreen from '../screens/launch/ResetScreen';
+import { queryFailure } from '../store/fromWorkflow';
 import { launch } from '../store/launchSlice';
 import { usePreferencesQuery } from '../store/preferencesApi';
+import LockGate from './LockGate';
 
-const PaletteStatusBar: React.FC = () => (
-  <StatusBar barStyle={usePalette().dark ? 'light-content' : 'dark-content'} />
-);
+/** The empty page that shows while the app opens, and while the lock hides it. */
+const Ground: React.FC<React.PropsWithChildren> = ({ children }) => {
+  const { dark, page } = usePalette();
 
-/** Opens what is stored, and mounts its children only once the preferences are known. */
+  return (
+    <View style={[styles.ground, { backgroundColor: page }]}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      {children}
+    </View>
+  );
+};
+
+/** Opens what is stored. Its children are mounted only while the preferences are known, so never during a reset. */
 const LaunchGate: React.FC<React.PropsWithChildren> = ({ children }) => {
   const dispatch = useStoreDispatch();
-  const started = useStoreState(state => state.launch.started);
-  const { currentData: preferences } = usePreferencesQuery(undefined, {
-    skip: !started,
+  const { stage, failure } = useStoreState(state => state.launch);
+  const { currentData: preferences, error } = usePreferencesQuery(undefined, {
+    skip: stage !== 'started',
   });
 
   useEffect(() => {
-    dispatch(launch());
+    dispatch(launch({ reset: false }));
   }, [dispatch]);
+
+  function content() {
+    if (stage === 'resetting') {
+      return <ResetScreen failure={failure} />;
+    }
+    if (preferences) {
+      return (
+        <LockGate>
+          <SnackHost>{children}</SnackHost>
+        </LockGate>
+      );
+    }
+    const obstacle = failure ?? (error && queryFailure(error));
+    return obstacle && <LaunchFailureScreen failure={obstacle} />;
+  }
 
   return (
     <PaletteProvider appearance={preferences?.appearance ?? 'system'}>
-      <PaletteStatusBar />
-      <CrashBoundary>
-        {preferences && <SnackHost>{children}</SnackHost>}
-      </CrashBoundary>
+      <Ground>
+        <CrashBoundary>{content()}</CrashBoundary>
+      </Ground>
     </PaletteProvider>
   );
 };
+
+const styles = StyleSheet.create({ ground: { flex: 1 } });
 
 export default LaunchGate;

@@ -1,23 +1,46 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, type Reducer } from '@reduxjs/toolkit';
 import type { Runtime } from '../services/workflows/runtime';
-import { launchSlice } from './launchSlice';
+import { enforceLock } from './enforceLock';
+import { launchSlice, storeCleared } from './launchSlice';
 import { localApi } from './localApi';
+import { lockSlice, presenceChanged } from './lockSlice';
 import { remoteApi } from './remoteApi';
 import { statusChanged, statusSlice, type Status } from './statusSlice';
 
 export type AppStore = ReturnType<typeof createStore>;
 export type AppState = ReturnType<AppStore['getState']>;
 
+const slices = combineSlices(
+  localApi,
+  remoteApi,
+  launchSlice,
+  lockSlice,
+  statusSlice,
+);
+
+/** Clearing keeps only the reset's own progress and the mirror of the device. */
+const reducer: Reducer<ReturnType<typeof slices>> = (state, action) =>
+  slices(
+    state && storeCleared.match(action)
+      ? { launch: state.launch, status: state.status }
+      : state,
+    action,
+  );
+
 export function createStore(runtime: Runtime) {
   const store = configureStore({
-    reducer: combineSlices(localApi, remoteApi, launchSlice, statusSlice),
+    reducer,
     middleware: defaults =>
       defaults({
         thunk: { extraArgument: runtime },
         // Both walk the whole state on every action, and a fleet can be 100,000 hosts.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(localApi.middleware, remoteApi.middleware),
+      }).concat(
+        localApi.middleware,
+        remoteApi.middleware,
+        enforceLock(runtime),
+      ),
   });
 
   const { device, database, gate, link } = runtime;
@@ -29,7 +52,11 @@ export function createStore(runtime: Runtime) {
     presence: device.presence.current(),
   });
   device.network.subscribe(network => mirror({ network }));
-  device.presence.subscribe(presence => mirror({ presence }));
+  device.presence.subscribe(presence => {
+    // The lock hears first, so that no screen takes a return for its cue to reload.
+    store.dispatch(presenceChanged({ presence, at: device.uptimeMs() }));
+    mirror({ presence });
+  });
   gate.closed.subscribe(paused => mirror({ paused }));
   link.onRejection(rejected => mirror({ rejected }));
   link.onChange(connected => {

@@ -1,32 +1,55 @@
-import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+import { createAction, createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+import {
+  resetDefaults,
+  UnfinishedReset,
+} from '../services/workflows/resetDefaults';
 import type { Runtime } from '../services/workflows/runtime';
 import { startUp } from '../services/workflows/startUp';
 import type { Failure } from '../types/failure';
 import { failureOf } from '../utils/failure';
+import { localApi } from './localApi';
+import { remoteApi } from './remoteApi';
 
+/** With a failure, the stage is the one that failed. */
 interface Launch {
-  started: boolean;
+  stage: 'opening' | 'resetting' | 'started';
   failure?: Failure;
 }
 
+export const storeCleared = createAction('launch/storeCleared');
+
+/** Opens what is stored, or with `reset` erases it and starts afresh. */
 export const launch = createAsyncThunk<
   void,
-  void,
-  { extra: Runtime; rejectValue: Failure }
->('launch/start', (_, { extra, rejectWithValue }) =>
-  startUp(extra).catch(error => rejectWithValue(failureOf(error))),
-);
+  { reset: boolean },
+  { extra: Runtime; rejectValue: Launch }
+>('launch/start', async ({ reset }, { extra, dispatch, rejectWithValue }) => {
+  try {
+    if (reset) {
+      await resetDefaults(extra).finally(() => {
+        dispatch(localApi.util.resetApiState());
+        dispatch(remoteApi.util.resetApiState());
+        dispatch(storeCleared());
+      });
+    }
+    await startUp(extra);
+  } catch (error) {
+    return rejectWithValue({
+      stage: error instanceof UnfinishedReset ? 'resetting' : 'opening',
+      failure: failureOf(error),
+    });
+  }
+});
 
 export const launchSlice = createSlice({
   name: 'launch',
-  initialState: { started: false } as Launch,
+  initialState: { stage: 'opening' } as Launch,
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(launch.pending, () => ({ started: false }))
-      .addCase(launch.fulfilled, () => ({ started: true }))
-      .addCase(launch.rejected, (_, { payload }) => ({
-        started: false,
-        failure: payload,
-      })),
+      .addCase(launch.pending, (_, { meta }) => ({
+        stage: meta.arg.reset ? 'resetting' : 'opening',
+      }))
+      .addCase(launch.fulfilled, () => ({ stage: 'started' }))
+      .addCase(launch.rejected, (_, { payload }) => payload),
 });

@@ -27,6 +27,8 @@ const SHAPES: { [Kind in keyof Items]: v.GenericSchema<unknown, Items[Kind]> } =
     }),
   };
 
+const RESET_MARK = 'reset';
+
 export type Secrets = ReturnType<typeof createSecrets>;
 
 /**
@@ -67,5 +69,10 @@ export function createSecrets(keychain: Keychain) {
     remove: (kind: keyof Items, url: string) =>
       enqueue(() => keychain.remove(nameOf(kind, url))),
     clear: () => enqueue(() => keychain.clear()),
+
+    /** Notes, until `clear`, that a reset has begun. The database may be in no state to hold that. */
+    markReset: () => enqueue(() => keychain.write(RESET_MARK, 'begun')),
+    isResetMarked: async () =>
+      (await enqueue(() => keychain.read(RESET_MARK))) !== undefined,
   };
 }

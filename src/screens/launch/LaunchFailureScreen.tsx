@@ -1,0 +1,42 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import ResetDefaultsButton from '../../components/ResetDefaultsButton';
+import Button from '../../components/ui/Button';
+import MessagePage from '../../components/ui/MessagePage';
+import type { Mark } from '../../components/ui/Pill';
+import { useStoreDispatch } from '../../hooks/useStoreState';
+import { launch } from '../../store/launchSlice';
+import type { Failure } from '../../types/failure';
+
+const MARKS = {
+  storage: { tone: 'danger', glyph: 'database-alert-outline' },
+  storageTooNew: { tone: 'caution', glyph: 'update' },
+  storageFull: { tone: 'caution', glyph: 'harddisk' },
+  keychain: { tone: 'caution', glyph: 'key-alert-outline' },
+} satisfies Partial<Record<Failure['kind'], Mark>>;
+
+const isForeseen = (kind: string): kind is keyof typeof MARKS => kind in MARKS;
+
+/** What is stored could not be opened. It stays as it is unless the user resets. */
+const LaunchFailureScreen: React.FC<{ failure: Failure }> = ({ failure }) => {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const cause = isForeseen(failure.kind) ? failure.kind : 'storage';
+
+  return (
+    <MessagePage
+      {...MARKS[cause]}
+      title={t(`settings.launch.${cause}.title`)}
+      body={t(`settings.launch.${cause}.body`)}
+    >
+      <Button
+        look="filled"
+        label={t('common.retry')}
+        onPress={() => dispatch(launch({ reset: false }))}
+      />
+      <ResetDefaultsButton />
+    </MessagePage>
+  );
+};
+
+export default LaunchFailureScreen;

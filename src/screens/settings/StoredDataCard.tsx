@@ -1,0 +1,18 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import ResetDefaultsButton from '../../components/ResetDefaultsButton';
+import Card from '../../components/ui/Card';
+import Note from './Note';
+
+const StoredDataCard: React.FC = () => {
+  const { t } = useTranslation();
+
+  return (
+    <Card title={t('settings.reset.title')}>
+      <Note>{t('settings.reset.note')}</Note>
+      <ResetDefaultsButton />
+    </Card>
+  );
+};
+
+export default StoredDataCard;
