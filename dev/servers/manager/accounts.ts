@@ -45,30 +45,21 @@ export const defaultAccounts = (): Record<keyof typeof manager, Account> => ({
   noRole: { ...manager.noRole, policies: {} },
 });
 
-/** The last policy whose resource covers the thing decides. */
-function decide(
-  { policies, rbacMode }: Account,
-  action: string,
-  covers: (resource: string) => boolean,
-): boolean {
-  const effects = policies[action] ?? {};
-  const resource = Object.keys(effects).findLast(covers);
-  return resource ? effects[resource] === 'allow' : rbacMode === 'black';
+export function mayDo({ policies, rbacMode }: Account, action: string) {
+  const effect = Object.values(policies[action] ?? {}).at(-1);
+  return effect ? effect === 'allow' : rbacMode === 'black';
 }
 
-export const mayDo = (account: Account, action: string) =>
-  decide(account, action, () => true);
+type AgentTest = (agent: Pick<FleetAgent, 'id' | 'groups'>) => boolean;
 
-export const mayRead = (
-  account: Account,
-  action: string,
-  { id, groups = [] }: Pick<FleetAgent, 'id' | 'groups'>,
-) =>
-  decide(
-    account,
-    action,
-    resource =>
-      resource.endsWith('*') ||
-      resource === `agent:id:${id}` ||
-      groups.some(group => resource === `agent:group:${group}`),
+/** Which agents the account may do this to. The last policy that covers an agent decides. */
+export const permitted = ({ policies, rbacMode }: Account, action: string) =>
+  Object.entries(policies[action] ?? {}).reduce<AgentTest>(
+    (earlier, [resource, effect]) => {
+      const [, by, name = ''] = resource.split(':');
+      const covers: AgentTest = ({ id, groups }) =>
+        name === '*' || (by === 'id' ? id === name : !!groups?.includes(name));
+      return agent => (covers(agent) ? effect === 'allow' : earlier(agent));
+    },
+    () => rbacMode === 'black',
   );

@@ -1,6 +1,6 @@
 import { type FleetAgent, MANAGER_AGENT } from '../../environment/agent';
 import type { StandInReply } from '../exchange';
-import { mayRead } from './accounts';
+import { permitted } from './accounts';
 import { agentTable } from './agentTable';
 import { allowOnly, listOf, pageOf, PAGING } from './listing';
 import {
@@ -20,13 +20,11 @@ function enrolled(state: ManagerState): FleetAgent[] {
     throw nodeRefusal(500, 3021, 'Timeout executing API request');
   }
   const itself = { ...MANAGER_AGENT, version: state.version };
-  return isFive(state)
-    ? state.agents
-    : [itself as FleetAgent].concat(state.agents);
+  return isFive(state) ? state.agents : [itself].concat(state.agents);
 }
 
 const readable = ({ state, account }: Call) =>
-  enrolled(state).filter(agent => mayRead(account, 'agent:read', agent));
+  enrolled(state).filter(permitted(account, 'agent:read'));
 
 /** Asking for an agent by id is refused, where a list would only leave it out. */
 export function namedAgent(call: Call, action: string, id: string) {
@@ -34,7 +32,7 @@ export function namedAgent(call: Call, action: string, id: string) {
     throw new Refusal(400, `'${id}' is not an agent ID`);
   }
   const agent = enrolled(call.state).find(candidate => candidate.id === id);
-  if (!mayRead(call.account, action, agent ?? { id })) {
+  if (!permitted(call.account, action)(agent ?? { id })) {
     throw forbidden('agent:id');
   }
   return agent;
@@ -71,7 +69,8 @@ export function listAgents(call: Call): StandInReply {
   if (unknown !== undefined) {
     throw new Refusal(400, `'${unknown}' is not one of ${STATUSES}`);
   }
-  const conditions = query.get('q')?.split(';').map(idCondition) ?? [];
+  const q = query.get('q');
+  const conditions = q ? q.split(';').map(idCondition) : [];
 
   const ids = listOf(query, 'agents_list');
   const named = ids.map(id => namedAgent(call, 'agent:read', id));
