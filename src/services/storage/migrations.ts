@@ -49,5 +49,36 @@ export const MIGRATIONS: string[][] = [
       sort TEXT NOT NULL,
       created_at TEXT NOT NULL
     ) STRICT`,
+    `CREATE TABLE inbox_items (
+      arrival INTEGER PRIMARY KEY,
+      id TEXT NOT NULL UNIQUE,
+      kind TEXT NOT NULL,
+      ref_key TEXT NOT NULL,
+      title TEXT NOT NULL,
+      severity TEXT,
+      subject TEXT NOT NULL,
+      row_key TEXT NOT NULL,
+      happened_at INTEGER NOT NULL,
+      source TEXT NOT NULL,
+      created_at TEXT NOT NULL,
+      state TEXT NOT NULL,
+      reviewed_at TEXT,
+      reopened_at TEXT,
+      covers_until INTEGER,
+      stamp TEXT,
+      cve_count INTEGER,
+      cve_ids TEXT,
+      UNIQUE (kind, ref_key)
+    ) STRICT`,
+    `CREATE INDEX inbox_rows
+      ON inbox_items (state, row_key, happened_at, kind, severity, reviewed_at)`,
+    'CREATE INDEX inbox_window ON inbox_items (kind, row_key, happened_at)',
+    `CREATE TABLE inbox_progress (
+      alerts_checked_at INTEGER,
+      min_level INTEGER,
+      remaining INTEGER NOT NULL,
+      unchecked TEXT,
+      findings_until INTEGER
+    ) STRICT`,
   ],
 ];

@@ -1,6 +1,9 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { TimeWindow } from '../../types/alert';
+import type { InboxItem } from '../../types/inbox';
 import type { Preferences } from '../../types/preferences';
 import type { EndpointName } from '../../types/transport';
+import type { Severity } from '../../types/vulnerability';
 
 // Columns are snake_case in the file. The tables are made by migrations.ts.
 
@@ -52,4 +55,35 @@ export const savedViews = sqliteTable('saved_views', {
   filters: text({ mode: 'json' }).notNull(),
   sort: text({ mode: 'json' }).notNull(),
   createdAt: text().notNull(),
+});
+
+export const inboxItems = sqliteTable('inbox_items', {
+  /** Rises with each item stored. */
+  arrival: integer().primaryKey(),
+  id: text().notNull(),
+  kind: text().$type<InboxItem['kind']>().notNull(),
+  refKey: text().notNull(),
+  title: text().notNull(),
+  severity: text().$type<Severity>(),
+  subject: text({ mode: 'json' }).$type<InboxItem['subject']>().notNull(),
+  rowKey: text().notNull(),
+  happenedAt: integer().notNull(),
+  source: text().$type<InboxItem['source']>().notNull(),
+  createdAt: text().notNull(),
+  state: text().$type<InboxItem['state']>().notNull(),
+  reviewedAt: text(),
+  reopenedAt: text(),
+  coversUntil: integer(),
+  stamp: text(),
+  cveCount: integer(),
+  cveIds: text({ mode: 'json' }).$type<string[]>(),
+});
+
+/** One row, from the first refresh on. */
+export const inboxProgress = sqliteTable('inbox_progress', {
+  alertsCheckedAt: integer(),
+  minLevel: integer(),
+  remaining: integer().notNull(),
+  unchecked: text({ mode: 'json' }).$type<TimeWindow>(),
+  findingsUntil: integer(),
 });
