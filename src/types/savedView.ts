@@ -1,0 +1,44 @@
+import type { AlertCriteria, AlertSort, TimeRange, TimeWindow } from './alert';
+import type { VulnCriteria, VulnSort } from './vulnerability';
+
+/** Hosts are matched by id. The name is only a label, and outlives a host that was removed. */
+export interface HostFilter {
+  agentId?: string;
+  agentName?: string;
+}
+
+export interface AlertFilters extends AlertCriteria, HostFilter {
+  range: TimeRange;
+  /** An exact period, shown in place of the range. It is never saved. */
+  window?: TimeWindow;
+}
+
+export interface VulnFilters extends VulnCriteria, HostFilter {}
+
+interface FiltersOf {
+  alerts: AlertFilters;
+  vulns: VulnFilters;
+}
+
+interface SortOf {
+  alerts: AlertSort;
+  vulns: VulnSort;
+}
+
+export type ViewScreen = keyof FiltersOf;
+
+/** Everything that the user can set on a list. */
+export interface ListView<Screen extends ViewScreen = ViewScreen> {
+  screen: Screen;
+  filters: FiltersOf[Screen];
+  sort: SortOf[Screen];
+}
+
+export interface SavedView<Screen extends ViewScreen = ViewScreen>
+  extends ListView<Screen> {
+  id: string;
+  name: string;
+  createdAt: string;
+}
+
+export type ViewNameProblem = 'empty' | 'tooLong' | 'taken';
