@@ -30,6 +30,8 @@ const dbOver = (sql: SqlConnection): Db =>
       const rows = await sql.query(statement, params);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // Drizzle reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 
