@@ -1,3 +1,5 @@
+import type { Page } from './paging';
+
 export type AgentStatus =
   | 'active'
   | 'disconnected'
@@ -6,3 +8,49 @@ export type AgentStatus =
 
 /** The manager itself is not counted. */
 export type AgentCounts = Record<AgentStatus | 'total', number>;
+
+/** Why an agent is not connected. Managers report it from 4.7. */
+export type AbsenceReason =
+  | 'versionRefused'
+  | 'versionUnreadable'
+  | 'stopped'
+  | 'silent'
+  | 'managerRestarted';
+
+/** What the server left out is absent. Times are epoch milliseconds on the server's clock. */
+export interface Agent {
+  id: string;
+  name: string;
+  /** An address, or the CIDR range that it was enrolled for. */
+  ip?: string;
+  status: AgentStatus | 'unknown';
+  reason?: AbsenceReason;
+  osName?: string;
+  osVersion?: string;
+  /** `windows`, `darwin`, or a distribution such as `ubuntu`. */
+  osPlatform?: string;
+  /** Like `4.14.7`. */
+  version?: string;
+  /** Its version is older than the manager's. */
+  outdated: boolean;
+  groups: string[];
+  node?: string;
+  lastKeepAlive?: number;
+  /** When the manager marked it disconnected. */
+  disconnectedAt?: number;
+  /** When the server said all this. Ages are measured from here. */
+  readAt: number;
+}
+
+export interface AgentDetail extends Agent {
+  enrolledAt?: number;
+  /** Whether it has its groups' latest configuration. */
+  synced?: boolean;
+}
+
+export interface AgentPage extends Page<Agent> {
+  /** How many more agents follow this page. */
+  remaining: number;
+}
+
+export type HostRef = Pick<Agent, 'id' | 'name'>;

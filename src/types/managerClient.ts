@@ -1,6 +1,13 @@
 import type { ManagerAccess } from './access';
-import type { AgentCounts } from './agent';
+import type { Agent, AgentCounts, AgentDetail, AgentPage } from './agent';
 import type { Daemon } from './health';
+import type { Inventory, InventoryKind } from './inventory';
+import type { Cursor } from './paging';
+
+export interface AgentRange {
+  from?: Cursor;
+  limit: number;
+}
 
 /** Reads the manager. Every method rejects with a `FailureError` rather than give part of a result. */
 export interface ManagerClient {
@@ -14,4 +21,16 @@ export interface ManagerClient {
   daemonStatus(signal?: AbortSignal): Promise<Daemon[]>;
   /** Rejects with `forbidden` where the server would answer an account without rights with zeros. */
   agentCounts(signal?: AbortSignal): Promise<AgentCounts>;
+  /** A page of agents in order of id, without the manager itself. */
+  listAgents(range: AgentRange, signal?: AbortSignal): Promise<AgentPage>;
+  /** The disconnected agents that were heard from last, newest first. */
+  latestDisconnected(limit: number, signal?: AbortSignal): Promise<Agent[]>;
+  /** Null if no agent has this id. The manager itself is `000`. */
+  agent(id: string, signal?: AbortSignal): Promise<AgentDetail | null>;
+  /** Every row of one part of an agent's last scan. */
+  inventory<Kind extends InventoryKind>(
+    id: string,
+    kind: Kind,
+    signal?: AbortSignal,
+  ): Promise<Inventory<Kind>>;
 }

@@ -1,9 +1,15 @@
 import type { ManagerClient } from '../../types/managerClient';
 import { identify } from '../http/identify';
 import { readAccess } from './access';
-import { readAgentCounts } from './agents';
+import {
+  readAgent,
+  readAgentCounts,
+  readAgentPage,
+  readLatestDisconnected,
+} from './agents';
 import { createManagerApi } from './api';
 import { readDaemons } from './daemons';
+import { readInventory } from './inventory';
 import type { ManagerOptions } from './tokens';
 
 export function createManagerClient(options: ManagerOptions): ManagerClient {
@@ -18,5 +24,10 @@ export function createManagerClient(options: ManagerOptions): ManagerClient {
     access: signal => readAccess(api, signal),
     daemonStatus: signal => readDaemons(api, signal),
     agentCounts: signal => readAgentCounts(api, signal),
+    listAgents: (range, signal) => readAgentPage(api, range, signal),
+    latestDisconnected: (limit, signal) =>
+      readLatestDisconnected(api, limit, signal),
+    agent: (id, signal) => readAgent(api, id, signal),
+    inventory: (id, kind, signal) => readInventory(api, id, kind, signal),
   };
 }

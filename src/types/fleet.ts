@@ -1,0 +1,63 @@
+import type { ManagerAccess } from './access';
+import type { Agent, AgentCounts, AgentStatus } from './agent';
+import type { Cursor } from './paging';
+
+/** How much attention a host needs. */
+export type Standing =
+  | 'dropped'
+  | 'quiet'
+  | 'pending'
+  | 'active'
+  | 'away'
+  | 'never_connected'
+  | 'unknown';
+
+/** An agent, with everything that searching and sorting need worked out once. */
+export interface Host {
+  agent: Agent;
+  standing: Standing;
+  serial: number;
+  system?: string;
+  searchText: string;
+  nameKey: string;
+  ipKey?: string;
+  versionKey?: string;
+}
+
+/** The hosts that have been read, and what is known of the rest. */
+export interface Fleet {
+  /** In order of id. */
+  hosts: readonly Host[];
+  /** How many the server has. It is more than `hosts` holds until the fleet is whole. */
+  total: number;
+  whole: boolean;
+  /** Where reading goes on. Absent when the fleet is whole, or is as large as the app can hold. */
+  next?: { from: Cursor; read: number; pageSize: number };
+  /** The server's own summary, from when reading began. */
+  counts: AgentCounts;
+  access: ManagerAccess;
+  /** Every host that dropped in the last day is among `hosts`. */
+  dropsKnown: boolean;
+  /** When reading began, on the device's clock. */
+  fetchedAt: number;
+}
+
+/** Hosts that dropped within minutes of each other, and what all of them have in common. */
+export interface Outage {
+  ids: ReadonlySet<string>;
+  /** The earliest of their last keep-alives. */
+  at: number;
+  subnet?: string;
+  groups: string[];
+  node?: string;
+  managerRestarted: boolean;
+}
+
+export type HostFacet = 'group' | 'system' | 'node';
+
+export interface HostFilter extends Partial<Record<HostFacet, string>> {
+  text?: string;
+  status?: AgentStatus;
+  outdated?: boolean;
+  outage?: Outage;
+}
