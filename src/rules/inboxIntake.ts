@@ -62,12 +62,16 @@ export function uncheckedAfter(
     : unchecked;
 }
 
-/** Whether an empty list, read together with this progress, means that nothing needs attention. */
-export const leftNothingOut = (
+/**
+ * What it means that no item is open, after a refresh that succeeded. `progress` is what was read
+ * together with the list, so a list from before the refresh is known to be `outdated`.
+ */
+export function meaningOfEmpty(
   { checkedAt, skipped }: InboxRefresh,
   { alertsCheckedAt, remaining, unchecked }: InboxProgress,
-): boolean =>
-  !skipped &&
-  !unchecked &&
-  remaining === 0 &&
-  (alertsCheckedAt ?? -Infinity) >= checkedAt;
+): 'clear' | 'incomplete' | 'outdated' {
+  if (skipped || unchecked || remaining > 0) {
+    return 'incomplete';
+  }
+  return (alertsCheckedAt ?? -Infinity) < checkedAt ? 'outdated' : 'clear';
+}

@@ -31,6 +31,7 @@ export const {
       { state: InboxState; limit: number }
     >({
       queryFn: fromDatabase(async (db, { state, limit }) => ({
+        state,
         rows: await readRows(db, state, limit),
         progress: await readProgress(db),
       })),

@@ -67,6 +67,7 @@ export interface InboxProgress {
 }
 
 export interface InboxListing {
+  state: InboxState;
   rows: InboxRow[];
   progress: InboxProgress;
 }

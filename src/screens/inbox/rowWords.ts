@@ -1,0 +1,37 @@
+import type { TFunction } from 'i18next';
+import type { InboxRow } from '../../types/inbox';
+import { dotted, formatMoment } from '../../utils/format';
+
+function whenOf(t: TFunction, row: InboxRow): string {
+  const at = (iso: string) => ({ time: formatMoment(Date.parse(iso)) });
+  if (row.reviewedAt) {
+    return t('inbox.reviewedAt', at(row.reviewedAt));
+  }
+  if (row.reopenedAt) {
+    return t('inbox.row.reopenedAt', at(row.reopenedAt));
+  }
+  if (row.kind === 'cveGroup') {
+    return t('inbox.row.addedAt', at(row.createdAt));
+  }
+  const time = formatMoment(row.happenedAt);
+  return row.count > 1 ? t('inbox.row.latestAt', { time }) : time;
+}
+
+/** The three lines of a row. */
+export function rowWords(t: TFunction, row: InboxRow) {
+  const { subject } = row;
+
+  return {
+    title: row.title || t('inbox.row.untitled', { id: row.refKey }),
+    detail:
+      'group' in subject
+        ? subject.group.version || t('inbox.row.noVersion')
+        : dotted(
+            subject.host,
+            subject.ruleId && t('inbox.row.rule', { id: subject.ruleId }),
+            subject.level !== undefined &&
+              t('inbox.row.level', { level: subject.level }),
+          ),
+    when: whenOf(t, row),
+  };
+}
