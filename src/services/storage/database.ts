@@ -51,6 +51,19 @@ async function inTransaction<T>(
   }
 }
 
+/** 0 is a new file. One with tables but no version is damaged, and must not pass for new. */
+async function formatVersion(sql: SqlConnection): Promise<number> {
+  const version = Number((await sql.query('PRAGMA user_version'))[0]?.[0]);
+  if (version > MIGRATIONS.length) {
+    throw new FailureError({ kind: 'storageTooNew' });
+  }
+  const tables = await sql.query('SELECT 1 FROM sqlite_schema LIMIT 1');
+  if (tables.length > 0 ? version < 1 : version !== 0) {
+    throw new FailureError({ kind: 'storage' });
+  }
+  return version;
+}
+
 function storageError(error: unknown): FailureError {
   if (error instanceof FailureError) {
     return error;
@@ -95,12 +108,7 @@ export function createDatabase(file: DatabaseFile) {
         await close();
         const sql = await file.open();
         try {
-          const version = Number(
-            (await sql.query('PRAGMA user_version'))[0]?.[0],
-          );
-          if (version > MIGRATIONS.length) {
-            throw new FailureError({ kind: 'storageTooNew' });
-          }
+          const version = await formatVersion(sql);
           if (version === 0) {
             await whenNew();
           }
@@ -145,7 +153,8 @@ export function createDatabase(file: DatabaseFile) {
     /** Closes the database and deletes its file. */
     erase: () =>
       enqueue(async () => {
-        await close();
+        // A file too damaged to close can still be deleted.
+        await close().catch(() => {});
         await file.erase();
       }),
   };
