@@ -19,7 +19,7 @@ function enrolled(state: ManagerState): FleetAgent[] {
   if (state.timingOut) {
     throw nodeRefusal(500, 3021, 'Timeout executing API request');
   }
-  const itself = { ...MANAGER_AGENT, version: state.version };
+  const itself: FleetAgent = { ...MANAGER_AGENT, version: state.version };
   return isFive(state) ? state.agents : [itself].concat(state.agents);
 }
 
