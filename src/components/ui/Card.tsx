@@ -6,7 +6,7 @@ import { corner, GUTTER, space } from '../../styles/tokens';
 import AppText from './AppText';
 
 /** A bordered panel under a small capital heading. */
-const Card: React.FC<ViewProps & { title?: string }> = ({
+const Card: React.FC<ViewProps & { title?: string; ref?: React.Ref<View> }> = ({
   title,
   style,
   children,
