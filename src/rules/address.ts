@@ -58,6 +58,12 @@ const bracketed = (rest: string): string =>
     ipaddr.IPv6.isValid(host) ? `[${host}]` : host,
   );
 
+/** The parser takes `10.0.5` for 10.0.0.5 and `010.1.0.5` for 8.1.0.5: never the server that was meant. */
+const isAsTyped = (hostname: string, location: string): boolean =>
+  hostname.startsWith('[') ||
+  (/^[\w.-]+$/.test(hostname) &&
+    hostname === location.split(/[:/]/)[0]?.toLowerCase());
+
 /** Reads an address as a person typed or pasted it. */
 export function readAddress(typed: string): Address | AddressProblem {
   if (typed.length > MAX_ADDRESS_LENGTH) {
@@ -90,7 +96,7 @@ export function readAddress(typed: string): Address | AddressProblem {
   const url = /^\/|:\/\//.test(rest)
     ? null
     : URL.parse(`${scheme}://${location}`);
-  if (!url || url.port === '0') {
+  if (!url || url.port === '0' || !isAsTyped(url.hostname, location)) {
     return 'addressInvalid';
   }
   const host = url.hostname.replace(/^\[|\]$/g, '');

@@ -1,6 +1,5 @@
 import ipaddr from 'ipaddr.js';
 import type { Certificate } from '../types/transport';
-import type { Address } from './address';
 
 export type CertificateDoubt =
   | 'selfSigned'
@@ -51,11 +50,14 @@ export const looksStock = ({ names = [] }: Certificate): boolean =>
 export const formatFingerprint = (sha256: string): string =>
   sha256.toUpperCase().replace(/..(?!$)/g, '$&:');
 
+export const shortFingerprint = (sha256: string): string =>
+  `${formatFingerprint(sha256.slice(0, 12))}…`;
+
 /**
  * Prints the fingerprint when run on the machine that serves the address. It asks that machine's
  * own loopback, where nobody can sit in between.
  */
-export function fingerprintCommand({ host, port }: Address): string {
+export function fingerprintCommand(host: string, port: number): string {
   const serverName =
     /^[\w.-]+$/.test(host) && !ipaddr.isValid(host)
       ? ` -servername ${host}`

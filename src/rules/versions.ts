@@ -21,10 +21,13 @@ export const isAtLeast = (version: string, floor: string): boolean =>
 export const oldestSupported = (subject: Subject): string =>
   SUPPORT[subject].from;
 
-/** Throws `unsupportedVersion` unless the app can read the subject from this version. */
-export function requireSupport(version: string, subject: Subject): void {
+export function supports(version: string, subject: Subject): boolean {
   const { from, before } = SUPPORT[subject];
-  if (!isAtLeast(version, from) || (before && isAtLeast(version, before))) {
+  return isAtLeast(version, from) && !(before && isAtLeast(version, before));
+}
+
+export function requireSupport(version: string, subject: Subject): void {
+  if (!supports(version, subject)) {
     throw new FailureError({ kind: 'unsupportedVersion', subject, version });
   }
 }

@@ -38,7 +38,7 @@ export type TabParams = {
 export type RootParams = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Connection: undefined;
+  Connection: { addIndexer: true } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> =

@@ -1,8 +1,9 @@
 import axios, { type AxiosAdapter } from 'axios';
 import { nanoid } from 'nanoid/non-secure';
+import { trustOf } from '../../rules/trust';
 import type { Endpoint } from '../../types/connection';
 import type { DeviceServices } from '../../types/device';
-import type { EndpointName, Trust } from '../../types/transport';
+import type { EndpointName } from '../../types/transport';
 import { cancellable } from '../../utils/cancellation';
 import { FailureError } from '../../utils/failure';
 import { isAllowed } from './allowList';
@@ -15,13 +16,6 @@ export interface Route {
   endpoint: EndpointName;
   server: Pick<Endpoint, 'url' | 'insecure' | 'pins' | 'headers'>;
   device: Pick<DeviceServices, 'transport' | 'network'>;
-}
-
-function trustOf({ insecure, pins }: Route['server']): Trust {
-  if (insecure) {
-    return { mode: 'insecure' };
-  }
-  return pins.length > 0 ? { mode: 'pinned', pins } : { mode: 'system' };
 }
 
 /** Hands axios's request to the transport. Nothing else calls the transport's `request`. */

@@ -5,26 +5,50 @@ import { readConnection, writeConnection } from '../storage/endpoints';
 import type { Secrets } from '../storage/secrets';
 import type { Runtime } from './runtime';
 
-/** Removes the secrets of those servers of `dropped` that `kept` does not use. */
-async function forget(
+type Item = Parameters<Secrets['write']>;
+
+/** Puts the items in the keychain and runs `commit`. If anything fails, puts back what was there. */
+async function withItems(
   secrets: Secrets,
-  dropped?: Connection,
-  kept?: Connection,
+  items: Item[],
+  commit: () => Promise<void>,
 ) {
-  const unused = partsOf(dropped).filter(
-    ([name, { url }]) => !sameOrigin(url, kept?.[name]?.url),
+  const undo: (() => Promise<void>)[] = [];
+  try {
+    for (const [kind, url, item] of items) {
+      const before = await secrets.read(kind, url);
+      undo.push(() =>
+        before ? secrets.write(kind, url, before) : secrets.remove(kind, url),
+      );
+      await secrets.write(kind, url, item);
+    }
+    await commit();
+  } catch (error) {
+    await Promise.allSettled(undo.map(step => step()));
+    throw error;
+  }
+}
+
+/** Removes the secrets of the old servers that are no longer used. */
+function forget(
+  secrets: Secrets,
+  old: Connection | undefined,
+  kept: Connection,
+) {
+  const unused = partsOf(old).filter(
+    ([name, { url }]) => !sameOrigin(url, kept[name]?.url),
   );
-  await Promise.allSettled(
+  return Promise.allSettled(
     unused.flatMap(([name, { url }]) => [
       secrets.remove(name, url),
-      ...(name === 'manager' ? [secrets.remove('session', url)] : []),
+      name === 'manager' && secrets.remove('session', url),
     ]),
   );
 }
 
 /**
  * Stores a connection and switches the app to it. `session` is the one that its test opened.
- * The old secrets go last, so a save that fails leaves the old connection working.
+ * A save that fails leaves the old connection as it was.
  */
 export async function saveConnection(
   runtime: Runtime,
@@ -32,20 +56,21 @@ export async function saveConnection(
   session: ManagerSession = {},
 ): Promise<void> {
   const { database, secrets, gate, link, device } = runtime;
+  const items: Item[] = [
+    ...partsOf(setup).map(
+      ([name, endpoint]): Item => [name, endpoint.url, endpoint],
+    ),
+    ['session', setup.manager.url, session],
+  ];
   const old = await database.read(readConnection);
   const reopen = gate.close();
   try {
-    for (const [name, endpoint] of partsOf(setup)) {
-      await secrets.write(name, endpoint.url, endpoint);
-    }
-    await secrets.write('session', setup.manager.url, session);
-    await database.write(['connection'], db => writeConnection(db, setup));
+    await withItems(secrets, items, () =>
+      database.write(['connection'], db => writeConnection(db, setup)),
+    );
     await forget(secrets, old, setup);
     device.transport.reset();
     link.connect(setup, session);
-  } catch (error) {
-    await forget(secrets, setup, old);
-    throw error;
   } finally {
     reopen();
   }

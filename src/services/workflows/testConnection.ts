@@ -1,0 +1,80 @@
+import type { LoginGuard, Setup } from '../../types/connection';
+import type { TestReport } from '../../types/connectionTest';
+import type { EndpointName } from '../../types/transport';
+import { FailureError, failureOf } from '../../utils/failure';
+import { createLoginGuards } from './loginGuards';
+import type { Runtime } from './runtime';
+import { sessionHolder } from './sessionHolder';
+import {
+  approachSteps,
+  indexerSteps,
+  managerSteps,
+  type Progress,
+} from './testSteps';
+
+/**
+ * Prepares a test of unsaved values. Its clients have a session of their own, so a saved token
+ * cannot pass a wrong password, and nothing is stored.
+ */
+export function testConnection({ createClients, gate }: Runtime, setup: Setup) {
+  const session = sessionHolder();
+  const { guardFor } = createLoginGuards();
+  const identified = new Set<EndpointName>();
+
+  // The indexer client asks the manager for its version, which must not sign in to an unchecked address.
+  const afterIdentifying = (name: EndpointName): LoginGuard => ({
+    reject: guardFor(name).reject,
+    check() {
+      if (!identified.has(name)) {
+        throw new FailureError({ kind: 'cancelled' });
+      }
+      guardFor(name).check();
+    },
+  });
+  const { manager, indexer } = createClients(setup, session, afterIdentifying);
+
+  async function steps(name: EndpointName, progress: Progress) {
+    if (name === 'manager') {
+      await approachSteps(manager, setup.manager, progress);
+      identified.add(name);
+      return managerSteps(manager, progress);
+    }
+    if (!indexer || !setup.indexer) {
+      throw new FailureError({ kind: 'noIndexer' });
+    }
+    await approachSteps(indexer, setup.indexer, progress);
+    identified.add(name);
+    return indexerSteps(indexer, progress);
+  }
+
+  /** Tests one endpoint, reporting after each step. It resolves to the last report and never rejects. */
+  async function run(
+    name: EndpointName,
+    onReport: (report: TestReport) => void,
+    signal?: AbortSignal,
+  ) {
+    let report: TestReport = { findings: [], notes: [], running: true };
+    const update = (change: Partial<TestReport>) => {
+      report = { ...report, ...change };
+      onReport(report);
+    };
+
+    onReport(report);
+    const failure = await gate
+      .run(
+        inner =>
+          steps(name, {
+            signal: inner,
+            pass: finding =>
+              update({ findings: [...report.findings, finding] }),
+            note: note => update({ notes: [...report.notes, note] }),
+          }),
+        signal,
+      )
+      .then(() => undefined, failureOf);
+    update({ failure, running: false });
+    return report;
+  }
+
+  return { run, session: session.read };
+}

@@ -1,0 +1,110 @@
+import { startClients, startConnected } from '../support/harness';
+
+const small = { fleetSize: 3, alerts: 0, findings: 0 };
+const rejected = { failure: { kind: 'credentialsRejected' } };
+const logins = manager => manager.requests('/authenticate').length;
+const count = runtime =>
+  runtime.link.withManager((manager, signal) => manager.agentCounts(signal));
+
+function moveClock(ms) {
+  const time = Date.now() + ms;
+  jest.spyOn(Date, 'now').mockReturnValue(time);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('twenty parallel requests with an expired token cause exactly one login', async () => {
+  const { clients, manager } = await startClients(small);
+  await clients.manager.login();
+  manager.expireTokens();
+  const counts = await Promise.all(
+    Array.from({ length: 20 }, () => clients.manager.agentCounts()),
+  );
+  expect(counts.map(({ total }) => total)).toEqual(Array(20).fill(3));
+  expect(logins(manager)).toBe(2);
+});
+
+test.each([0, 86_400_000, -86_400_000])(
+  'a token is replaced a minute early, with the clocks %d ms apart',
+  async offset => {
+    const { clients, manager } = await startClients(small);
+    manager.state.clockOffsetMs = offset;
+    moveClock(0);
+    await clients.manager.agentCounts();
+    moveClock(839_000);
+    await clients.manager.agentCounts();
+    expect(logins(manager)).toBe(1);
+    moveClock(2000);
+    await clients.manager.agentCounts();
+    expect(logins(manager)).toBe(2);
+    expect(manager.requests('/agents')).toHaveLength(3);
+  },
+);
+
+test('the token is reused after a relaunch', async () => {
+  const { runtime, relaunch, manager } = await startConnected(small);
+  await count(runtime);
+  await count(await relaunch());
+  expect(logins(manager)).toBe(1);
+});
+
+test('a second 401 stops all attempts until the user acts, and erases nothing', async () => {
+  const { runtime, manager, controls } = await startConnected(small);
+  await count(runtime);
+  manager.state.reject = 'tokens';
+  await expect(count(runtime)).rejects.toMatchObject(rejected);
+  const sent = manager.log.length;
+
+  manager.state.reject = undefined;
+  await expect(count(runtime)).rejects.toMatchObject(rejected);
+  await runtime.link.withIndexer(indexer => indexer.holds('alerts'));
+  expect(manager.log).toHaveLength(sent);
+  expect(Object.keys(await controls.keychainItems())).toHaveLength(3);
+
+  runtime.link.allowLogins();
+  await expect(count(runtime)).resolves.toMatchObject({ total: 3 });
+});
+
+test('a login that the indexer rejects is not sent again, and the manager goes on', async () => {
+  const { runtime, indexer } = await startConnected(small);
+  indexer.state.rejectLogins = true;
+  for (let attempt = 0; attempt < 3; attempt++) {
+    await expect(
+      runtime.link.withIndexer(client => client.health()),
+    ).rejects.toMatchObject(rejected);
+  }
+  expect(indexer.log).toHaveLength(1);
+  await expect(count(runtime)).resolves.toMatchObject({ total: 3 });
+});
+
+test('one caller leaving does not cancel the login that another waits for', async () => {
+  const { clients, manager } = await startClients(small);
+  const leaver = new AbortController();
+  const left = clients.manager.agentCounts(leaver.signal);
+  const stayed = clients.manager.agentCounts();
+  leaver.abort();
+  await expect(left).rejects.toMatchObject({ failure: { kind: 'cancelled' } });
+  await expect(stayed).resolves.toMatchObject({ total: 3 });
+  expect(logins(manager)).toBe(1);
+});
+
+test('an upgrade of the manager is noticed, and the read is made again in its new form', async () => {
+  const { clients, manager } = await startClients(small);
+  expect(await clients.manager.daemonStatus()).toHaveLength(16);
+  manager.state.version = '5.0.0';
+  moveClock(11 * 60_000);
+  expect(await clients.manager.daemonStatus()).toHaveLength(8);
+  await expect(clients.indexer.findingCounts()).rejects.toMatchObject({
+    failure: { kind: 'unsupportedVersion' },
+  });
+});
+
+test('a manager that never answers does not keep the indexer from being read', async () => {
+  const { runtime, manager } = await startConnected({ ...small, alerts: 5 });
+  manager.faults.always('stall');
+  await expect(
+    runtime.link.withIndexer((indexer, signal) =>
+      indexer.holds('alerts', signal),
+    ),
+  ).resolves.toBe(true);
+});
