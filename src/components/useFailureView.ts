@@ -31,7 +31,7 @@ export function useFailureView(failure: Failure, onRetry: () => void) {
         return [];
       case 'noIndexer':
         return [
-          { label: t('failures.setUpIndexer'), onPress: open.connection },
+          { label: t('failures.setUpIndexer'), onPress: open.indexerSetup },
         ];
       case 'localNetworkDenied':
         return [

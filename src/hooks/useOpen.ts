@@ -27,6 +27,10 @@ export function useOpen() {
         ),
       connection: () =>
         navigation.dispatch(CommonActions.navigate('Connection')),
+      indexerSetup: () =>
+        navigation.dispatch(
+          CommonActions.navigate('Connection', { addIndexer: true }),
+        ),
     }),
     [navigation],
   );

@@ -1,6 +1,63 @@
-import React from 'react';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import FailurePanel from '../../components/FailurePanel';
 import Page from '../../components/ui/Page';
+import { useSnack } from '../../contexts/SnackContext';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useWhen } from '../../hooks/useWhen';
+import { loadSetup } from '../../services/workflows/loadSetup';
+import type { Failure } from '../../types/failure';
+import type { RootParams } from '../../types/routes';
+import { failureOf } from '../../utils/failure';
+import ConnectionForm from './ConnectionForm';
+import type { Saved } from './draft';
 
-const ConnectionScreen: React.FC = () => <Page title="Connection" />;
+/** Onboarding, and later the editing of the saved connection. */
+const ConnectionScreen: React.FC<
+  NativeStackScreenProps<RootParams, 'Onboarding' | 'Connection'>
+> = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const snack = useSnack();
+  const editing = route.name === 'Connection';
+
+  // Read here and not through the store, because it holds secrets.
+  const [loaded, setLoaded] = useState<{ saved?: Saved; failure?: Failure }>();
+  useWhen(!loaded, () =>
+    loadSetup(runtime).then(
+      saved => setLoaded({ saved }),
+      error => setLoaded({ failure: failureOf(error) }),
+    ),
+  );
+
+  function leaveSaved() {
+    snack({ text: t('connection.saved') });
+    navigation.goBack();
+  }
+
+  return (
+    <Page
+      narrow
+      title={t(editing ? 'connection.title' : 'connection.firstTitle')}
+      subtitle={t('connection.subtitle')}
+      onBack={editing ? navigation.goBack : undefined}
+    >
+      {loaded?.failure && (
+        <FailurePanel
+          failure={loaded.failure}
+          onRetry={() => setLoaded(undefined)}
+        />
+      )}
+      {loaded && !loaded.failure && (
+        <ConnectionForm
+          saved={loaded.saved}
+          addIndexer={route.params?.addIndexer ?? false}
+          onSaved={editing ? leaveSaved : undefined}
+        />
+      )}
+    </Page>
+  );
+};
 
 export default ConnectionScreen;

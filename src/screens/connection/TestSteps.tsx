@@ -1,0 +1,117 @@
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button, { type Action } from '../../components/ui/Button';
+import Divider from '../../components/ui/Divider';
+import Notice from '../../components/ui/Notice';
+import StatusLine, { VERDICTS } from '../../components/ui/StatusLine';
+import { useRuntime } from '../../hooks/useRuntime';
+import { describeFailure } from '../../localization/describeFailure';
+import { isVerified } from '../../rules/trust';
+import { space } from '../../styles/tokens';
+import type { EndpointSettings } from '../../types/connection';
+import type { TestReport } from '../../types/connectionTest';
+import type { EndpointName } from '../../types/transport';
+import CertificateSheet from './CertificateSheet';
+import { describeFinding, describeNote, stepsLeft } from './reportText';
+
+interface TestStepsProps {
+  name: EndpointName;
+  endpoint: EndpointSettings;
+  report: TestReport;
+  onTrust(pins: string[]): void;
+}
+
+/** One endpoint's test, step by step, ending in OK or in one error with its remedy. */
+const TestSteps: React.FC<TestStepsProps> = ({
+  name,
+  endpoint,
+  report,
+  onTrust,
+}) => {
+  const { t } = useTranslation();
+  const { device } = useRuntime();
+  const [reviewing, setReviewing] = useState(false);
+  const { findings, failure, notes, running } = report;
+  const words = failure && describeFailure(t, failure);
+  const certificate =
+    failure && 'certificate' in failure ? failure.certificate : undefined;
+
+  const remedy = (action: Action) => (
+    <Button {...action} style={styles.remedy} />
+  );
+
+  return (
+    <View testID={`${name}-test`} aria-live="polite" style={styles.steps}>
+      <Divider />
+      {findings.map(finding => (
+        <StatusLine
+          key={finding.step}
+          mark={
+            finding.step === 'certificate' && !isVerified(finding.protection)
+              ? VERDICTS.caution
+              : VERDICTS.good
+          }
+          title={describeFinding(t, name, finding)}
+        />
+      ))}
+      {words && (
+        <StatusLine
+          strong
+          mark={VERDICTS.bad}
+          title={words.title}
+          detail={words.body}
+        >
+          {certificate &&
+            remedy({
+              label: t('connection.certificate.review'),
+              onPress: () => setReviewing(true),
+            })}
+          {failure.kind === 'localNetworkDenied' &&
+            remedy({
+              label: t('failures.openSystemSettings'),
+              onPress: device.openSystemSettings,
+            })}
+        </StatusLine>
+      )}
+      {stepsLeft(name, report).map((step, place) => (
+        <StatusLine
+          key={step}
+          mark={running && place === 0 ? undefined : VERDICTS.none}
+          title={t(`connection.step.${step}`)}
+        />
+      ))}
+      {!running && !failure && (
+        <Notice {...VERDICTS.good} title={t('connection.ok')} />
+      )}
+      {notes
+        .map(note => describeNote(t, note))
+        .map(note => (
+          <Notice
+            key={note.title}
+            tone="caution"
+            glyph="information-outline"
+            {...note}
+          />
+        ))}
+      {reviewing && certificate && (
+        <CertificateSheet
+          certificate={certificate}
+          endpoint={endpoint}
+          onClose={() => setReviewing(false)}
+          onTrust={pins => {
+            setReviewing(false);
+            onTrust(pins);
+          }}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  steps: { gap: space(2) },
+  remedy: { alignSelf: 'flex-start', marginTop: space(1.5) },
+});
+
+export default TestSteps;

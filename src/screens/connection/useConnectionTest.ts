@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { useRuntime } from '../../hooks/useRuntime';
+import { changeBetween } from '../../rules/saving';
+import { testConnection } from '../../services/workflows/testConnection';
+import type {
+  Connection,
+  Endpoint,
+  ManagerSession,
+  Setup,
+} from '../../types/connection';
+import type { TestReport } from '../../types/connectionTest';
+import type { EndpointName } from '../../types/transport';
+import { partsOf } from '../../utils/connection';
+
+interface Run {
+  tested: Endpoint;
+  report: TestReport;
+  session(): ManagerSession;
+}
+
+/** Runs tests, and gives the reports of those that were made with the values now in `setup`. */
+export function useConnectionTest(setup: Setup) {
+  const runtime = useRuntime();
+  const [runs, setRuns] = useState<Partial<Connection<Run>>>({});
+  const [stops] = useState(() => new Map<EndpointName, AbortController>());
+  useEffect(() => () => stops.forEach(stop => stop.abort()), [stops]);
+
+  function start(values: Setup, names: EndpointName[]) {
+    const { run, session } = testConnection(runtime, values);
+    for (const [name, tested] of partsOf(values).filter(([each]) =>
+      names.includes(each),
+    )) {
+      const stop = new AbortController();
+      stops.get(name)?.abort();
+      stops.set(name, stop);
+      run(
+        name,
+        report =>
+          stop.signal.aborted ||
+          setRuns(all => ({ ...all, [name]: { tested, report, session } })),
+        stop.signal,
+      );
+    }
+  }
+
+  const reports: Partial<Connection<TestReport>> = {};
+  for (const [name, endpoint] of partsOf(setup)) {
+    reports[name] =
+      changeBetween(runs[name]?.tested, endpoint) === 'none'
+        ? runs[name]?.report
+        : undefined;
+  }
+  const whose = (holds: (report: TestReport) => unknown) =>
+    partsOf(reports).flatMap(([name, report]) => (holds(report) ? [name] : []));
+  const passed = whose(({ running, failure }) => !running && !failure);
+
+  return {
+    start,
+    reports,
+    whose,
+    passed,
+    /** The session of a passing manager test, which saves the app a login. */
+    session: () =>
+      passed.includes('manager') ? runs.manager?.session() : undefined,
+  };
+}

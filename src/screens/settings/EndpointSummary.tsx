@@ -1,0 +1,75 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/ui/AppText';
+import StatusLine, { VERDICTS } from '../../components/ui/StatusLine';
+import type { Live } from '../../hooks/useLive';
+import { describeFailure } from '../../localization/describeFailure';
+import { shortFingerprint } from '../../rules/certificate';
+import { isVerified, protectionOf } from '../../rules/trust';
+import type { EndpointState } from '../../store/endpointStateApi';
+import type { EndpointSettings } from '../../types/connection';
+import type { EndpointName } from '../../types/transport';
+import { dotted } from '../../utils/format';
+
+interface EndpointSummaryProps {
+  name: EndpointName;
+  settings?: EndpointSettings;
+  state: Live<EndpointState>;
+}
+
+/** A saved endpoint: whether it answers, where it is, and how it is trusted. */
+const EndpointSummary: React.FC<EndpointSummaryProps> = ({
+  name,
+  settings,
+  state: { data, failure },
+}) => {
+  const { t } = useTranslation();
+  const title = t(`connection.${name}.title`);
+
+  if (!settings) {
+    return (
+      <StatusLine
+        mark={VERDICTS.none}
+        title={dotted(title, t('connection.card.notSetUp'))}
+      />
+    );
+  }
+
+  function verdict() {
+    if (failure) {
+      return { mark: VERDICTS.bad, words: describeFailure(t, failure).title };
+    }
+    return data
+      ? { mark: VERDICTS.good, words: t('connection.card.connected') }
+      : { words: t('connection.card.checking') };
+  }
+  const { mark, words } = verdict();
+  const protection = protectionOf(settings);
+
+  return (
+    <StatusLine
+      mark={mark}
+      title={dotted(title, words)}
+      detail={dotted(
+        settings.url,
+        data?.version &&
+          t('connection.passed.version', { version: data.version }),
+      )}
+    >
+      <AppText
+        kind="detail"
+        tone={isVerified(protection) ? 'muted' : 'caution'}
+      >
+        {t(`connection.protection.${protection}`)}
+      </AppText>
+      {protection === 'pinned' &&
+        settings.pins.map(pin => (
+          <AppText key={pin} kind="code" tone="muted">
+            {shortFingerprint(pin)}
+          </AppText>
+        ))}
+    </StatusLine>
+  );
+};
+
+export default EndpointSummary;
