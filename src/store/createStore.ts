@@ -1,6 +1,11 @@
-import { combineSlices, configureStore, type Reducer } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  type Reducer,
+} from '@reduxjs/toolkit';
 import type { Runtime } from '../services/workflows/runtime';
 import { enforceLock } from './enforceLock';
+import { fleetSlice } from './fleetSlice';
 import { launchSlice, storeCleared } from './launchSlice';
 import { localApi } from './localApi';
 import { lockSlice, presenceChanged } from './lockSlice';
@@ -10,13 +15,14 @@ import { statusChanged, statusSlice, type Status } from './statusSlice';
 export type AppStore = ReturnType<typeof createStore>;
 export type AppState = ReturnType<AppStore['getState']>;
 
-const slices = combineSlices(
-  localApi,
-  remoteApi,
-  launchSlice,
-  lockSlice,
-  statusSlice,
-);
+const slices = combineReducers({
+  local: localApi.reducer,
+  remote: remoteApi.reducer,
+  launch: launchSlice.reducer,
+  lock: lockSlice.reducer,
+  status: statusSlice.reducer,
+  fleet: fleetSlice.reducer,
+});
 
 /** Clearing keeps only the reset's own progress and the mirror of the device. */
 const reducer: Reducer<ReturnType<typeof slices>> = (state, action) =>

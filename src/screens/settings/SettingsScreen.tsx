@@ -7,6 +7,7 @@ import AboutCard from './AboutCard';
 import AppearanceCard from './AppearanceCard';
 import InboxCard from './InboxCard';
 import LockCard from './LockCard';
+import SavedViewsCard from './SavedViewsCard';
 import StoredDataCard from './StoredDataCard';
 import TimeRangeCard from './TimeRangeCard';
 
@@ -20,6 +21,7 @@ const SettingsScreen: React.FC<ScreenProps<'Settings'>> = () => {
         <InboxCard />
         <AppearanceCard />
         <LockCard />
+        <SavedViewsCard />
         <StoredDataCard />
         <AboutCard />
       </Column>
