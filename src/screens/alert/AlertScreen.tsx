@@ -1,6 +1,84 @@
-import React from 'react';
+import React, { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import DetailBlock from '../../components/DetailBlock';
+import LiveList from '../../components/LiveList';
+import AlertReviewActions from '../../components/review/AlertReviewActions';
+import SeverityPill from '../../components/SeverityPill';
+import AppText from '../../components/ui/AppText';
+import ButtonRow from '../../components/ui/ButtonRow';
 import Page from '../../components/ui/Page';
+import SectionHeading from '../../components/ui/SectionHeading';
+import { useLive } from '../../hooks/useLive';
+import { eventFields, type EventField } from '../../rules/eventFields';
+import { bandOf } from '../../rules/severity';
+import { useAlertDetailQuery } from '../../store/alertsApi';
+import type { ScreenProps } from '../../types/routes';
+import { excerpt } from '../../utils/excerpt';
+import AlertFacts from './AlertFacts';
+import EventFieldRow from './EventFieldRow';
 
-const AlertScreen: React.FC = () => <Page title="Alert" />;
+const LONGEST_HEADING = 500;
+
+const rowOf = ({ item }: { item: EventField }) => <EventFieldRow {...item} />;
+
+const AlertScreen: React.FC<ScreenProps<'Alert'>> = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  // An alert never changes once it is written.
+  const live = useLive(useAlertDetailQuery(route.params), {
+    staleAfterMs: Infinity,
+  });
+  const alert = live.data;
+  const fields = useMemo(
+    () => (alert === undefined ? undefined : eventFields(alert?.full ?? {})),
+    [alert],
+  );
+
+  return (
+    <Page title={t('alerts.detail.title')} onBack={navigation.goBack}>
+      <LiveList
+        live={{ ...live, data: fields }}
+        renderItem={rowOf}
+        empty={{
+          glyph: 'archive-clock-outline',
+          title: t('alerts.detail.goneTitle'),
+          body: t('alerts.detail.goneBody'),
+        }}
+        header={
+          <>
+            {alert && (
+              <DetailBlock>
+                <AppText kind="heading" role="heading" selectable>
+                  {excerpt(
+                    alert.description ?? t('alerts.noDescription'),
+                    LONGEST_HEADING,
+                  )}
+                </AppText>
+                <ButtonRow>
+                  <SeverityPill severity={bandOf(alert.level)} />
+                </ButtonRow>
+              </DetailBlock>
+            )}
+            {(fields || live.failure) && (
+              <DetailBlock>
+                <AlertReviewActions
+                  alertRef={route.params}
+                  alert={alert ?? undefined}
+                />
+              </DetailBlock>
+            )}
+            {alert && fields && (
+              <>
+                <AlertFacts alert={alert} />
+                <SectionHeading
+                  title={t('alerts.detail.event', { count: fields.length })}
+                />
+              </>
+            )}
+          </>
+        }
+      />
+    </Page>
+  );
+};
 
 export default AlertScreen;

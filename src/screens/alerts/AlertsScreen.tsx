@@ -1,6 +1,14 @@
 import React from 'react';
-import Page from '../../components/ui/Page';
+import { useTranslation } from 'react-i18next';
+import AlertList from '../../components/alerts/AlertList';
+import { usePreset } from '../../hooks/usePreset';
+import type { ScreenProps } from '../../types/routes';
 
-const AlertsScreen: React.FC = () => <Page title="Alerts" />;
+const AlertsScreen: React.FC<ScreenProps<'Alerts'>> = ({ route }) => {
+  const { t } = useTranslation();
+  const preset = usePreset(route.params);
+
+  return <AlertList title={t('common.tabs.Alerts')} preset={preset} />;
+};
 
 export default AlertsScreen;

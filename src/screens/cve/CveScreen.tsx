@@ -1,6 +1,23 @@
 import React from 'react';
-import Page from '../../components/ui/Page';
+import VulnDetail from '../../components/vulnerabilities/VulnDetail';
+import { useLive } from '../../hooks/useLive';
+import { useCveDetailQuery } from '../../store/vulnerabilitiesApi';
+import type { ScreenProps } from '../../types/routes';
+import CveFacts from './CveFacts';
 
-const CveScreen: React.FC = () => <Page title="Cve" />;
+const CveScreen: React.FC<ScreenProps<'Cve'>> = ({ route }) => {
+  const { cveId } = route.params;
+  const summary = useLive(useCveDetailQuery(cveId));
+
+  return (
+    <VulnDetail
+      title={cveId}
+      subject={{ cveId }}
+      summary={summary}
+      members={{ ...summary, data: summary.data?.packages }}
+      header={summary.data && <CveFacts cve={summary.data} />}
+    />
+  );
+};
 
 export default CveScreen;

@@ -1,6 +1,67 @@
 import React from 'react';
-import Page from '../../components/ui/Page';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import DetailBlock from '../../components/DetailBlock';
+import GroupReviewActions from '../../components/review/GroupReviewActions';
+import SeverityPill from '../../components/SeverityPill';
+import AppText from '../../components/ui/AppText';
+import ButtonRow from '../../components/ui/ButtonRow';
+import VulnDetail from '../../components/vulnerabilities/VulnDetail';
+import { useLive } from '../../hooks/useLive';
+import { usePaged } from '../../hooks/usePaged';
+import {
+  usePackageCvesInfiniteQuery,
+  usePackageGroupQuery,
+} from '../../store/vulnerabilitiesApi';
+import type { ScreenProps } from '../../types/routes';
+import GroupChange from './GroupChange';
 
-const PackageGroupScreen: React.FC = () => <Page title="PackageGroup" />;
+/** The whole group, whatever filters the list that led here had. */
+const PackageGroupScreen: React.FC<ScreenProps<'PackageGroup'>> = ({
+  route,
+}) => {
+  const { t } = useTranslation();
+  const key = route.params.group;
+  const summary = useLive(usePackageGroupQuery(key));
+  const cves = usePaged(usePackageCvesInfiniteQuery(key));
+  const group = summary.data;
+
+  return (
+    <VulnDetail
+      title={t('vulnerabilities.group.title')}
+      subject={{ key }}
+      summary={summary}
+      members={cves}
+      header={
+        <>
+          <DetailBlock>
+            <View>
+              <AppText kind="heading" role="heading" selectable>
+                {key.name}
+              </AppText>
+              <AppText tone="muted" selectable>
+                {key.version || t('vulnerabilities.noVersion')}
+              </AppText>
+            </View>
+            {group && (
+              <ButtonRow>
+                <SeverityPill severity={group.severity} />
+                <AppText kind="detail" tone="muted">
+                  {t('vulnerabilities.group.highest')}
+                </AppText>
+              </ButtonRow>
+            )}
+          </DetailBlock>
+          {group && <GroupChange group={group} />}
+          {(group !== undefined || summary.failure) && (
+            <DetailBlock>
+              <GroupReviewActions group={key} severity={group?.severity} />
+            </DetailBlock>
+          )}
+        </>
+      }
+    />
+  );
+};
 
 export default PackageGroupScreen;

@@ -1,6 +1,16 @@
 import React from 'react';
-import Page from '../../components/ui/Page';
+import { useTranslation } from 'react-i18next';
+import VulnList from '../../components/vulnerabilities/VulnList';
+import { usePreset } from '../../hooks/usePreset';
+import type { ScreenProps } from '../../types/routes';
 
-const VulnerabilitiesScreen: React.FC = () => <Page title="Vulnerabilities" />;
+const VulnerabilitiesScreen: React.FC<ScreenProps<'Vulnerabilities'>> = ({
+  route,
+}) => {
+  const { t } = useTranslation();
+  const preset = usePreset(route.params);
+
+  return <VulnList title={t('common.tabs.Vulnerabilities')} preset={preset} />;
+};
 
 export default VulnerabilitiesScreen;

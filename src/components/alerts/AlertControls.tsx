@@ -1,0 +1,74 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ListControl } from '../../hooks/useListView';
+import { spansRange } from '../../rules/alertFilters';
+import { TIME_RANGES } from '../../rules/timeRange';
+import Chip from '../ui/Chip';
+import FilterBar from '../views/FilterBar';
+import FilterChip from '../views/FilterChip';
+import AlertSearch from './AlertSearch';
+import LevelSheet from './LevelSheet';
+import RuleDialog from './RuleDialog';
+
+const AlertControls: React.FC<{ control: ListControl<'alerts'> }> = ({
+  control: { view, filter, revision },
+}) => {
+  const { t } = useTranslation();
+  const { range, window, minLevel = 0, maxLevel, ruleId, text } = view.filters;
+  const onRange = !window || spansRange(window, range);
+
+  // An upper level under the new minimum could match nothing, so it goes.
+  const pickLevel = (level: number) =>
+    filter({
+      minLevel: level || undefined,
+      maxLevel: level > (maxLevel ?? level) ? undefined : maxLevel,
+    });
+
+  return (
+    <>
+      <AlertSearch key={revision} initialText={text} onChange={filter} />
+      <FilterBar
+        choices={TIME_RANGES.map(choice => (
+          <Chip
+            key={choice}
+            label={t(`common.range.${choice}`)}
+            selected={onRange && choice === range}
+            onPress={() => filter({ range: choice, window: undefined })}
+          />
+        ))}
+      >
+        <FilterChip
+          name={t('alerts.level.any')}
+          value={
+            minLevel ? t('alerts.level.from', { level: minLevel }) : undefined
+          }
+        >
+          {close => (
+            <LevelSheet
+              minLevel={minLevel}
+              onPick={pickLevel}
+              onClose={close}
+            />
+          )}
+        </FilterChip>
+        {maxLevel !== undefined && (
+          <Chip
+            kind="removable"
+            label={t('alerts.level.upTo', { level: maxLevel })}
+            onPress={() => filter({ maxLevel: undefined })}
+          />
+        )}
+        <FilterChip
+          name={t('alerts.rule.any')}
+          value={ruleId && t('alerts.rule.named', { id: ruleId })}
+        >
+          {close => (
+            <RuleDialog ruleId={ruleId} onChange={filter} onClose={close} />
+          )}
+        </FilterChip>
+      </FilterBar>
+    </>
+  );
+};
+
+export default AlertControls;

@@ -1,0 +1,81 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAlertPages } from '../../hooks/useAlertPages';
+import { useListView, type ListOptions } from '../../hooks/useListView';
+import { usePreferences } from '../../hooks/usePreferences';
+import type { Alert } from '../../types/alert';
+import LiveList from '../LiveList';
+import { emptyPanel } from '../views/emptyPanel';
+import SortButton from '../views/SortButton';
+import ViewFrame, { type Placement } from '../views/ViewFrame';
+import AlertControls from './AlertControls';
+import AlertNotices from './AlertNotices';
+import AlertRow from './AlertRow';
+
+const SORTS = [
+  { field: 'time', dir: 'desc' },
+  { field: 'level', dir: 'desc' },
+] as const;
+
+const keyOf = ({ index, docId }: Alert) => `${index}/${docId}`;
+const rowOf = ({ item }: { item: Alert }) => <AlertRow alert={item} />;
+
+const AlertList: React.FC<ListOptions<'alerts'> & Placement> = props => {
+  const { t } = useTranslation();
+  const { defaultRange } = usePreferences();
+  const control = useListView(
+    { screen: 'alerts', filters: { range: defaultRange }, sort: SORTS[0] },
+    props,
+  );
+  const alerts = useAlertPages(control, props.onRefresh);
+  const total = alerts.firstPage?.total;
+
+  const { filters, sort } = control.view;
+  const { range, window, minLevel, maxLevel, agentId, ruleId, text } = filters;
+  const narrowed =
+    minLevel ||
+    maxLevel !== undefined ||
+    (agentId && !control.hostFixed) ||
+    ruleId ||
+    text;
+  const clear = () => control.replaceFilters({ range, window });
+
+  return (
+    <ViewFrame
+      placement={props}
+      control={control}
+      live={alerts}
+      count={
+        total === undefined ? undefined : t('alerts.total', { count: total })
+      }
+      sortButton={
+        <SortButton
+          starts={SORTS}
+          words={t('alerts.sort', { returnObjects: true })}
+          sort={sort}
+          onChange={control.sortBy}
+        />
+      }
+    >
+      {top => (
+        <LiveList
+          live={alerts}
+          keyExtractor={keyOf}
+          renderItem={rowOf}
+          // Otherwise a refresh would put the newest alerts out of sight, above the rows showing.
+          maintainVisibleContentPosition={{ disabled: true }}
+          empty={emptyPanel(t, 'alerts', narrowed ? clear : undefined)}
+          header={
+            <>
+              {top}
+              <AlertControls control={control} />
+              <AlertNotices filters={filters} firstPage={alerts.firstPage} />
+            </>
+          }
+        />
+      )}
+    </ViewFrame>
+  );
+};
+
+export default AlertList;

@@ -1,0 +1,57 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { ALERT_BANDS, BAND_LEVELS } from '../../rules/severity';
+import type { AlertBand } from '../../types/alert';
+import ButtonRow from '../ui/ButtonRow';
+import Chip from '../ui/Chip';
+import SectionHeading from '../ui/SectionHeading';
+import Sheet from '../ui/Sheet';
+
+const LOWEST_FIRST = [...ALERT_BANDS].reverse();
+
+function levelsOf(band: AlertBand): number[] {
+  const { minLevel, maxLevel = minLevel } = BAND_LEVELS[band];
+  return Array.from(
+    { length: maxLevel - minLevel + 1 },
+    (_, step) => minLevel + step,
+  );
+}
+
+interface LevelSheetProps {
+  minLevel: number;
+  onPick(minLevel: number): void;
+  onClose(): void;
+}
+
+const LevelSheet: React.FC<LevelSheetProps> = ({
+  minLevel,
+  onPick,
+  onClose,
+}) => {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet title={t('alerts.level.title')} onClose={onClose}>
+      {LOWEST_FIRST.map(band => (
+        <React.Fragment key={band}>
+          <SectionHeading flush title={t(`common.severity.${band}`)} />
+          <ButtonRow>
+            {levelsOf(band).map(level => (
+              <Chip
+                key={level}
+                label={String(level)}
+                selected={level === minLevel}
+                onPress={() => {
+                  onPick(level);
+                  onClose();
+                }}
+              />
+            ))}
+          </ButtonRow>
+        </React.Fragment>
+      ))}
+    </Sheet>
+  );
+};
+
+export default LevelSheet;

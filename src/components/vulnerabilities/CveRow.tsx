@@ -1,0 +1,41 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpen } from '../../hooks/useOpen';
+import { formatScore } from '../../localization/formatScore';
+import type { Cve, CveGroup } from '../../types/vulnerability';
+import { dotted } from '../../utils/format';
+import SeverityPill from '../SeverityPill';
+import ReviewableRow from './ReviewableRow';
+
+const CveRow: React.FC<{ cve: Cve | CveGroup; reviewed?: boolean }> = ({
+  cve,
+  reviewed,
+}) => {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const { cveId, severity, score } = cve;
+
+  return (
+    <ReviewableRow
+      testID="cve-row"
+      glyph="bug-outline"
+      title={cveId}
+      badge={<SeverityPill severity={severity} />}
+      detail={formatScore(t, score)}
+      counts={
+        'packages' in cve
+          ? dotted(
+              t('vulnerabilities.count.package', {
+                count: cve.packages.length,
+              }),
+              t('vulnerabilities.count.host', { count: cve.hostCount }),
+            )
+          : undefined
+      }
+      reviewed={reviewed}
+      onPress={() => open.detail('Cve', { cveId })}
+    />
+  );
+};
+
+export default React.memo(CveRow);

@@ -1,0 +1,11 @@
+import React from 'react';
+import type { HostListProps } from '../views/ViewFrame';
+import VulnList from './VulnList';
+
+const HostVulnerabilities: React.FC<HostListProps> = ({
+  agentId,
+  agentName,
+  ...placement
+}) => <VulnList {...placement} host={{ agentId, agentName }} />;
+
+export default HostVulnerabilities;

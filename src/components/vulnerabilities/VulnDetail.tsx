@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Live } from '../../hooks/useLive';
+import { usePaged, type Paged } from '../../hooks/usePaged';
+import { useReviewed } from '../../hooks/useReviewed';
+import { useAffectedHostsInfiniteQuery } from '../../store/vulnerabilitiesApi';
+import type {
+  AffectedHost,
+  Cve,
+  PackageKey,
+  VulnGroup,
+} from '../../types/vulnerability';
+import LiveList from '../LiveList';
+import RefreshButton from '../RefreshButton';
+import Page from '../ui/Page';
+import UnderlineTabs from '../ui/UnderlineTabs';
+import AffectedHostRow from './AffectedHostRow';
+import CveRow from './CveRow';
+import PackageRow from './PackageRow';
+
+type Member = Cve | PackageKey | AffectedHost;
+
+interface VulnDetailProps {
+  title: string;
+  subject: { key: PackageKey } | { cveId: string };
+  /** Its data is null when the subject is no longer reported. */
+  summary: Live<VulnGroup | null>;
+  /** A package's CVEs, or a CVE's packages. */
+  members: Paged<Member>;
+  header: React.ReactNode;
+}
+
+const NO_MEMBERS: Member[] = [];
+
+/** The screen of a package group or of a CVE: its facts, then its members or its hosts. */
+const VulnDetail: React.FC<VulnDetailProps> = ({
+  title,
+  subject,
+  summary,
+  members,
+  header,
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isReviewed = useReviewed();
+  const hosts = usePaged(useAffectedHostsInfiniteQuery(subject));
+  const [tab, setTab] = useState<'members' | 'hosts'>('members');
+  const kind = 'key' in subject ? 'group' : 'cve';
+  const whole = summary.data;
+
+  // Rows wait for the summary, whose counts head them.
+  const rows: Paged<Member> = whole
+    ? { members, hosts }[tab]
+    : { ...summary, data: whole === null ? NO_MEMBERS : undefined };
+  const live = {
+    ...rows,
+    failure: rows.failure ?? summary.failure,
+    fetching: rows.fetching || summary.fetching,
+    refresh: () => [summary, members, hosts].forEach(part => part.refresh()),
+  };
+
+  const tabsOf = (group: VulnGroup) => [
+    {
+      key: 'members' as const,
+      label:
+        group.by === 'package'
+          ? t('vulnerabilities.count.cve', { count: group.cveCount })
+          : t('vulnerabilities.count.package', {
+              count: group.packages.length,
+            }),
+    },
+    {
+      key: 'hosts' as const,
+      label: t('vulnerabilities.count.affected', { count: group.hostCount }),
+    },
+  ];
+
+  function rowOf({ item }: { item: Member }) {
+    if ('cveId' in item) {
+      return <CveRow cve={item} />;
+    }
+    return 'id' in item ? (
+      <AffectedHostRow host={item} />
+    ) : (
+      <PackageRow group={item} reviewed={isReviewed?.([item])} />
+    );
+  }
+
+  return (
+    <Page
+      title={title}
+      onBack={navigation.goBack}
+      actions={<RefreshButton live={live} />}
+    >
+      <LiveList
+        live={live}
+        renderItem={rowOf}
+        empty={{
+          glyph: 'shield-check-outline',
+          title: t(`vulnerabilities.${kind}.goneTitle`),
+          body: t(`vulnerabilities.${kind}.goneBody`),
+        }}
+        header={
+          <>
+            {header}
+            {whole && (
+              <UnderlineTabs<typeof tab>
+                tabs={tabsOf(whole)}
+                selected={tab}
+                onSelect={setTab}
+              />
+            )}
+          </>
+        }
+      />
+    </Page>
+  );
+};
+
+export default VulnDetail;

@@ -1,0 +1,110 @@
+import React, { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListView, type ListOptions } from '../../hooks/useListView';
+import { useReviewCheck } from '../../hooks/useReviewCheck';
+import { useReviewed } from '../../hooks/useReviewed';
+import { useVulnPages } from '../../hooks/useVulnPages';
+import { packageRefKey } from '../../rules/packageKey';
+import { packagesIn } from '../../rules/reviewedRows';
+import type { VulnGroup } from '../../types/vulnerability';
+import LiveList from '../LiveList';
+import Notice from '../ui/Notice';
+import { emptyPanel } from '../views/emptyPanel';
+import SortButton from '../views/SortButton';
+import ViewFrame, { type Placement } from '../views/ViewFrame';
+import CveRow from './CveRow';
+import PackageRow from './PackageRow';
+import VulnControls from './VulnControls';
+
+const SORTS = [
+  { field: 'severity', dir: 'desc' },
+  { field: 'name', dir: 'asc' },
+] as const;
+
+const keyOf = (row: VulnGroup) =>
+  row.by === 'package' ? packageRefKey(row.key) : row.cveId;
+
+const VulnList: React.FC<ListOptions<'vulns'> & Placement> = props => {
+  const { t } = useTranslation();
+  const control = useListView(
+    { screen: 'vulns', filters: { by: 'package' }, sort: SORTS[0] },
+    props,
+  );
+  const pages = useVulnPages(control.view);
+  const check = useReviewCheck();
+  const isReviewed = useReviewed();
+  const live = {
+    ...pages,
+    refresh() {
+      pages.refresh();
+      check.refresh();
+      props.onRefresh?.();
+    },
+  };
+
+  const { by, severity, agentId, review } = control.view.filters;
+  const narrowed = severity || (agentId && !control.hostFixed) || review;
+  const clear = () => control.replaceFilters({ by });
+  const countOf = ({ length }: VulnGroup[]) =>
+    pages.more
+      ? t(`vulnerabilities.atLeast.${by}`, { amount: length })
+      : t(`vulnerabilities.count.${by}`, { count: length });
+
+  const rowOf = useCallback(
+    ({ item }: { item: VulnGroup }) => {
+      const reviewed = isReviewed?.(packagesIn(item));
+      return item.by === 'package' ? (
+        <PackageRow group={item.key} tally={item} reviewed={reviewed} />
+      ) : (
+        <CveRow cve={item} reviewed={reviewed} />
+      );
+    },
+    [isReviewed],
+  );
+
+  return (
+    <ViewFrame
+      placement={props}
+      control={control}
+      live={live}
+      count={pages.data && countOf(pages.data)}
+      sortButton={
+        <SortButton
+          starts={SORTS}
+          words={t('vulnerabilities.sort', { returnObjects: true })}
+          sort={control.view.sort}
+          onChange={control.sortBy}
+        />
+      }
+    >
+      {top => (
+        <LiveList
+          live={live}
+          keyExtractor={keyOf}
+          renderItem={rowOf}
+          empty={emptyPanel(t, 'vulnerabilities', narrowed ? clear : undefined)}
+          header={
+            <>
+              {top}
+              <VulnControls control={control} />
+              {check.failure && pages.data && !pages.failure && (
+                <Notice
+                  inset
+                  tone="caution"
+                  glyph="alert-outline"
+                  title={t('vulnerabilities.checkFailed.title')}
+                  body={t('vulnerabilities.checkFailed.body')}
+                  actions={[
+                    { label: t('common.retry'), onPress: check.refresh },
+                  ]}
+                />
+              )}
+            </>
+          }
+        />
+      )}
+    </ViewFrame>
+  );
+};
+
+export default VulnList;

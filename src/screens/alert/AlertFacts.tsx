@@ -1,0 +1,32 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import FactRow from '../../components/ui/FactRow';
+import { useOpen } from '../../hooks/useOpen';
+import type { AlertDetail } from '../../types/alert';
+import { dotted, formatExact } from '../../utils/format';
+
+const AlertFacts: React.FC<{ alert: AlertDetail }> = ({ alert }) => {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const { timestamp, ruleId, level, groups, agentId, agentName } = alert;
+
+  return (
+    <>
+      <FactRow label={t('alerts.detail.time')} value={formatExact(timestamp)} />
+      <FactRow
+        label={t('alerts.detail.agent')}
+        value={dotted(agentName, agentId)}
+        onOpen={
+          agentId
+            ? () => open.detail('Host', { id: agentId, name: agentName })
+            : undefined
+        }
+      />
+      <FactRow label={t('alerts.rule.label')} value={ruleId} />
+      <FactRow label={t('alerts.detail.level')} value={String(level)} />
+      <FactRow label={t('alerts.detail.groups')} value={groups.join(', ')} />
+    </>
+  );
+};
+
+export default AlertFacts;

@@ -1,0 +1,54 @@
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import DetailBlock from '../../components/DetailBlock';
+import SeverityPill from '../../components/SeverityPill';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import ButtonRow from '../../components/ui/ButtonRow';
+import Pill from '../../components/ui/Pill';
+import { useReviewed } from '../../hooks/useReviewed';
+import { formatScore } from '../../localization/formatScore';
+import type { CveDetail } from '../../types/vulnerability';
+import { excerpt } from '../../utils/excerpt';
+
+/** A kernel CVE's description can hold a whole stack trace. */
+const OPENING_LENGTH = 400;
+
+const CveFacts: React.FC<{ cve: CveDetail }> = ({ cve }) => {
+  const { t } = useTranslation();
+  const reviewed = useReviewed()?.(cve.packages);
+  const [unfolded, setUnfolded] = useState(false);
+  const { severity, score, description = '' } = cve;
+  const shown = unfolded ? description : excerpt(description, OPENING_LENGTH);
+
+  return (
+    <DetailBlock>
+      <ButtonRow>
+        <SeverityPill severity={severity} />
+        <AppText weight="medium">{formatScore(t, score)}</AppText>
+        {reviewed && (
+          <Pill
+            tone="good"
+            glyph="check"
+            label={t('vulnerabilities.review.reviewed')}
+          />
+        )}
+      </ButtonRow>
+      {shown ? <AppText selectable>{shown}</AppText> : null}
+      {shown !== description && (
+        <Button
+          look="bare"
+          label={t('vulnerabilities.cve.readAll')}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+      {reviewed === false && (
+        <AppText kind="detail" tone="muted">
+          {t('vulnerabilities.cve.reviewHint')}
+        </AppText>
+      )}
+    </DetailBlock>
+  );
+};
+
+export default CveFacts;

@@ -1,0 +1,50 @@
+import { isToday } from 'date-fns/isToday';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import Notice from '../../components/ui/Notice';
+import type { Mark } from '../../components/ui/Pill';
+import { noonOf } from '../../rules/days';
+import { useLastGroupHistoryQuery } from '../../store/historyApi';
+import type { PackageGroup } from '../../types/vulnerability';
+import { formatDay } from '../../utils/format';
+
+const MARKS = {
+  more: { tone: 'caution', glyph: 'trending-up' },
+  fewer: { tone: 'good', glyph: 'trending-down' },
+  same: { tone: 'muted', glyph: 'trending-neutral' },
+} satisfies Record<string, Mark>;
+
+/** How the group's CVE count differs from its last history row, if it has one. */
+const GroupChange: React.FC<{ group: PackageGroup }> = ({ group }) => {
+  const { t } = useTranslation();
+  const { currentData: last } = useLastGroupHistoryQuery(group.key);
+  if (!last) {
+    return null;
+  }
+
+  const gained = group.cveCount - last.cveCount;
+  const direction = gained > 0 ? 'more' : 'fewer';
+  const day = noonOf(last.date);
+  const when = isToday(day)
+    ? t('vulnerabilities.change.today')
+    : t('vulnerabilities.change.day', { day: formatDay(day) });
+
+  return gained === 0 ? (
+    <Notice
+      inset
+      {...MARKS.same}
+      title={t('vulnerabilities.change.same', { when })}
+    />
+  ) : (
+    <Notice
+      inset
+      {...MARKS[direction]}
+      title={t(`vulnerabilities.change.${direction}`, {
+        count: Math.abs(gained),
+        when,
+      })}
+    />
+  );
+};
+
+export default GroupChange;
