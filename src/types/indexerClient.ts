@@ -60,6 +60,8 @@ export interface AlertReads {
 export interface VulnerabilityReads {
   /** Findings: one CVE in one installed package on one host. */
   findingCounts(signal?: AbortSignal): Promise<Record<Severity, number>>;
+  /** The latest detection of any finding, on the manager's clock; undefined when there is none. */
+  newestFindingAt(signal?: AbortSignal): Promise<number | undefined>;
   /** Up to 50 groups at a time, with exact counts. Only the last page can be empty. */
   searchVulns(
     filter: VulnFilter,

@@ -110,7 +110,7 @@ const FORMS: Record<string, QuerySchema> = {
       v.pipe(
         v.string(),
         v.maxLength(1000),
-        v.regex(/^\.\*(?:\[[^\]\\^-]+\]|\\[^a-zA-Z])+\.\*$/u),
+        v.regex(/^\.\*(?:\[[^\]\\^-]+\]|\\[^a-zA-Z]| \+)+\.\*$/u),
       ),
     ),
     ([field, pattern]) => {

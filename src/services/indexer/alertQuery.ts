@@ -37,7 +37,10 @@ function mentions(text: string, insideDescriptions: boolean): Clause {
     },
   };
   // A description is indexed as one value, so only a pattern finds words inside it.
-  const pattern = `.*${Array.from(text, literal).join('')}.*`;
+  const words = text
+    .split(/ +/)
+    .map(word => Array.from(word, literal).join(''));
+  const pattern = `.*${words.join(' +')}.*`;
   return insideDescriptions
     ? either([whole, { regexp: { [ALERT.description]: pattern } }])
     : whole;

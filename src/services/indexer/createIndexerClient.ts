@@ -8,7 +8,7 @@ import { readAlert } from './alertRecord';
 import { readAlertCounts, readNewestTime, readTopHosts } from './alertTotals';
 import { createApi, type IndexerAccess } from './api';
 import { readCve } from './cveGroups';
-import { readFindingCounts } from './findingTotals';
+import { readFindingCounts, readNewestDetection } from './findingTotals';
 import {
   readAffectedHosts,
   readGroupCves,
@@ -61,6 +61,7 @@ export function createIndexerClient(access: IndexerAccess): IndexerClient {
       readUnseenAlerts(alerts(signal), filter, wanted),
 
     findingCounts: signal => readFindingCounts(findings(signal)),
+    newestFindingAt: signal => readNewestDetection(findings(signal)),
     searchVulns: (filter, from, signal) =>
       readVulnPage(findings(signal), filter, from),
     packageGroup: (key, signal) => readPackageGroup(findings(signal), key),

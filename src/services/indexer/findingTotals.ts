@@ -3,7 +3,14 @@ import type { Severity } from '../../types/vulnerability';
 import type { Search } from './api';
 import { SEVERITY_WORDS } from './findingQuery';
 import { TOTAL } from './hits';
-import { aggregation, bucketsOf, ofAllMatches, together } from './measures';
+import {
+  aggregation,
+  bucketsOf,
+  extreme,
+  measureAll,
+  ofAllMatches,
+  together,
+} from './measures';
 import { FINDING } from './names';
 
 const PER_SEVERITY = aggregation(
@@ -12,6 +19,9 @@ const PER_SEVERITY = aggregation(
   ['buckets'],
   bucketsOf(v.object({ key: v.string(), doc_count: v.number() })),
 );
+
+export const readNewestDetection = (search: Search) =>
+  measureAll(search, extreme('max', FINDING.detectedAt));
 
 export async function readFindingCounts(
   search: Search,
