@@ -66,8 +66,12 @@ export async function openDataset(url: string, name: string) {
   );
   await each([...own], 'POST', '/_open');
 
-  async function create(index: string, { settings, mappings }: IndexLayout) {
-    await call('PUT', `/${index}`, {
+  async function create(
+    index: string,
+    { settings, mappings }: IndexLayout,
+    query = '',
+  ) {
+    await call('PUT', `/${index}${query}`, {
       settings: { 'index.number_of_replicas': 0, ...settings },
       mappings: { ...mappings, _meta: { bartizanDataset: name } },
     });

@@ -1,0 +1,155 @@
+import { alertDocument } from '../../../dev/environment/alerts';
+import { openDataset } from '../../../dev/opensearch/dataset';
+import { windowEndingAt } from '../../../src/rules/timeRange';
+import { finding } from '../findingsUnderTest';
+import {
+  failureOf,
+  indexerUnderTest,
+  NOW,
+  REAL_URL,
+} from '../indexerUnderTest';
+import { alertRow, findingRow } from '../tallies';
+
+const DOCUMENTS = {
+  alerts: alertDocument({ timestamp: NOW - 1000 }),
+  vulnerabilities: finding(),
+};
+const window = windowEndingAt(NOW, '24h');
+const row = alertRow(DOCUMENTS.alerts);
+const { key, cveId } = findingRow(DOCUMENTS.vulnerabilities);
+const sort = { field: 'severity', dir: 'desc' };
+
+const READS = {
+  alerts: {
+    holds: ['alerts'],
+    alertCounts: [window],
+    newestAlertAt: [],
+    topHosts: [window],
+    searchAlerts: [{ window }, { field: 'time', dir: 'desc' }],
+    alert: [row],
+    alertPairs: [{ window }],
+    unseenAlerts: [{ window }, { pairs: [row], knownIds: [], limit: 5 }],
+  },
+  vulnerabilities: {
+    holds: ['vulnerabilities'],
+    newestFindingAt: [],
+    findingCounts: [],
+    searchVulns: [{ by: 'package', sort }],
+    packageGroup: [key],
+    packageCves: [key],
+    cve: [cveId],
+    affectedHosts: [{ key }],
+    hostNames: [[key], 10],
+    severeGroups: ['High'],
+    groupStamps: [[key]],
+    groupCves: [key],
+  },
+};
+
+const indexer = indexerUnderTest();
+beforeEach(async () => {
+  await indexer.load({
+    alerts: [DOCUMENTS.alerts],
+    findings: [DOCUMENTS.vulnerabilities],
+  });
+});
+
+async function expectFailures(subject, methods, expected) {
+  for (const method of methods) {
+    const failure = await failureOf(
+      indexer.client[method](...READS[subject][method]),
+    );
+    expect({ method, ...failure }).toEqual({
+      method,
+      endpoint: 'indexer',
+      ...expected,
+    });
+  }
+}
+
+test('a sound cluster is recognised, is green and holds data', async () => {
+  await indexer.client.identify();
+  expect(await indexer.client.health()).toEqual({
+    status: 'green',
+    dataNodes: 1,
+  });
+  expect(await indexer.client.holds('alerts')).toBe(true);
+  expect(await indexer.client.holds('vulnerabilities')).toBe(true);
+});
+
+test('empty indices are zero', async () => {
+  await indexer.remove(Object.values(DOCUMENTS));
+
+  expect(await indexer.client.holds('alerts')).toBe(false);
+  expect(await indexer.client.newestAlertAt()).toBeUndefined();
+  expect(await indexer.client.newestFindingAt()).toBeUndefined();
+  expect(await indexer.client.searchVulns({ by: 'cve', sort })).toEqual({
+    items: [],
+  });
+  expect(Object.values(await indexer.client.findingCounts())).toEqual([
+    0, 0, 0, 0, 0,
+  ]);
+});
+
+describe.each(Object.keys(READS))('every read of %s', subject => {
+  const methods = Object.keys(READS[subject]);
+
+  test('fails when the index is missing', async () => {
+    await indexer.dropIndex(subject);
+    await expectFailures(subject, methods, { kind: 'missingIndex', subject });
+  });
+
+  test('fails when a shard is lost', async () => {
+    await indexer.loseShard(subject);
+    await expectFailures(subject, methods, { kind: 'partialResult' });
+    expect((await indexer.client.health()).status).toBe('red');
+  });
+});
+
+test.each([
+  ['alerts', ['topHosts', 'alertPairs']],
+  ['vulnerabilities', Object.keys(READS.vulnerabilities).slice(2)],
+])(
+  'an index of %s made without its template fails whatever groups them',
+  async (subject, methods) => {
+    await indexer.addWithoutTemplate(DOCUMENTS[subject]);
+    await expectFailures(subject, methods, { kind: 'partialResult' });
+  },
+);
+
+// The stand-in has no mappings, and nothing to protect from the seeder.
+if (REAL_URL) {
+  test('alerts in an index made without its template are still counted and found', async () => {
+    await indexer.addWithoutTemplate({ ...DOCUMENTS.alerts, _id: 'bare' });
+    const filter = {
+      window,
+      text: 'login refused',
+      agentId: row.agentId,
+      ruleId: row.ruleId,
+    };
+
+    expect((await indexer.client.alertCounts(window)).Low).toBe(2);
+    expect(
+      (
+        await indexer.client.searchAlerts(filter, {
+          field: 'level',
+          dir: 'desc',
+        })
+      ).items,
+    ).toHaveLength(2);
+  });
+
+  test('seeding refuses a cluster with a Wazuh index that it did not make', async () => {
+    const { call } = await openDataset(REAL_URL, 'suite');
+    const path = '/wazuh-alerts-4.x-2020.01.01';
+    await call('PUT', path, {});
+    try {
+      await expect(openDataset(REAL_URL, 'another')).rejects.toThrow(
+        'Nothing was seeded',
+      );
+      expect(await indexer.client.holds('alerts')).toBe(true);
+    } finally {
+      await call('DELETE', path);
+    }
+  });
+}
