@@ -1,6 +1,89 @@
 import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import FailureNotice from '../../components/FailureNotice';
+import RefreshButton from '../../components/RefreshButton';
 import Page from '../../components/ui/Page';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useInboxRefresh } from '../../hooks/useInboxRefresh';
+import { usePreferences } from '../../hooks/usePreferences';
+import { dayKeyOf } from '../../rules/days';
+import { GUTTER, space } from '../../styles/tokens';
+import { formatMoment } from '../../utils/format';
+import CountTile from './CountTile';
+import HealthCard from './HealthCard';
+import HistoryNotSaved from './HistoryNotSaved';
+import TileRow from './TileRow';
+import TrendCard from './TrendCard';
+import { useCounts } from './useCounts';
+import { useHistoryWriter } from './useHistoryWriter';
+import { useLastUpdate } from './useLastUpdate';
+import { useTiles } from './useTiles';
 
-const DashboardScreen: React.FC = () => <Page title="Dashboard" />;
+const DashboardScreen: React.FC = () => {
+  const { t } = useTranslation();
+  const { defaultRange: range } = usePreferences();
+  const tiles = useTiles(range);
+  const all = Object.values(tiles);
+  const counts = useCounts(tiles, range);
+  const inbox = useInboxRefresh();
+  const notSaved = useHistoryWriter(tiles);
+  const updatedAt = useLastUpdate(all);
+
+  const refresh = () => [...all, inbox].forEach(one => one.refresh());
+  const live = { refresh, fetching: all.some(({ fetching }) => fetching) };
+  const { failure } = tiles.daemons;
+  const offline = failure?.kind === 'offline' ? failure : undefined;
+  const updated =
+    updatedAt === undefined
+      ? undefined
+      : t('dashboard.lastUpdated', { time: formatMoment(updatedAt) });
+
+  const countTile = (name: keyof typeof counts) => (
+    <CountTile
+      testID={`${name}-tile`}
+      title={t(`dashboard.${name}.title`, {
+        range: t(`common.rangeInWords.${range}`),
+      })}
+      tile={tiles[name]}
+      counts={counts[name]}
+      onRetry={refresh}
+    />
+  );
+
+  return (
+    <Page
+      title={t('common.tabs.Dashboard')}
+      subtitle={updated ?? t('dashboard.neverUpdated')}
+      actions={<RefreshButton live={live} />}
+    >
+      <ScrollView
+        refreshControl={usePullToRefresh(live)}
+        contentContainerStyle={styles.cards}
+      >
+        {offline && <FailureNotice failure={offline} onRetry={refresh} />}
+        {notSaved && <HistoryNotSaved failure={notSaved} onRetry={refresh} />}
+        <TileRow>
+          <HealthCard tiles={tiles} onRetry={refresh} />
+          {countTile('agents')}
+        </TileRow>
+        <TileRow>
+          {countTile('alerts')}
+          {countTile('findings')}
+        </TileRow>
+        <TrendCard today={dayKeyOf(Date.now())} note={offline && updated} />
+      </ScrollView>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  cards: {
+    gap: space(3),
+    paddingHorizontal: GUTTER,
+    paddingTop: space(1),
+    paddingBottom: GUTTER,
+  },
+});
 
 export default DashboardScreen;

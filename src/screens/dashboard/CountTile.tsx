@@ -1,0 +1,54 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import FailureNotice from '../../components/FailureNotice';
+import { space } from '../../styles/tokens';
+import { formatMoment } from '../../utils/format';
+import CountCell, { type Count } from './CountCell';
+import { TileCard } from './TileRow';
+import TimeNote from './TimeNote';
+import type { Tile } from './useTiles';
+
+interface CountTileProps {
+  title: string;
+  tile: Tile<unknown>;
+  counts: Count[];
+  onRetry(): void;
+  testID: string;
+}
+
+/** A card of counts, each of which opens what it counts. */
+const CountTile: React.FC<CountTileProps> = ({
+  tile: { data, failure, untold, oldSince },
+  counts,
+  onRetry,
+  ...card
+}) => {
+  const { t } = useTranslation();
+
+  return (
+    <TileCard {...card}>
+      <View style={styles.counts}>
+        {counts.map(count => (
+          <CountCell
+            key={count.label}
+            {...count}
+            loading={data === undefined && !failure}
+            old={oldSince !== undefined}
+          />
+        ))}
+      </View>
+      {oldSince !== undefined && (
+        <TimeNote text={t('dashboard.old', { time: formatMoment(oldSince) })} />
+      )}
+      {untold && <FailureNotice failure={untold} onRetry={onRetry} />}
+    </TileCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The cells' own padding is taken back, so that their text lines up with the heading.
+  counts: { flexDirection: 'row', flexWrap: 'wrap', margin: -space(1) },
+});
+
+export default CountTile;

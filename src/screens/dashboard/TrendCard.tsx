@@ -1,0 +1,118 @@
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import FailureNotice from '../../components/FailureNotice';
+import AppText from '../../components/ui/AppText';
+import ButtonRow from '../../components/ui/ButtonRow';
+import Card from '../../components/ui/Card';
+import Chip from '../../components/ui/Chip';
+import Glyph from '../../components/ui/Glyph';
+import GlyphButton from '../../components/ui/GlyphButton';
+import { daysBefore } from '../../rules/days';
+import { daysWith, TREND_DAYS, trendDays } from '../../rules/trend';
+import { queryFailure } from '../../store/fromWorkflow';
+import { useSnapshotsQuery } from '../../store/historyApi';
+import { space } from '../../styles/tokens';
+import type { DayKey } from '../../types/history';
+import TimeNote from './TimeNote';
+import TrendChart from './TrendChart';
+import TrendLegend from './TrendLegend';
+import { SERIES, TREND_SUBJECTS, type TrendSubject } from './trendSeries';
+import TrendTable from './TrendTable';
+
+interface TrendCardProps {
+  today: DayKey;
+  /** When the history was last updated, for as long as it cannot be. */
+  note?: string;
+}
+
+/** The last 30 days, from what this device has recorded. */
+const TrendCard: React.FC<TrendCardProps> = ({ today, note }) => {
+  const { t } = useTranslation();
+  const [subject, setSubject] = useState<TrendSubject>('alerts');
+  const [asTable, setAsTable] = useState(false);
+  const { data, error, refetch } = useSnapshotsQuery({
+    first: daysBefore(today, TREND_DAYS - 1),
+    last: today,
+  });
+  const days = trendDays(today, data ?? []);
+  const drawable = TREND_SUBJECTS.filter(
+    one => daysWith(days, SERIES[one]).length >= 2,
+  );
+
+  return (
+    <Card title={t('dashboard.trend.title')} testID="trend">
+      {error && (
+        <FailureNotice failure={queryFailure(error)} onRetry={refetch} />
+      )}
+      {drawable.length > 0 && (
+        <View
+          role="radiogroup"
+          aria-label={t('dashboard.trend.title')}
+          style={styles.choices}
+        >
+          <ButtonRow>
+            {TREND_SUBJECTS.map(one => (
+              <Chip
+                key={one}
+                label={t(`dashboard.trend.subject.${one}`)}
+                selected={one === subject}
+                onPress={() => setSubject(one)}
+              />
+            ))}
+          </ButtonRow>
+        </View>
+      )}
+      {drawable.includes(subject) ? (
+        <>
+          <TrendChart subject={subject} days={days} />
+          <View style={styles.foot}>
+            <View style={styles.key}>
+              <AppText kind="fine" weight="medium">
+                {t(`dashboard.trend.measure.${subject}`)}
+              </AppText>
+              <TrendLegend subject={subject} />
+            </View>
+            <GlyphButton
+              glyph="table"
+              tone="accent"
+              label={t('dashboard.trend.showTable')}
+              onPress={() => setAsTable(true)}
+            />
+          </View>
+        </>
+      ) : (
+        data && (
+          <View style={styles.empty}>
+            <Glyph name="chart-line" size={28} />
+            <AppText weight="bold" style={styles.centred}>
+              {t('dashboard.trend.empty.title')}
+            </AppText>
+            <AppText kind="detail" tone="muted" style={styles.centred}>
+              {t('dashboard.trend.empty.body')}
+            </AppText>
+          </View>
+        )
+      )}
+      {note ? <TimeNote text={note} /> : null}
+      {asTable && (
+        <TrendTable
+          subject={subject}
+          days={days}
+          onClose={() => setAsTable(false)}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  choices: { marginVertical: -space(1) },
+  foot: { flexDirection: 'row', alignItems: 'center', marginRight: -space(3) },
+  key: { flex: 1, gap: space(0.5) },
+  empty: { alignItems: 'center', gap: space(1), paddingVertical: space(4) },
+  centred: { maxWidth: space(75), textAlign: 'center' },
+});
+
+// The screen draws again as each tile arrives, and the chart need not.
+export default React.memo(TrendCard);

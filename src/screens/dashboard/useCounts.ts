@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { AGENT_MARKS } from '../../components/AgentStatusPill';
+import { SEVERITY_MARKS } from '../../components/SeverityPill';
+import type { Mark } from '../../components/ui/Pill';
+import { useOpen } from '../../hooks/useOpen';
+import { ALERT_BANDS, BAND_LEVELS, SEVERITIES } from '../../rules/severity';
+import type { AgentStatus } from '../../types/agent';
+import type { TimeRange } from '../../types/alert';
+import type { Severity } from '../../types/vulnerability';
+import type { Count } from './CountCell';
+import type { Tiles } from './useTiles';
+
+const STATUSES: AgentStatus[] = [
+  'active',
+  'disconnected',
+  'pending',
+  'never_connected',
+];
+
+/** Grey is kept for numbers that are zero, unknown or old. */
+const toneOf = ({ tone }: Mark) => (tone === 'muted' ? 'ink' : tone);
+
+/** Every count on the Dashboard, with the list that it opens. */
+export function useCounts(
+  { agents, alerts, findings, newestAlert }: Tiles,
+  range: TimeRange,
+): Record<'agents' | 'alerts' | 'findings', Count[]> {
+  const { t } = useTranslation();
+  const open = useOpen();
+
+  // Closed at the end, so that the list leaves out the alerts that arrived after the count.
+  const counted = alerts.data && {
+    from: alerts.data.window.from,
+    to: Math.max(alerts.data.window.to, newestAlert.data ?? 0),
+  };
+
+  function rated(severity: Severity, of: 'alerts' | 'findings') {
+    const label = t(`common.severity.${severity}`);
+    return {
+      label,
+      spoken: t(`dashboard.${of}.spoken`, { severity: label }),
+      tone: toneOf(SEVERITY_MARKS[severity]),
+    };
+  }
+
+  return {
+    agents: STATUSES.map(status => ({
+      label: t(`dashboard.agents.label.${status}`),
+      spoken: t(`dashboard.agents.spoken.${status}`),
+      tone: toneOf(AGENT_MARKS[status]),
+      amount: agents.data?.[status],
+      onPress: () => open.tab('Hosts', { preset: { status } }),
+    })),
+    alerts: ALERT_BANDS.map(band => ({
+      ...rated(band, 'alerts'),
+      amount: alerts.data?.counts[band],
+      onPress: () =>
+        open.tab('Alerts', {
+          preset: { ...BAND_LEVELS[band], range, window: counted },
+        }),
+    })),
+    findings: SEVERITIES.map(severity => ({
+      ...rated(severity, 'findings'),
+      amount: findings.data?.[severity],
+      onPress: () => open.tab('Vulnerabilities', { preset: { severity } }),
+    })),
+  };
+}

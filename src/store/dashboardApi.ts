@@ -1,0 +1,44 @@
+import { tallyAlerts } from '../services/workflows/tallyAlerts';
+import type { AgentCounts } from '../types/agent';
+import type { TimeRange } from '../types/alert';
+import type { AlertTally } from '../types/dashboard';
+import type { Daemon, IndexerHealth } from '../types/health';
+import type { Severity } from '../types/vulnerability';
+import { fromIndexer, fromManager, remoteApi } from './remoteApi';
+
+export const {
+  useDaemonsTileQuery,
+  useClusterTileQuery,
+  useNewestAlertTileQuery,
+  useAgentsTileQuery,
+  useAlertsTileQuery,
+  useFindingsTileQuery,
+} = remoteApi.injectEndpoints({
+  endpoints: build => ({
+    daemonsTile: build.query<Daemon[], void>({
+      queryFn: fromManager((manager, _, signal) =>
+        manager.daemonStatus(signal),
+      ),
+    }),
+    clusterTile: build.query<IndexerHealth, void>({
+      queryFn: fromIndexer((indexer, _, signal) => indexer.health(signal)),
+    }),
+    newestAlertTile: build.query<number | null, void>({
+      queryFn: fromIndexer(
+        async (indexer, _, signal) =>
+          (await indexer.newestAlertAt(signal)) ?? null,
+      ),
+    }),
+    agentsTile: build.query<AgentCounts, void>({
+      queryFn: fromManager((manager, _, signal) => manager.agentCounts(signal)),
+    }),
+    alertsTile: build.query<AlertTally, TimeRange>({
+      queryFn: fromIndexer(tallyAlerts),
+    }),
+    findingsTile: build.query<Record<Severity, number>, void>({
+      queryFn: fromIndexer((indexer, _, signal) =>
+        indexer.findingCounts(signal),
+      ),
+    }),
+  }),
+});
