@@ -37,7 +37,6 @@ const TabButton: React.FC<TabButtonProps> = ({
     <Tappable
       role="tab"
       testID={`tab-${home}`}
-      aria-label={label}
       aria-selected={selected}
       accessibilityHint={
         count > 0 ? t('common.openItems', { amount: count }) : undefined
@@ -49,7 +48,7 @@ const TabButton: React.FC<TabButtonProps> = ({
         roomy && selected && styles.selected,
       ]}
     >
-      <View>
+      <View aria-hidden>
         <Glyph
           name={HOMES[home][selected ? 'selectedGlyph' : 'glyph']}
           tone={tone}
