@@ -10,7 +10,8 @@ const HOURS: Record<TimeRange, number> = {
   '30d': 30 * 24,
 };
 
-export const windowEndingAt = (to: number, range: TimeRange): TimeWindow => ({
-  from: to - hoursToMilliseconds(HOURS[range]),
-  to,
+export const windowEndingAt = (now: number, range: TimeRange): TimeWindow => ({
+  from: now - hoursToMilliseconds(HOURS[range]),
+  to: now,
+  endsNow: true,
 });
