@@ -50,22 +50,7 @@ const ConnectionForm: React.FC<ConnectionFormProps> = ({
   const [blocker] = blockingSave(setup, saved, tests.passed);
   const { isDirty } = form.formState;
 
-  // The view follows the test: the manager's steps, then the indexer's unless those passed too.
-  const reveal = useReveal();
-  useWhen(tests.reports.manager?.running === true, () =>
-    reveal.show('manager'),
-  );
-  useWhen(tests.reports.manager?.failure !== undefined, () =>
-    reveal.show('manager'),
-  );
-  useWhen(
-    tests.passed.includes('manager') && !testing,
-    () => blocker && reveal.show(blocker),
-  );
-  useWhen(tests.passed.includes('manager') && testing, () =>
-    reveal.show('indexer'),
-  );
-  useWhen(addIndexer, () => reveal.show('indexer'));
+  const reveal = useReveal(tests.reports, addIndexer);
 
   async function save() {
     setStage('saving');
