@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { waysIn, type Means } from '../rules/lock';
+import { waysIn, type Means } from '../rules/waysIn';
 import { promptOwner } from '../store/lockSlice';
 import type { Biometrics } from '../types/device';
 import { useRuntime } from './useRuntime';

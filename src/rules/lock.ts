@@ -1,7 +1,6 @@
-import type { BiometricState, Presence, PromptOutcome } from '../types/device';
+import type { Presence, PromptOutcome } from '../types/device';
 
 export const LOCK_AFTER_MS = 60_000;
-const FAILURES_BEFORE_PASSCODE = 3;
 
 export interface Lock {
   /** Unknown until the preferences have been read. */
@@ -82,66 +81,4 @@ export function afterPrompt(
     on: lock.on,
     away: lock.away && { ...lock.away, since: now },
   };
-}
-
-/** What the device has for telling its owner from anyone else. */
-export interface Means {
-  biometrics: BiometricState;
-  hasPasscode: boolean;
-}
-
-export interface WaysIn {
-  situation: 'usual' | 'missed' | 'lockedOut' | 'removed' | 'noPasscode';
-  biometrics: boolean;
-  passcode: boolean;
-}
-
-export function waysIn(
-  { biometrics, hasPasscode }: Means,
-  misses: PromptOutcome[],
-): WaysIn {
-  if (biometrics === 'notEnrolled' || biometrics === 'unsupported') {
-    return {
-      situation: hasPasscode ? 'removed' : 'noPasscode',
-      biometrics: false,
-      passcode: hasPasscode,
-    };
-  }
-  // Android tells of a lockout only through a prompt, and may end it by itself.
-  if (biometrics === 'lockedOut' || misses.includes('lockedOut')) {
-    return {
-      situation: 'lockedOut',
-      biometrics: biometrics === 'ready' || !hasPasscode,
-      passcode: hasPasscode,
-    };
-  }
-  return {
-    situation: misses.length > 0 ? 'missed' : 'usual',
-    biometrics: true,
-    passcode: hasPasscode && misses.length >= FAILURES_BEFORE_PASSCODE,
-  };
-}
-
-interface LockSwitch {
-  note: 'usual' | 'notEnrolled' | 'lockedOut' | 'passcodeOnly' | 'noPasscode';
-  movable: boolean;
-}
-
-/** The lock's switch in Settings. A device that cannot use the lock has none, unless it is already on. */
-export function lockSwitch(
-  on: boolean,
-  { biometrics, hasPasscode }: Means,
-): LockSwitch | undefined {
-  if (biometrics === 'ready') {
-    return { note: 'usual', movable: true };
-  }
-  if (on) {
-    return {
-      note: hasPasscode ? 'passcodeOnly' : 'noPasscode',
-      movable: hasPasscode,
-    };
-  }
-  return biometrics === 'unsupported'
-    ? undefined
-    : { note: biometrics, movable: false };
 }

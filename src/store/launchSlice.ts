@@ -27,9 +27,10 @@ export const launch = createAsyncThunk<
   try {
     if (reset) {
       await resetDefaults(extra).finally(() => {
+        dispatch(storeCleared());
+        // These come last, because they also register each API's middleware in the new state.
         dispatch(localApi.util.resetApiState());
         dispatch(remoteApi.util.resetApiState());
-        dispatch(storeCleared());
       });
     }
     await startUp(extra);

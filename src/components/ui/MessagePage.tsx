@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: '100%',
     maxWidth: space(100),
-    gap: space(6),
+    gap: space(5),
     padding: space(6),
   },
   message: { gap: space(2) },
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
   },
   text: { textAlign: 'center' },
-  body: { minHeight: space(10) },
+  body: { minHeight: space(15) },
   buttons: { gap: space(3), minHeight: space(25) },
 });
 

@@ -8,7 +8,8 @@ import {
   useChangePreferences,
   usePreferences,
 } from '../../hooks/usePreferences';
-import { LOCK_AFTER_MS, lockSwitch } from '../../rules/lock';
+import { LOCK_AFTER_MS } from '../../rules/lock';
+import { lockSwitch } from '../../rules/waysIn';
 
 const LockCard: React.FC = () => {
   const { t } = useTranslation();

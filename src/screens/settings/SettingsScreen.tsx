@@ -1,11 +1,15 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Column from '../../components/ui/Column';
 import Page from '../../components/ui/Page';
+import { COLUMN_WIDTH } from '../../styles/tokens';
 import type { ScreenProps } from '../../types/routes';
 import AboutCard from './AboutCard';
 import AppearanceCard from './AppearanceCard';
+import ConnectionCard from './ConnectionCard';
 import InboxCard from './InboxCard';
+import InsecureBanner from './InsecureBanner';
 import LockCard from './LockCard';
 import SavedViewsCard from './SavedViewsCard';
 import StoredDataCard from './StoredDataCard';
@@ -16,7 +20,11 @@ const SettingsScreen: React.FC<ScreenProps<'Settings'>> = () => {
 
   return (
     <Page title={t('common.tabs.Settings')} narrow>
+      <View style={styles.banner}>
+        <InsecureBanner />
+      </View>
       <Column>
+        <ConnectionCard />
         <TimeRangeCard />
         <InboxCard />
         <AppearanceCard />
@@ -28,5 +36,9 @@ const SettingsScreen: React.FC<ScreenProps<'Settings'>> = () => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({
+  banner: { alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+});
 
 export default SettingsScreen;
