@@ -1,8 +1,12 @@
 import type { Alert, AlertPair, AlertRef } from '../types/alert';
 import type { InboxFacts } from '../types/inbox';
 import type { PackageKey, Severity } from '../types/vulnerability';
+import { excerpt } from '../utils/excerpt';
 import { packageRefKey } from './packageKey';
 import { bandOf } from './severity';
+
+/** A description can quote an event's values, which have no limit. */
+const LONGEST_TITLE = 200;
 
 export const pairRowKey = ({ ruleId, agentId }: AlertPair): string =>
   JSON.stringify([ruleId, agentId]);
@@ -13,7 +17,7 @@ export function alertFacts(alert: Alert): InboxFacts {
   return {
     kind: 'alert',
     refKey: docId,
-    title: alert.description ?? '',
+    title: excerpt(alert.description ?? '', LONGEST_TITLE),
     severity: bandOf(level),
     subject: { alert: { docId, index }, ruleId, level, host },
     rowKey: pairRowKey(alert),

@@ -1,6 +1,8 @@
 import React from 'react';
 import { alertFacts, unreadAlertFacts } from '../../rules/inboxFacts';
+import { useStandingQuery } from '../../store/inboxApi';
 import type { Alert, AlertRef } from '../../types/alert';
+import AppText from '../ui/AppText';
 import ReviewActions from './ReviewActions';
 
 interface AlertReviewActionsProps {
@@ -9,15 +11,30 @@ interface AlertReviewActionsProps {
   alert?: Alert;
 }
 
+/** Without the alert, the title that the Inbox has kept says what the actions apply to. */
 const AlertReviewActions: React.FC<AlertReviewActionsProps> = ({
   alertRef,
   alert,
-}) => (
-  <ReviewActions
-    factsAt={now =>
-      alert ? alertFacts(alert) : unreadAlertFacts(alertRef, now)
-    }
-  />
-);
+}) => {
+  const { currentData: kept } = useStandingQuery({
+    kind: 'alert',
+    refKey: alertRef.docId,
+  });
+
+  return (
+    <>
+      {!alert && kept?.title ? (
+        <AppText kind="heading" role="heading" selectable>
+          {kept.title}
+        </AppText>
+      ) : null}
+      <ReviewActions
+        factsAt={now =>
+          alert ? alertFacts(alert) : unreadAlertFacts(alertRef, now)
+        }
+      />
+    </>
+  );
+};
 
 export default AlertReviewActions;

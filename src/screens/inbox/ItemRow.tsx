@@ -40,7 +40,7 @@ const ItemRow: React.FC<{ row: InboxRow }> = ({ row }) => {
 
   return (
     <SwipeRow
-      rowKey={row.rowKey}
+      identity={`${row.lastArrival} ${count}`}
       action={{
         ...mark,
         label,

@@ -1,4 +1,4 @@
-import React, { useLayoutEffect, useRef } from 'react';
+import React, { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, {
@@ -9,18 +9,19 @@ import Glyph from '../../components/ui/Glyph';
 import type { Mark } from '../../components/ui/Pill';
 import { usePalette, usePaletteStyles } from '../../contexts/PaletteContext';
 import type { Palette } from '../../styles/palettes';
-import { HAIRLINE, space, TOUCH_TARGET } from '../../styles/tokens';
+import { corner, GUTTER, HAIRLINE, space } from '../../styles/tokens';
 
 export interface RowAction extends Mark {
   label: string;
   /** Names the row too, for a screen reader. */
   spokenLabel: string;
-  run(): Promise<unknown>;
+  /** Resolves to whether it succeeded, after which the row leaves or changes. */
+  run(): Promise<boolean>;
 }
 
 interface SwipeRowProps {
-  /** The list reuses rows, and a half-made swipe must not pass to another item. */
-  rowKey: string;
+  /** Changes whenever the action would apply to other items. */
+  identity: string;
   action: RowAction;
   onPress(): void;
   children: React.ReactNode;
@@ -31,7 +32,7 @@ interface SwipeRowProps {
  * gesture library's, because React Native's would also fire at the end of a swipe.
  */
 const SwipeRow: React.FC<SwipeRowProps> = ({
-  rowKey,
+  identity,
   action,
   onPress,
   children,
@@ -40,19 +41,20 @@ const SwipeRow: React.FC<SwipeRowProps> = ({
   const backgroundColor = usePalette()[action.tone];
   const swipeable = useRef<SwipeableMethods>(null);
   const dragged = useRef<string>(undefined);
+  const [generation, setGeneration] = useState(0);
 
+  // The list reuses rows, and a swipe must never pass to other items.
   useLayoutEffect(() => {
     if (dragged.current) {
       dragged.current = undefined;
-      swipeable.current?.reset();
+      setGeneration(last => last + 1);
     }
-  }, [rowKey]);
+  }, [identity]);
 
   async function finishSwipe() {
-    if (dragged.current === rowKey) {
-      await action.run();
+    if (dragged.current === identity && !(await action.run())) {
+      swipeable.current?.close();
     }
-    swipeable.current?.close();
   }
 
   const underside = () => (
@@ -66,12 +68,13 @@ const SwipeRow: React.FC<SwipeRowProps> = ({
 
   return (
     <Swipeable
+      key={generation}
       ref={swipeable}
       renderLeftActions={underside}
       renderRightActions={underside}
       overshootLeft={false}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (dragged.current = rowKey)}
+      onSwipeableOpenStartDrag={() => (dragged.current = identity)}
       onSwipeableWillOpen={finishSwipe}
     >
       <View testID="inbox-row" style={styles.row}>
@@ -88,7 +91,9 @@ const SwipeRow: React.FC<SwipeRowProps> = ({
           onPress={action.run}
           style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         >
-          <Glyph name={action.glyph} tone="accent" size={22} />
+          <View style={styles.ring}>
+            <Glyph name={action.glyph} tone="accent" size={18} />
+          </View>
         </Pressable>
       </View>
     </Swipeable>
@@ -100,11 +105,19 @@ const stylesFor = (palette: Palette) =>
     row: { flexDirection: 'row', backgroundColor: palette.page },
     body: { flex: 1 },
     button: {
-      alignItems: 'center',
       justifyContent: 'center',
-      width: TOUCH_TARGET + space(2),
+      paddingRight: GUTTER,
       borderBottomWidth: HAIRLINE,
       borderColor: palette.line,
+    },
+    ring: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      width: space(8),
+      height: space(8),
+      borderWidth: 1,
+      borderColor: palette.line,
+      borderRadius: corner.round,
     },
     pressed: { backgroundColor: palette.pressed },
     underside: {

@@ -46,14 +46,14 @@ export async function addItems(
 
 export type Standing = Pick<
   InboxItem,
-  'state' | 'reviewedAt' | 'reopenedAt'
+  'title' | 'state' | 'reviewedAt' | 'reopenedAt'
 > | null;
 
 /** Null when the Inbox has no such item. */
 export async function readStanding(db: Db, ref: InboxRef): Promise<Standing> {
-  const { state, reviewedAt, reopenedAt } = items;
+  const { title, state, reviewedAt, reopenedAt } = items;
   const [row] = await db
-    .select({ state, reviewedAt, reopenedAt })
+    .select({ title, state, reviewedAt, reopenedAt })
     .from(items)
     .where(isItem(ref));
   return row ?? null;
