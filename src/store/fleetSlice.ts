@@ -21,8 +21,10 @@ export const fleetSlice = createSlice({
         : { finished: fleet };
     },
   },
+  selectors: { selectFleet: held => held.finished ?? held.unfinished },
   extraReducers: builder =>
     builder.addCase(remoteApi.util.resetApiState, () => ({})),
 });
 
 export const { fleetGrew } = fleetSlice.actions;
+export const { selectFleet } = fleetSlice.selectors;

@@ -22,7 +22,6 @@ export interface InstalledPackage {
   version?: string;
   architecture?: string;
   format?: string;
-  vendor?: string;
   location?: string;
 }
 

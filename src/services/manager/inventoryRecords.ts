@@ -80,7 +80,7 @@ export const INVENTORY_PARTS: {
     ),
   },
   packages: {
-    select: 'scan.time,name,version,architecture,format,vendor,location',
+    select: 'scan.time,name,version,architecture,format,location',
     row: v.pipe(
       v.object({
         scan,
@@ -88,7 +88,6 @@ export const INVENTORY_PARTS: {
         version: Word,
         architecture: Word,
         format: Word,
-        vendor: Word,
         location: Word,
       }),
       v.transform(({ scan: time, ...facts }) => ({ item: facts, time })),
