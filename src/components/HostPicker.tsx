@@ -1,0 +1,55 @@
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHostList } from '../hooks/useHostList';
+import type { HostRef } from '../types/agent';
+import type { HostFilter } from '../types/fleet';
+import FleetList from './hosts/FleetList';
+import HostSearch from './hosts/HostSearch';
+import Button from './ui/Button';
+import Sheet from './ui/Sheet';
+
+interface HostPickerProps {
+  selectedId?: string;
+  /** Undefined means all hosts. `onClose` follows each pick. */
+  onPick(host: HostRef | undefined): void;
+  onClose(): void;
+}
+
+/** A sheet that searches the fleet for one host. */
+const HostPicker: React.FC<HostPickerProps> = ({
+  selectedId,
+  onPick,
+  onClose,
+}) => {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<HostFilter>({});
+  const list = useHostList(filter, { field: 'name', dir: 'asc' });
+
+  function pick(host?: HostRef) {
+    onPick(host);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      tall
+      title={t('hosts.picker.title')}
+      onClose={onClose}
+      footer={
+        selectedId !== undefined && (
+          <Button label={t('hosts.picker.any')} onPress={pick} />
+        )
+      }
+    >
+      <HostSearch filter={filter} onChange={setFilter} />
+      <FleetList
+        list={list}
+        selectedId={selectedId}
+        onPick={pick}
+        onClear={() => setFilter({})}
+      />
+    </Sheet>
+  );
+};
+
+export default HostPicker;

@@ -1,0 +1,92 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { TFunction } from 'i18next';
+import React, { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatAge } from '../../localization/formatAge';
+import { silenceOf } from '../../rules/hostStanding';
+import { systemLabel } from '../../rules/hostSystem';
+import type { Tone } from '../../styles/palettes';
+import type { Agent, HostRef } from '../../types/agent';
+import type { Host } from '../../types/fleet';
+import { dotted } from '../../utils/format';
+import AgentStatusPill from '../AgentStatusPill';
+import AppText from '../ui/AppText';
+import type { GlyphName } from '../ui/Glyph';
+import ListRow from '../ui/ListRow';
+import RoundGlyph from '../ui/RoundGlyph';
+
+const PLATFORM_GLYPHS = new Map<string | undefined, GlyphName>([
+  ['windows', 'microsoft-windows'],
+  ['darwin', 'apple'],
+  ['ubuntu', 'ubuntu'],
+  ['debian', 'debian'],
+  ['rhel', 'redhat'],
+  ['centos', 'centos'],
+  ['fedora', 'fedora'],
+  ['arch', 'arch'],
+  ['freebsd', 'freebsd'],
+]);
+
+const glyphOf = ({ osPlatform, osName }: Agent): GlyphName =>
+  PLATFORM_GLYPHS.get(osPlatform) ??
+  (/linux|suse|sles/i.test(osName ?? '') ? 'linux' : 'server');
+
+function lastSeen(t: TFunction, { agent, standing }: Host): string {
+  const silence = silenceOf(agent);
+  if (silence === undefined) {
+    return t(
+      standing === 'never_connected'
+        ? 'hosts.row.neverSeen'
+        : 'hosts.row.seenUnknown',
+    );
+  }
+  if (silence < millisecondsInMinute) {
+    return t('hosts.row.justSeen');
+  }
+  return t(standing === 'quiet' ? 'hosts.row.quiet' : 'hosts.row.lastSeen', {
+    age: formatAge(t, silence),
+  });
+}
+
+function toneOf({ agent, standing }: Host): Tone {
+  if (standing === 'dropped' && agent.reason !== 'stopped') {
+    return 'danger';
+  }
+  return standing === 'quiet' ? 'caution' : 'muted';
+}
+
+interface HostRowProps {
+  host: Host;
+  selected: boolean;
+  onPick(host: HostRef): void;
+}
+
+const HostRow: React.FC<HostRowProps> = ({ host, selected, onPick }) => {
+  const { t } = useTranslation();
+  const { id, name, ip, status, reason, version, outdated } = host.agent;
+
+  return (
+    <ListRow
+      testID="host-row"
+      selected={selected}
+      onPress={() => onPick({ id, name })}
+      leading={<RoundGlyph glyph={glyphOf(host.agent)} />}
+      title={name}
+      titleLines={2}
+      tag={id}
+      badge={<AgentStatusPill status={status} />}
+      detail={dotted(
+        ip ?? t('hosts.row.noAddress'),
+        systemLabel(host.agent),
+        version &&
+          t(outdated ? 'hosts.row.outdated' : 'hosts.row.version', { version }),
+      )}
+    >
+      <AppText kind="detail" tone={toneOf(host)}>
+        {dotted(lastSeen(t, host), reason && t(`hosts.reason.${reason}`))}
+      </AppText>
+    </ListRow>
+  );
+};
+
+export default memo(HostRow);
