@@ -3,6 +3,7 @@
  * recordings of a real manager. `RECORDINGS` names their folder.
  */
 import { existsSync } from 'node:fs';
+import { clientChecks } from './recorded/clientChecks';
 import { type Check, FOLDER } from './recorded/recordings';
 import { standInChecks } from './recorded/standInChecks';
 
@@ -23,8 +24,10 @@ async function report(subject: string, checks: Check[]) {
 }
 
 async function checkAll() {
-  await report('Stand-in as 4.14', standInChecks('4.14'));
-  await report('Stand-in as 5.0', standInChecks('5.0'));
+  for (const release of ['4.14', '5.0'] as const) {
+    await report(`The stand-in as ${release}`, standInChecks(release));
+    await report(`The client reading ${release}`, clientChecks(release));
+  }
 }
 
 if (existsSync(FOLDER)) {

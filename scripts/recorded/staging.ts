@@ -27,7 +27,7 @@ interface RecordedAgent
 const dataOf = <Data>(name: string) =>
   (recording('4.14', name).response.body as { data: Data }).data;
 
-export const recordedAgents = () =>
+const recordedAgents = () =>
   dataOf<{ affected_items: RecordedAgent[] }>(
     'agents: every agent, every field',
   ).affected_items.slice(1);

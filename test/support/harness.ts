@@ -11,6 +11,7 @@
  *   await controls.sql('SELECT count(*) FROM endpoints');
  *   const next = await relaunch();                    // a new runtime on the same device
  */
+import { bareClients } from '../../dev/bareClients';
 import { createNodeDevice } from '../../dev/device/nodeDevice';
 import {
   type SetupChanges,
@@ -18,10 +19,8 @@ import {
   startStandIns,
 } from '../../dev/servers/startStandIns';
 import { createClientFactory } from '../../src/services/workflows/clientFactory';
-import { createLoginGuards } from '../../src/services/workflows/loginGuards';
 import { createRuntime } from '../../src/services/workflows/runtime';
 import { saveConnection } from '../../src/services/workflows/saveConnection';
-import { sessionHolder } from '../../src/services/workflows/sessionHolder';
 import { startUp } from '../../src/services/workflows/startUp';
 import type { ClientFactory } from '../../src/types/connection';
 import { cleanUp, forThisTest } from './cleanUp';
@@ -39,13 +38,8 @@ export async function testDevice() {
 export async function startClients(options: Options = {}) {
   const standIns = await forThisTest(startStandIns(options));
   const { device, controls } = await testDevice();
-  const session = sessionHolder();
-  const clients = createClientFactory(device)(
-    standIns.setup(options.setup),
-    session,
-    createLoginGuards().guardFor,
-  );
-  return { ...standIns, device, controls, session, clients };
+  const setup = standIns.setup(options.setup);
+  return { ...standIns, device, controls, ...bareClients(device, setup) };
 }
 
 /** A started runtime on a fresh install, with no servers and no connection. */
