@@ -32,7 +32,7 @@ function ofManager(t: TFunction, daemons: Daemon[]): Verdict {
     mark: MARKS[verdict],
     title: t(`dashboard.manager.${verdict}`),
     details: [...named, counts],
-    gist: [...named, counts].join(''),
+    gist: named.join('') || counts,
   };
 }
 
@@ -67,7 +67,9 @@ const HealthCard: React.FC<{ tiles: Tiles; onRetry(): void }> = ({
         verdict={cluster.data && ofIndexer(t, cluster.data)}
         onRetry={onRetry}
       >
-        <NewestAlert tile={newestAlert} />
+        {!(cluster.untold && newestAlert.failure) && (
+          <NewestAlert tile={newestAlert} />
+        )}
       </ServerStatus>
     </TileCard>
   );

@@ -10,7 +10,7 @@ import type { Tiles } from './useTiles';
 
 function wordsFor(
   t: TFunction,
-  { data, fetchedAt, oldSince, untold }: Tiles['newestAlert'],
+  { data, failure, fetchedAt, oldSince, untold }: Tiles['newestAlert'],
 ): { text: string; worrying: boolean } | undefined {
   if (untold) {
     const why = describeFailure(t, untold).title;
@@ -23,7 +23,9 @@ function wordsFor(
     return { text: t('dashboard.newestAlert.none'), worrying: true };
   }
   if (typeof data !== 'number' || fetchedAt === undefined) {
-    return undefined;
+    return (
+      failure && { text: t('dashboard.newestAlert.unknown'), worrying: false }
+    );
   }
   // The age at the time of reading: one that went on growing would look like a stall.
   const age = fetchedAt - data;

@@ -10,6 +10,7 @@ import type { Failure } from '../../types/failure';
 import type { EndpointName } from '../../types/transport';
 import { formatMoment } from '../../utils/format';
 import StatusLine, { STATUS_MARKS } from './StatusLine';
+import TimeNote from './TimeNote';
 import type { Tile } from './useTiles';
 
 /** A server's health in words. */
@@ -30,8 +31,8 @@ interface ServerStatusProps {
 }
 
 const Failed: React.FC<
-  Omit<ServerStatusProps, 'tile'> & { failure: Failure; before?: string }
-> = ({ server, failure, before, onRetry, children }) => {
+  Omit<ServerStatusProps, 'tile' | 'verdict'> & { failure: Failure }
+> = ({ server, failure, onRetry, children }) => {
   const { t } = useTranslation();
   const { title, body, actions, ...mark } = useFailureView(failure, onRetry);
 
@@ -41,7 +42,7 @@ const Failed: React.FC<
       <StatusLine
         mark={STATUS_MARKS.unknown}
         title={t(`dashboard.${server}.unknown`)}
-        details={[`${title}. ${body}`]}
+        details={[t(`dashboard.${server}.forbidden`)]}
       >
         {children}
       </StatusLine>
@@ -55,7 +56,7 @@ const Failed: React.FC<
           ? title
           : t(`dashboard.${server}.failed`, { title })
       }
-      details={[body, before]}
+      details={[body]}
     >
       {children}
       {actions.length > 0 && (
@@ -72,34 +73,47 @@ const Failed: React.FC<
 };
 
 /** One server's part of the health card. An old verdict is never shown as the present one. */
-const ServerStatus: React.FC<ServerStatusProps> = ({ tile, ...props }) => {
+const ServerStatus: React.FC<ServerStatusProps> = ({
+  server,
+  tile: { failure, untold, oldSince },
+  verdict,
+  onRetry,
+  children,
+}) => {
   const { t } = useTranslation();
-  const { server, verdict, children } = props;
-  const before =
-    verdict && tile.oldSince !== undefined
-      ? t('dashboard.before', {
-          time: formatMoment(tile.oldSince),
-          what: verdict.gist,
-        })
-      : undefined;
-
-  if (tile.untold) {
-    return <Failed {...props} failure={tile.untold} before={before} />;
-  }
-  if (verdict && !before) {
+  if (verdict && oldSince === undefined) {
     return <StatusLine {...verdict}>{children}</StatusLine>;
   }
-  return (
-    <StatusLine
-      mark={tile.failure && STATUS_MARKS.unknown}
-      title={t(`dashboard.${server}.${tile.failure ? 'unknown' : 'checking'}`)}
-      details={[before]}
-    >
+
+  const notes = (
+    <>
       {children}
+      {verdict && oldSince !== undefined && (
+        <TimeNote
+          text={t('dashboard.before', {
+            time: formatMoment(oldSince),
+            what: verdict.gist,
+          })}
+        />
+      )}
+    </>
+  );
+  return untold ? (
+    <Failed server={server} failure={untold} onRetry={onRetry}>
+      {notes}
+    </Failed>
+  ) : (
+    <StatusLine
+      mark={failure && STATUS_MARKS.unknown}
+      title={t(`dashboard.${server}.${failure ? 'unknown' : 'checking'}`)}
+    >
+      {notes}
     </StatusLine>
   );
 };
 
-const styles = StyleSheet.create({ actions: { marginTop: space(2) } });
+const styles = StyleSheet.create({
+  actions: { marginTop: space(2), marginBottom: space(1) },
+});
 
 export default ServerStatus;

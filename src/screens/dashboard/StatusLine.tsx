@@ -30,7 +30,9 @@ const StatusLine: React.FC<StatusLineProps> = ({
 }) => (
   <View aria-live="polite" style={styles.line}>
     {mark ? <Glyph name={mark.glyph} tone={mark.tone} /> : <Spinner />}
-    <View style={styles.words}>
+    <View
+      style={[styles.words, mark !== STATUS_MARKS.unknown && styles.twoLines]}
+    >
       <AppText weight="bold" tone={mark?.tone === 'danger' ? 'danger' : 'ink'}>
         {title}
       </AppText>
@@ -48,8 +50,9 @@ const StatusLine: React.FC<StatusLineProps> = ({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: space(2) },
+  words: { flex: 1 },
   // Room for one line of detail, so that the cards below stay put when it arrives.
-  words: { flex: 1, minHeight: space(9.5) },
+  twoLines: { minHeight: space(9.5) },
 });
 
 export default StatusLine;

@@ -15,7 +15,7 @@ const TileRow: React.FC<React.PropsWithChildren> = ({ children }) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space(3) },
-  tile: { flexGrow: 1, width: space(85), maxWidth: '100%' },
+  tile: { flexGrow: 1, width: space(88), maxWidth: '100%' },
 });
 
 export default TileRow;

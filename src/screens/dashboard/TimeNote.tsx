@@ -7,7 +7,7 @@ import { space } from '../../styles/tokens';
 /** Says, at the foot of a card, that what it shows is not from now. */
 const TimeNote: React.FC<{ text: string }> = ({ text }) => (
   <View style={styles.note}>
-    <Glyph name="history" tone="caution" size={14} />
+    <Glyph name="history" tone="caution" size={16} />
     <AppText kind="fine" tone="caution" style={styles.text}>
       {text}
     </AppText>
@@ -15,7 +15,7 @@ const TimeNote: React.FC<{ text: string }> = ({ text }) => (
 );
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: space(1) },
+  note: { flexDirection: 'row', gap: space(1) },
   text: { flex: 1 },
 });
 

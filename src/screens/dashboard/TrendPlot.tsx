@@ -65,7 +65,10 @@ const TrendPlot: React.FC<TrendPlotProps> = ({
           stroke={palette.line}
         />
       ))}
-      {series.flatMap(({ count, runs }) => runs.map(run => draw(count, run)))}
+      {/* In reverse, so that the first series lies on top. */}
+      {series
+        .flatMap(({ count, runs }) => runs.map(run => draw(count, run)))
+        .reverse()}
     </Svg>
   );
 };

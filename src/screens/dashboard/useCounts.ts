@@ -3,9 +3,10 @@ import { AGENT_MARKS } from '../../components/AgentStatusPill';
 import { SEVERITY_MARKS } from '../../components/SeverityPill';
 import type { Mark } from '../../components/ui/Pill';
 import { useOpen } from '../../hooks/useOpen';
+import { alertFlow } from '../../rules/health';
 import { ALERT_BANDS, BAND_LEVELS, SEVERITIES } from '../../rules/severity';
 import type { AgentStatus } from '../../types/agent';
-import type { TimeRange } from '../../types/alert';
+import type { TimeRange, TimeWindow } from '../../types/alert';
 import type { Severity } from '../../types/vulnerability';
 import type { Count } from './CountCell';
 import type { Tiles } from './useTiles';
@@ -20,6 +21,17 @@ const STATUSES: AgentStatus[] = [
 /** Grey is kept for numbers that are zero, unknown or old. */
 const toneOf = ({ tone }: Mark) => (tone === 'muted' ? 'ink' : tone);
 
+/**
+ * The tile's period, closed at the newest alert so that a list leaves out those that came after
+ * the count. An alert dated well ahead tells nothing of when that was.
+ */
+function countedWindow(period: TimeWindow, newestAt: number): TimeWindow {
+  const { from, to } = period;
+  return alertFlow(to - newestAt) === 'ahead'
+    ? period
+    : { from, to: Math.max(to, newestAt) };
+}
+
 /** Every count on the Dashboard, with the list that it opens. */
 export function useCounts(
   { agents, alerts, findings, newestAlert }: Tiles,
@@ -28,11 +40,8 @@ export function useCounts(
   const { t } = useTranslation();
   const open = useOpen();
 
-  // Closed at the end, so that the list leaves out the alerts that arrived after the count.
-  const counted = alerts.data && {
-    from: alerts.data.window.from,
-    to: Math.max(alerts.data.window.to, newestAlert.data ?? 0),
-  };
+  const counted =
+    alerts.data && countedWindow(alerts.data.window, newestAlert.data ?? 0);
 
   function rated(severity: Severity, of: 'alerts' | 'findings') {
     const label = t(`common.severity.${severity}`);
