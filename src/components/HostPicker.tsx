@@ -1,11 +1,15 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHostList } from '../hooks/useHostList';
+import { MANAGER_ID } from '../rules/hostStanding';
+import { needleOf, searchTextOf } from '../rules/literalSearch';
 import type { HostRef } from '../types/agent';
 import type { HostFilter } from '../types/fleet';
 import FleetList from './hosts/FleetList';
 import HostSearch from './hosts/HostSearch';
 import Button from './ui/Button';
+import ListRow from './ui/ListRow';
+import RoundGlyph from './ui/RoundGlyph';
 import Sheet from './ui/Sheet';
 
 interface HostPickerProps {
@@ -24,6 +28,11 @@ const HostPicker: React.FC<HostPickerProps> = ({
   const { t } = useTranslation();
   const [filter, setFilter] = useState<HostFilter>({});
   const list = useHostList(filter, { field: 'name', dir: 'asc' });
+  // The manager is in no list of hosts, but it has alerts of its own.
+  const manager = { id: MANAGER_ID, name: t('hosts.picker.manager') };
+  const offersManager = searchTextOf(manager.id, manager.name).includes(
+    needleOf(filter.text),
+  );
 
   function pick(host?: HostRef) {
     onPick(host);
@@ -46,6 +55,17 @@ const HostPicker: React.FC<HostPickerProps> = ({
         list={list}
         selectedId={selectedId}
         onPick={pick}
+        header={
+          offersManager && (
+            <ListRow
+              leading={<RoundGlyph glyph="shield-home-outline" />}
+              title={manager.name}
+              tag={manager.id}
+              selected={manager.id === selectedId}
+              onPress={() => pick(manager)}
+            />
+          )
+        }
         onClear={() => setFilter({})}
       />
     </Sheet>

@@ -1,6 +1,13 @@
 import React from 'react';
-import Page from '../../components/ui/Page';
+import type { ScreenProps } from '../../types/routes';
+import HostDetail from './HostDetail';
 
-const HostScreen: React.FC = () => <Page title="Host" />;
+const HostScreen: React.FC<ScreenProps<'Host'>> = ({ route, navigation }) => (
+  <HostDetail
+    key={route.params.id}
+    {...route.params}
+    onBack={navigation.goBack}
+  />
+);
 
 export default HostScreen;

@@ -1,0 +1,66 @@
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AgentStatusPill from '../../components/AgentStatusPill';
+import HostAlerts from '../../components/alerts/HostAlerts';
+import Page from '../../components/ui/Page';
+import UnderlineTabs from '../../components/ui/UnderlineTabs';
+import HostVulnerabilities from '../../components/vulnerabilities/HostVulnerabilities';
+import { space } from '../../styles/tokens';
+import type { DetailParams } from '../../types/routes';
+import HostInventory from './HostInventory';
+import HostSummary from './HostSummary';
+import { useAgent } from './useAgent';
+
+const TABS = ['inventory', 'alerts', 'vulnerabilities'] as const;
+
+type HostDetailProps = DetailParams['Host'] & { onBack?(): void };
+
+/** A host's summary over its three tabs. The summary scrolls away with whichever list is showing. */
+const HostDetail: React.FC<HostDetailProps> = ({ id, name, onBack }) => {
+  const { t } = useTranslation();
+  const live = useAgent(id);
+  const [tab, setTab] = useState<(typeof TABS)[number]>('inventory');
+  const [expanded, setExpanded] = useState(false);
+  const agent = live.data;
+
+  const shared = {
+    agentId: id,
+    agentName: agent?.name ?? name,
+    onRefresh: live.refresh,
+    header: (
+      <>
+        <HostSummary live={live} expanded={expanded} onExpand={setExpanded} />
+        <UnderlineTabs
+          tabs={TABS.map(key => ({ key, label: t(`host.tabs.${key}`) }))}
+          selected={tab}
+          onSelect={key => setTab(key)}
+        />
+      </>
+    ),
+  };
+
+  return (
+    <Page
+      title={shared.agentName ?? t('host.unnamed', { id })}
+      onBack={onBack}
+      actions={
+        agent && (
+          <View style={styles.status}>
+            <AgentStatusPill status={agent.status} />
+          </View>
+        )
+      }
+    >
+      {tab === 'inventory' && (
+        <HostInventory {...shared} gone={agent === null} />
+      )}
+      {tab === 'alerts' && <HostAlerts {...shared} />}
+      {tab === 'vulnerabilities' && <HostVulnerabilities {...shared} />}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ status: { paddingRight: space(3) } });
+
+export default HostDetail;

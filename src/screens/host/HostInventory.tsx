@@ -1,0 +1,137 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import React, { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import LiveList from '../../components/LiveList';
+import AppText from '../../components/ui/AppText';
+import FactRow from '../../components/ui/FactRow';
+import RowBody from '../../components/ui/RowBody';
+import type { StatePanelProps } from '../../components/ui/StatePanel';
+import { useLive } from '../../hooks/useLive';
+import { useWhen } from '../../hooks/useWhen';
+import { needleOf } from '../../rules/literalSearch';
+import { useInventoryQuery } from '../../store/hostsApi';
+import type { InventoryKind } from '../../types/inventory';
+import InventoryControls, { isList } from './InventoryControls';
+import { inventoryLines, type Line } from './inventoryLines';
+
+interface HostInventoryProps {
+  agentId: string;
+  /** The host is no longer enrolled. */
+  gone: boolean;
+  /** Scrolls above the inventory's own controls. */
+  header: React.ReactNode;
+  onRefresh(): void;
+}
+
+const renderFact = ({ item }: { item: Line }) => (
+  <FactRow label={item.title} value={item.detail} />
+);
+
+const renderEntry = ({
+  item: { title, tag, detail, note },
+}: {
+  item: Line;
+}) => (
+  <View accessible testID="inventory-row">
+    <RowBody title={title} titleLines={3} tag={tag} detail={detail}>
+      {note ? (
+        <AppText kind="fine" tone="muted" numberOfLines={4}>
+          {note}
+        </AppText>
+      ) : null}
+    </RowBody>
+  </View>
+);
+
+const HostInventory: React.FC<HostInventoryProps> = ({
+  agentId,
+  gone,
+  header,
+  onRefresh,
+}) => {
+  const { t } = useTranslation();
+  const [kind, setKind] = useState<InventoryKind>('os');
+  const [text, setText] = useState('');
+  const needle = needleOf(useDeferredValue(text));
+
+  const scan = useLive(useInventoryQuery({ id: agentId, kind }));
+  const lines = useMemo(
+    () => scan.data && inventoryLines(t, scan.data),
+    [scan.data, t],
+  );
+  const found = useMemo(
+    () => lines?.filter(line => line.searchText.includes(needle)),
+    [lines, needle],
+  );
+  const live = {
+    ...scan,
+    refresh() {
+      scan.refresh();
+      onRefresh();
+    },
+  };
+
+  // A search lifts its field to the top, clear of the keyboard, and keeps it there however few rows match.
+  const scroller = useRef<FlashListRef<Line>>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [listHeight, setListHeight] = useState(0);
+  useWhen(needle !== '', () =>
+    scroller.current?.scrollToOffset({ offset: headerHeight, animated: true }),
+  );
+
+  function whyEmpty(): StatePanelProps {
+    if (lines?.length) {
+      return {
+        glyph: 'magnify',
+        ...t('host.noMatch', { returnObjects: true }),
+      };
+    }
+    return gone
+      ? {
+          glyph: 'package-variant-remove',
+          ...t('host.inventoryGone', { returnObjects: true }),
+        }
+      : {
+          glyph: 'package-variant',
+          ...t('host.noInventory', { returnObjects: true }),
+          actions: [{ label: t('common.refresh'), onPress: live.refresh }],
+        };
+  }
+
+  return (
+    <LiveList<Line>
+      ref={scroller}
+      live={{ ...live, data: found }}
+      empty={whyEmpty()}
+      renderItem={isList(kind) ? renderEntry : renderFact}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      contentContainerStyle={
+        isList(kind) && { minHeight: headerHeight + listHeight }
+      }
+      header={
+        <>
+          <View
+            onLayout={({ nativeEvent }) =>
+              setHeaderHeight(nativeEvent.layout.height)
+            }
+          >
+            {header}
+          </View>
+          <InventoryControls
+            live={live}
+            kind={kind}
+            text={text}
+            onText={setText}
+            onKind={next => {
+              setKind(next);
+              setText('');
+            }}
+          />
+        </>
+      }
+    />
+  );
+};
+
+export default HostInventory;

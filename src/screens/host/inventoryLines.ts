@@ -1,0 +1,115 @@
+import type { TFunction } from 'i18next';
+import { searchTextOf } from '../../rules/literalSearch';
+import { naturalKey, orderBy } from '../../rules/naturalOrder';
+import type {
+  Inventory,
+  InventoryItems,
+  InventoryKind,
+  SocketAddress,
+} from '../../types/inventory';
+import { dotted } from '../../utils/format';
+
+const KIB_PER_GIB = 1024 ** 2;
+
+/** A row of a list, or for the OS and hardware, a label with its value as `detail`. */
+export interface Line {
+  title: string;
+  tag?: string;
+  detail?: string;
+  note?: string;
+}
+
+const socket = ({ ip = '*', port }: SocketAddress) =>
+  `${ip.includes(':') ? `[${ip}]` : ip}:${port ?? '*'}`;
+
+const byName = <Item extends { name?: string }>(items: Item[]) =>
+  orderBy(items, ({ name }) => name && naturalKey(name));
+
+const LINES: {
+  [Kind in InventoryKind]: (
+    items: InventoryItems[Kind][],
+    t: TFunction,
+  ) => Line[];
+} = {
+  // Which of these a system reports depends on its family, so a missing one is no news.
+  os: (items, t) =>
+    items.flatMap(system =>
+      (
+        [
+          'name',
+          'version',
+          'codename',
+          'build',
+          'kernel',
+          'architecture',
+          'hostname',
+        ] as const
+      )
+        .map(fact => ({ title: t(`host.os.${fact}`), detail: system[fact] }))
+        .filter(({ detail }) => detail),
+    ),
+
+  hardware(items, t) {
+    const size = (kib?: number) =>
+      kib === undefined
+        ? undefined
+        : t('host.hardware.gib', { amount: kib / KIB_PER_GIB });
+    return items.flatMap(({ megahertz, ...facts }) => [
+      { title: t('host.hardware.processor'), detail: facts.processor },
+      { title: t('host.hardware.cores'), detail: facts.cores?.toString() },
+      {
+        title: t('host.hardware.speed'),
+        detail: megahertz
+          ? t('host.hardware.ghz', { amount: megahertz / 1000 })
+          : undefined,
+      },
+      { title: t('host.hardware.memory'), detail: size(facts.memoryKib) },
+      {
+        title: t('host.hardware.freeMemory'),
+        detail: size(facts.freeMemoryKib),
+      },
+      { title: t('host.hardware.boardSerial'), detail: facts.boardSerial },
+    ]);
+  },
+
+  packages: (items, t) =>
+    byName(items).map(item => ({
+      title: item.name ?? t('common.unknown'),
+      detail: dotted(item.version, item.architecture, item.format),
+      note: item.location,
+    })),
+
+  // What the host is open to comes before what it is talking to.
+  ports: (items, t) =>
+    orderBy(
+      orderBy(items, ({ local }) => local.port),
+      ({ remote }) => (remote ? 1 : 0),
+    ).map(({ local, remote, protocol, state, process, pid }) => ({
+      title: socket(local),
+      tag: protocol,
+      detail: dotted(
+        process,
+        pid !== undefined && t('host.ports.pid', { pid }),
+        state,
+      ),
+      note: remote && t('host.ports.remote', { address: socket(remote) }),
+    })),
+
+  processes: (items, t) =>
+    byName(orderBy(items, ({ pid }) => pid)).map(item => ({
+      title: item.name ?? t('common.unknown'),
+      tag: item.pid?.toString(),
+      detail: item.user,
+      note: item.command,
+    })),
+};
+
+/** A scan as it is shown. A search looks through exactly the words on each line. */
+export const inventoryLines = <Kind extends InventoryKind>(
+  t: TFunction,
+  { kind, items }: Inventory<Kind>,
+) =>
+  LINES[kind](items, t).map(line => ({
+    ...line,
+    searchText: searchTextOf(line.title, line.tag, line.detail, line.note),
+  }));

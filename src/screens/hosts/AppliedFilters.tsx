@@ -1,0 +1,69 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { FilterControl } from '../../components/hosts/HostSearch';
+import Button from '../../components/ui/Button';
+import Chip from '../../components/ui/Chip';
+import ChipRow from '../../components/ui/ChipRow';
+import { HOST_FACETS } from '../../rules/hostFilter';
+import { space } from '../../styles/tokens';
+import { formatMoment } from '../../utils/format';
+
+/** The filters that have no control of their own on the screen. A tap removes one, or all. */
+const AppliedFilters: React.FC<FilterControl> = ({ filter, onChange }) => {
+  const { t } = useTranslation();
+  const { outage, outdated } = filter;
+  const applied = [
+    {
+      key: 'outage',
+      label:
+        outage && t('hosts.outage.chip', { time: formatMoment(outage.at) }),
+    },
+    ...HOST_FACETS.map(key => ({
+      key,
+      label:
+        filter[key] &&
+        t('hosts.filter.applied', {
+          facet: t(`hosts.filter.${key}`),
+          value: filter[key],
+        }),
+    })),
+    { key: 'outdated', label: outdated && t('hosts.filter.outdated') },
+  ];
+
+  return applied.some(({ label }) => label) ? (
+    <View style={styles.line}>
+      <View style={styles.chips}>
+        <ChipRow>
+          {applied.map(({ key, label }) =>
+            label ? (
+              <Chip
+                key={key}
+                kind="removable"
+                label={label}
+                onPress={() => onChange({ ...filter, [key]: undefined })}
+              />
+            ) : null,
+          )}
+        </ChipRow>
+      </View>
+      <Button
+        look="bare"
+        label={t('hosts.filter.clear')}
+        onPress={() => onChange({})}
+      />
+    </View>
+  ) : null;
+};
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -space(1),
+    paddingRight: space(1),
+  },
+  chips: { flex: 1 },
+});
+
+export default AppliedFilters;

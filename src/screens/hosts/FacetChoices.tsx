@@ -1,0 +1,76 @@
+import React, { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ButtonRow from '../../components/ui/ButtonRow';
+import Chip from '../../components/ui/Chip';
+import SearchField from '../../components/ui/SearchField';
+import SectionHeading from '../../components/ui/SectionHeading';
+import { facetChoices } from '../../rules/hostFilter';
+import { needleOf, searchTextOf } from '../../rules/literalSearch';
+import type { Fleet, HostFacet } from '../../types/fleet';
+
+/** With more values than this, a search field finds the rest. */
+const MOST_CHIPS = 16;
+
+interface FacetChoicesProps {
+  fleet: Fleet;
+  facet: HostFacet;
+  chosen?: string;
+  onChoose(value?: string): void;
+}
+
+const FacetChoices: React.FC<FacetChoicesProps> = ({
+  fleet,
+  facet,
+  chosen,
+  onChoose,
+}) => {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const choices = useMemo(
+    () => facetChoices(fleet.hosts, facet),
+    [fleet.hosts, facet],
+  );
+  if (choices.length === 0) {
+    return null;
+  }
+
+  const title = t(`hosts.filter.${facet}`);
+  const prompt = t(`hosts.filter.find.${facet}`, { amount: choices.length });
+  const offered = choices
+    .filter(([value]) => searchTextOf(value).includes(needleOf(text)))
+    .filter(([value], place) => place < MOST_CHIPS || value === chosen);
+
+  return (
+    <>
+      <SectionHeading flush title={title} />
+      {choices.length > MOST_CHIPS && (
+        <SearchField
+          flush
+          label={prompt}
+          placeholder={prompt}
+          value={text}
+          onChangeText={setText}
+        />
+      )}
+      <ButtonRow>
+        <Chip
+          label={t(`hosts.filter.any.${facet}`)}
+          selected={chosen === undefined}
+          onPress={onChoose}
+        />
+        {offered.map(([value, count]) => (
+          <Chip
+            key={value}
+            label={
+              fleet.whole ? t('hosts.filter.choice', { value, count }) : value
+            }
+            selected={value === chosen}
+            onPress={() => onChoose(value)}
+          />
+        ))}
+      </ButtonRow>
+    </>
+  );
+};
+
+export default FacetChoices;

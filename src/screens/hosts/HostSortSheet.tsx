@@ -1,0 +1,43 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import SortSheet from '../../components/SortSheet';
+import {
+  useChangePreferences,
+  usePreferences,
+} from '../../hooks/usePreferences';
+import type { HostSort } from '../../types/preferences';
+
+const REVERSIBLE = [
+  { field: 'name', dir: 'asc' },
+  { field: 'id', dir: 'asc' },
+  { field: 'ip', dir: 'asc' },
+  { field: 'version', dir: 'asc' },
+  { field: 'lastSeen', dir: 'desc' },
+] as const;
+
+const HostSortSheet: React.FC<{ onClose(): void }> = ({ onClose }) => {
+  const { t } = useTranslation();
+  const change = useChangePreferences();
+
+  return (
+    <SortSheet<HostSort['field']>
+      sort={usePreferences().hostSort}
+      onChange={hostSort => change({ hostSort })}
+      onClose={onClose}
+      choices={[
+        { field: 'attention', dir: 'asc', label: t('hosts.sort.attention') },
+        ...REVERSIBLE.map(({ field, dir }) => ({
+          field,
+          dir,
+          label: t(`hosts.sort.${field}.label`),
+          directions: {
+            asc: t(`hosts.sort.${field}.asc`),
+            desc: t(`hosts.sort.${field}.desc`),
+          },
+        })),
+      ]}
+    />
+  );
+};
+
+export default HostSortSheet;
