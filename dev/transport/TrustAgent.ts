@@ -33,13 +33,22 @@ function refusalOf(
   return undefined;
 }
 
-/** A pool for one trust policy. A request gets its socket only once the certificate is accepted. */
+/** A pool for one server and trust policy. A request gets its socket only once the certificate is accepted. */
 export class TrustAgent extends https.Agent {
+  hasAnswered = false;
+  private wasAskedForCertificate = false;
   private readonly trust: Trust;
 
   constructor(trust: Trust, secureContext: tls.SecureContext) {
     super({ ...KEEP_ALIVE, secureContext });
     this.trust = trust;
+  }
+
+  /** The rule and its reasons are those of Diagnosis.kt. */
+  demandsCertificate({ failure }: TransportFailure): boolean {
+    const turnedAway =
+      failure === 'tls' || (failure === 'dropped' && !this.hasAnswered);
+    return turnedAway && this.wasAskedForCertificate;
   }
 
   createConnection(
@@ -54,21 +63,18 @@ export class TrustAgent extends https.Agent {
     const abandon = () => socket.destroy(new Error('Abandoned'));
     handshakeSignal?.addEventListener('abort', abandon);
 
-    // TLS 1.2 has one alert for "no shared cipher" and "no client certificate".
-    // Only the second comes after the keys were agreed.
-    let keysAgreed = false;
-    socket.once('keylog', () => (keysAgreed = true));
-    const fail = (error: NodeJS.ErrnoException) =>
-      handOver(
-        keysAgreed && error.code?.endsWith('_ALERT_HANDSHAKE_FAILURE')
-          ? new HandshakeError({ failure: 'client_certificate' })
-          : error,
-        socket,
-      );
+    // A client learns the server's signature algorithms only from a request for a certificate.
+    const noteRequest = () => {
+      this.wasAskedForCertificate ||= socket.getSharedSigalgs()?.length > 0;
+    };
+    socket.on('keylog', noteRequest);
+
+    const fail = (error: Error) => handOver(error, socket);
     socket.once('error', fail);
 
     socket.once('secureConnect', () => {
       handshakeSignal?.removeEventListener('abort', abandon);
+      noteRequest();
       const refusal = refusalOf(socket, this.trust);
       if (refusal) {
         socket.destroy(new HandshakeError(refusal));

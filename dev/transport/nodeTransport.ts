@@ -27,6 +27,7 @@ function contextTrusting(authority?: string): tls.SecureContext {
   return context;
 }
 
+/** Throws at once if the request is malformed. */
 function send(
   { url, method, headers, body }: TransportRequest,
   agent: http.Agent,
@@ -39,11 +40,12 @@ function send(
     signal,
     handshakeSignal: signal,
   };
+  const outgoing = (agent instanceof TrustAgent ? https : http).request(
+    url,
+    options,
+  );
   return new Promise((resolve, reject) =>
-    (agent instanceof TrustAgent ? https : http)
-      .request(url, options, resolve)
-      .on('error', reject)
-      .end(body),
+    outgoing.on('response', resolve).on('error', reject).end(body),
   );
 }
 
@@ -82,11 +84,11 @@ export function createNodeTransport({
   const running = new Map<string, AbortController>();
 
   function agentFor({ endpoint, url, trust }: TransportRequest): http.Agent {
-    const secure = new URL(url).protocol === 'https:';
-    const key = JSON.stringify([endpoint, secure && trust]);
+    const { origin, protocol } = new URL(url);
+    const key = JSON.stringify([endpoint, origin, trust]);
     const agent =
       agents.get(key) ??
-      (secure
+      (protocol === 'https:'
         ? new TrustAgent(trust, contextTrusting(authority))
         : new http.Agent(KEEP_ALIVE));
     agents.set(key, agent);
@@ -97,17 +99,25 @@ export function createNodeTransport({
     async request(request) {
       const agent = agentFor(request);
       const stop = new AbortController();
+      const secure = agent instanceof TrustAgent ? agent : undefined;
+      const sent = send(request, agent, stop.signal);
       const timer = setTimeout(() => stop.abort(TIMEOUT), request.timeoutMs);
       running.set(request.id, stop);
       try {
-        const response = await send(request, agent, stop.signal);
+        const response = await sent;
+        if (secure) {
+          secure.hasAnswered = true;
+        }
         const outcome = await read(response, request.maxBytes);
         stop.signal.throwIfAborted();
         return outcome;
       } catch (error) {
-        return stop.signal.aborted
+        const failure = stop.signal.aborted
           ? (stop.signal.reason as TransportFailure)
           : failureOf(error as Error);
+        return secure?.demandsCertificate(failure)
+          ? { failure: 'client_certificate' }
+          : failure;
       } finally {
         clearTimeout(timer);
         running.delete(request.id);

@@ -1,0 +1,55 @@
+// Run by .ci/native, which compiles the Android client and sets TRANSPORT_CLASSPATH.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { NAMES, transportCases } from '../cases';
+
+function startOnJvm(authority) {
+  const folder = mkdtempSync(join(tmpdir(), 'bartizan-jvm-'));
+  const write = (name, text) => {
+    writeFileSync(join(folder, name), text);
+    return join(folder, name);
+  };
+  const hosts = Object.entries(NAMES).flatMap(([name, addresses]) =>
+    addresses.map(address => `${address} ${name}`),
+  );
+  const jvm = spawn(
+    'java',
+    [
+      '-Dfile.encoding=UTF-8',
+      '-Djava.net.preferIPv6Addresses=true',
+      `-Djdk.net.hosts.file=${write('hosts', hosts.join('\n'))}`,
+      ...['-cp', process.env.TRANSPORT_CLASSPATH, 'HarnessKt'],
+      write('authority.pem', authority),
+    ],
+    { stdio: ['pipe', 'pipe', 'inherit'] },
+  );
+
+  const waiting = new Map();
+  createInterface(jvm.stdout).on('line', line => {
+    const [id, outcome] = JSON.parse(line);
+    const { resolve, reject } = waiting.get(id);
+    return outcome ? resolve(outcome) : reject(new Error('Rejected'));
+  });
+  const tell = command => jvm.stdin.write(`${JSON.stringify(command)}\n`);
+
+  return {
+    request: request =>
+      new Promise((resolve, reject) => {
+        waiting.set(request.id, { resolve, reject });
+        tell({ request });
+      }),
+    cancel: id => tell({ cancel: id }),
+    reset: () => tell({}),
+    async stop() {
+      jvm.stdin.end();
+      await once(jvm, 'exit');
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
+describe('the Android transport on a JVM', () => transportCases(startOnJvm));
