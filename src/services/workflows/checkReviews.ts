@@ -33,7 +33,7 @@ export async function gatherReviewNews(
   const groups = reviews.map(({ group }) => group);
   const [reported, newestAt] = await Promise.all([
     indexer.groupStamps(groups, signal),
-    now,
+    indexer.newestFindingAt(signal),
   ]);
   const stamps = new Map(
     reported.map(stamp => [packageRefKey(stamp.key), stampText(stamp)]),

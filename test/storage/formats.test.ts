@@ -1,0 +1,101 @@
+import { readFile } from 'node:fs/promises';
+import { createDatabase } from '../../src/services/storage/database';
+import { readConnection } from '../../src/services/storage/endpoints';
+import { readLastGroupHistory } from '../../src/services/storage/groupHistory';
+import {
+  readGroupReviews,
+  readReviewedIds,
+} from '../../src/services/storage/groupReviews';
+import { readProgress } from '../../src/services/storage/inboxProgress';
+import { readRows } from '../../src/services/storage/inboxRows';
+import { MIGRATIONS } from '../../src/services/storage/migrations';
+import { readPreferences } from '../../src/services/storage/preferences';
+import { readSavedViews } from '../../src/services/storage/savedViews';
+import { readSnapshots } from '../../src/services/storage/snapshots';
+import { startRuntime, testDevice } from '../support/harness';
+
+const TIME = Date.parse('2027-01-05T09:00:00Z');
+const OPENSSL = { name: 'openssl', version: '3.0.2' };
+
+async function openFormat(version) {
+  const { device, controls } = await testDevice();
+  await controls.replaceDatabase(
+    await readFile(`${__dirname}/fixtures/format-${version}.db`),
+  );
+  const database = createDatabase(device.databaseFile);
+  await database.open(() => Promise.reject(new Error('Taken for a new one.')));
+  return { read: database.read, controls };
+}
+
+test('the current format’s fixture has the tables of a new database', async () => {
+  const schemaOf = ({ controls }) =>
+    controls.sql('SELECT sql FROM sqlite_schema ORDER BY name');
+  expect(await schemaOf(await openFormat(MIGRATIONS.length))).toEqual(
+    await schemaOf(await startRuntime()),
+  );
+});
+
+describe('a database of format 1', () => {
+  test('keeps its connection, preferences and saved views', async () => {
+    const { read } = await openFormat(1);
+    expect(await read(readConnection)).toEqual({
+      manager: {
+        url: 'https://wazuh.example:55000',
+        insecure: false,
+        pins: ['ab'.repeat(32)],
+      },
+      indexer: { url: 'https://wazuh.example:9200', insecure: true, pins: [] },
+    });
+    expect(await read(readPreferences)).toMatchObject({
+      defaultRange: '7d',
+      appearance: 'dark',
+      biometricLock: true,
+      inboxMinLevel: 10,
+      inboxMinSeverity: 'High',
+      hostSort: { field: 'name', dir: 'desc' },
+    });
+    expect(await read(readSavedViews)).toMatchObject([
+      { name: 'Crit 24h', filters: { minLevel: 12 }, sort: { field: 'level' } },
+      { name: 'Web CVEs', filters: { by: 'cve', agentId: '001' } },
+    ]);
+  });
+
+  test('keeps its history, with what was unknown', async () => {
+    const { read } = await openFormat(1);
+    expect(
+      await read(db => readSnapshots(db, '2027-01-01', '2027-01-31')),
+    ).toMatchObject([
+      { date: '2027-01-04', agentsActive: 3, alertsTotal: null },
+      { alertsTotal: 900, vulnLow: 7, topHosts: ['web-1', '東京-db'] },
+    ]);
+    expect(await read(db => readLastGroupHistory(db, OPENSSL))).toEqual({
+      date: '2027-01-05',
+      cveCount: 2,
+      hostNames: ['web-1'],
+    });
+  });
+
+  test('keeps its Inbox and what each review covers', async () => {
+    const { read } = await openFormat(1);
+    expect(await read(db => readRows(db, 'open', 9))).toMatchObject([
+      { title: 'Rootkit found', count: 2, subject: { alert: { docId: 'a' } } },
+      { refKey: 'd', severity: null },
+    ]);
+    expect(await read(db => readRows(db, 'reviewed', 9))).toHaveLength(3);
+
+    const reviews = await read(readGroupReviews);
+    expect(reviews).toMatchObject([
+      { group: { name: 'Viewer' }, cveCount: null, coversUntil: TIME },
+      { group: OPENSSL, cveCount: 2 },
+    ]);
+    expect(await read(db => readReviewedIds(db, reviews[1]))).toEqual([
+      'CVE-2026-900001',
+      'CVE-2026-900002',
+    ]);
+    expect(await read(readProgress)).toMatchObject({
+      alertsCheckedAt: TIME,
+      remaining: 40,
+      unchecked: { from: Date.parse('2027-01-02') },
+    });
+  });
+});
