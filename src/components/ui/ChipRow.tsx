@@ -3,8 +3,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER, space } from '../../styles/tokens';
 
 /** A full-width line of chips that scrolls sideways. */
-const ChipRow: React.FC<React.PropsWithChildren> = ({ children }) => (
+const ChipRow: React.FC<
+  React.PropsWithChildren<{ ref?: React.Ref<ScrollView> }>
+> = ({ ref, children }) => (
   <ScrollView
+    ref={ref}
     horizontal
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"

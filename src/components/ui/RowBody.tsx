@@ -82,7 +82,7 @@ const stylesFor = (palette: Palette) =>
       alignItems: 'baseline',
       gap: space(1),
     },
-    title: { flexShrink: 1 },
+    title: { flexShrink: 1, minWidth: 0 },
   });
 
 export default RowBody;
