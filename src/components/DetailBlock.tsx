@@ -1,6 +1,6 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLUMN_WIDTH, GUTTER, space } from '../styles/tokens';
+import { GUTTER, space } from '../styles/tokens';
 
 /** Text or buttons between the full-width rows of a detail screen. */
 const DetailBlock: React.FC<React.PropsWithChildren> = ({ children }) => (
@@ -10,7 +10,6 @@ const DetailBlock: React.FC<React.PropsWithChildren> = ({ children }) => (
 const styles = StyleSheet.create({
   block: {
     gap: space(2),
-    maxWidth: COLUMN_WIDTH,
     paddingHorizontal: GUTTER,
     paddingVertical: space(2),
   },

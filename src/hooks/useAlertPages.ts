@@ -21,10 +21,10 @@ interface Leftover {
   pages: WindowedPage[];
 }
 
-export function useAlertPages(
-  { view, filter }: ListControl<'alerts'>,
-  onRefresh?: () => void,
-): AlertPages {
+export function useAlertPages({
+  view,
+  filter,
+}: ListControl<'alerts'>): AlertPages {
   const { link } = useRuntime();
   const query = useAlertListInfiniteQuery(view);
   const [leftover, setLeftover] = useState<Leftover>();
@@ -41,7 +41,6 @@ export function useAlertPages(
   });
 
   function refresh() {
-    onRefresh?.();
     if (!view.filters.window || !shown) {
       paged.refresh();
       return;
@@ -52,5 +51,5 @@ export function useAlertPages(
     filter({ window: undefined });
   }
 
-  return { ...paged, firstPage, fetchedAt: firstPage?.window.to, refresh };
+  return { ...paged, firstPage, fetchedAt: firstPage?.asOf, refresh };
 }

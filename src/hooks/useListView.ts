@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { sameView } from '../rules/savedViews';
 import { useSavedViewsQuery } from '../store/savedViewsApi';
 import type {
-  HostFilter,
+  HostChoice,
   ListView,
   SavedView,
   ViewScreen,
@@ -12,7 +12,7 @@ type Changes<Screen extends ViewScreen> = Partial<ListView<Screen>['filters']>;
 
 export interface ListOptions<Screen extends ViewScreen> {
   /** Fixes the list to one host, whatever a saved view says. */
-  host?: HostFilter;
+  host?: HostChoice;
   /** Each new one replaces all the filters. */
   preset?: Changes<Screen>;
 }

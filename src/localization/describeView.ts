@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
-import type { HostFilter, ListView, ViewScreen } from '../types/savedView';
+import type { HostChoice, ListView, ViewScreen } from '../types/savedView';
 import { dotted } from '../utils/format';
 
 /** A host by its name, or by its id where the name is not known. */
 export const hostLabel = (
   t: TFunction,
-  { agentId, agentName }: HostFilter,
+  { agentId, agentName }: HostChoice,
 ): string | undefined =>
   agentName || (agentId && t('views.hostById', { id: agentId }));
 

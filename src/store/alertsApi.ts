@@ -10,6 +10,8 @@ import { byCursor, fromIndexer, remoteApi, type PageStart } from './remoteApi';
 
 export interface WindowedPage extends AlertPage {
   window: TimeWindow;
+  /** Later alerts are not in the list. */
+  asOf: number;
 }
 
 interface WindowedStart extends PageStart {
@@ -34,16 +36,18 @@ export const { useAlertListInfiniteQuery, useAlertDetailQuery } =
         queryFn: fromIndexer(
           async (indexer, { queryArg, pageParam }, signal) => {
             const { filters, sort } = queryArg;
-            const present = windowEndingAt(Date.now(), filters.range);
-            const window = pageParam.window ??
-              filters.window ?? { ...present, endsNow: true };
+            const now = Date.now();
+            const window =
+              pageParam.window ??
+              filters.window ??
+              windowEndingAt(now, filters.range);
             const page = await indexer.searchAlerts(
               { ...filters, window },
               sort,
               pageParam.from,
               signal,
             );
-            return { ...page, window };
+            return { ...page, window, asOf: window.endsNow ? now : window.to };
           },
         ),
       }),

@@ -2,18 +2,18 @@ import type { AlertCriteria, AlertSort, TimeRange, TimeWindow } from './alert';
 import type { VulnCriteria, VulnSort } from './vulnerability';
 
 /** Hosts are matched by id. The name is only a label, and outlives a host that was removed. */
-export interface HostFilter {
+export interface HostChoice {
   agentId?: string;
   agentName?: string;
 }
 
-export interface AlertFilters extends AlertCriteria, HostFilter {
+export interface AlertFilters extends AlertCriteria, HostChoice {
   range: TimeRange;
   /** An exact period, shown in place of the range. It is never saved. */
   window?: TimeWindow;
 }
 
-export interface VulnFilters extends VulnCriteria, HostFilter {}
+export interface VulnFilters extends VulnCriteria, HostChoice {}
 
 interface FiltersOf {
   alerts: AlertFilters;

@@ -6,12 +6,13 @@ import { TIME_RANGES } from '../../rules/timeRange';
 import Chip from '../ui/Chip';
 import FilterBar from '../views/FilterBar';
 import FilterChip from '../views/FilterChip';
+import HostChip from '../views/HostChip';
 import AlertSearch from './AlertSearch';
 import LevelSheet from './LevelSheet';
 import RuleDialog from './RuleDialog';
 
 const AlertControls: React.FC<{ control: ListControl<'alerts'> }> = ({
-  control: { view, filter, revision },
+  control: { view, filter, revision, hostFixed },
 }) => {
   const { t } = useTranslation();
   const { range, window, minLevel = 0, maxLevel, ruleId, text } = view.filters;
@@ -58,6 +59,7 @@ const AlertControls: React.FC<{ control: ListControl<'alerts'> }> = ({
             onPress={() => filter({ maxLevel: undefined })}
           />
         )}
+        {!hostFixed && <HostChip host={view.filters} onChange={filter} />}
         <FilterChip
           name={t('alerts.rule.any')}
           value={ruleId && t('alerts.rule.named', { id: ruleId })}

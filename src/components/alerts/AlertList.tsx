@@ -4,10 +4,9 @@ import { useAlertPages } from '../../hooks/useAlertPages';
 import { useListView, type ListOptions } from '../../hooks/useListView';
 import { usePreferences } from '../../hooks/usePreferences';
 import type { Alert } from '../../types/alert';
-import LiveList from '../LiveList';
 import { emptyPanel } from '../views/emptyPanel';
 import SortButton from '../views/SortButton';
-import ViewFrame, { type Placement } from '../views/ViewFrame';
+import ViewList, { type Placement } from '../views/ViewList';
 import AlertControls from './AlertControls';
 import AlertNotices from './AlertNotices';
 import AlertRow from './AlertRow';
@@ -27,7 +26,7 @@ const AlertList: React.FC<ListOptions<'alerts'> & Placement> = props => {
     { screen: 'alerts', filters: { range: defaultRange }, sort: SORTS[0] },
     props,
   );
-  const alerts = useAlertPages(control, props.onRefresh);
+  const alerts = useAlertPages(control);
   const total = alerts.firstPage?.total;
 
   const { filters, sort } = control.view;
@@ -41,10 +40,10 @@ const AlertList: React.FC<ListOptions<'alerts'> & Placement> = props => {
   const clear = () => control.replaceFilters({ range, window });
 
   return (
-    <ViewFrame
+    <ViewList
       placement={props}
       control={control}
-      live={alerts}
+      rows={alerts}
       count={
         total === undefined ? undefined : t('alerts.total', { count: total })
       }
@@ -56,25 +55,13 @@ const AlertList: React.FC<ListOptions<'alerts'> & Placement> = props => {
           onChange={control.sortBy}
         />
       }
+      keyExtractor={keyOf}
+      renderItem={rowOf}
+      empty={emptyPanel(t, 'alerts', narrowed ? clear : undefined)}
     >
-      {top => (
-        <LiveList
-          live={alerts}
-          keyExtractor={keyOf}
-          renderItem={rowOf}
-          // Otherwise a refresh would put the newest alerts out of sight, above the rows showing.
-          maintainVisibleContentPosition={{ disabled: true }}
-          empty={emptyPanel(t, 'alerts', narrowed ? clear : undefined)}
-          header={
-            <>
-              {top}
-              <AlertControls control={control} />
-              <AlertNotices filters={filters} firstPage={alerts.firstPage} />
-            </>
-          }
-        />
-      )}
-    </ViewFrame>
+      <AlertControls control={control} />
+      <AlertNotices filters={filters} firstPage={alerts.firstPage} />
+    </ViewList>
   );
 };
 

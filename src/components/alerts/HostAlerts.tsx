@@ -1,5 +1,5 @@
 import React from 'react';
-import type { HostListProps } from '../views/ViewFrame';
+import type { HostListProps } from '../views/ViewList';
 import AlertList from './AlertList';
 
 const HostAlerts: React.FC<HostListProps> = ({

@@ -1,5 +1,5 @@
 import React from 'react';
-import type { HostListProps } from '../views/ViewFrame';
+import type { HostListProps } from '../views/ViewList';
 import VulnList from './VulnList';
 
 const HostVulnerabilities: React.FC<HostListProps> = ({

@@ -7,13 +7,14 @@ import { GUTTER, space } from '../../styles/tokens';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import FilterBar from '../views/FilterBar';
+import HostChip from '../views/HostChip';
 import OptionChip from './OptionChip';
 
 const MODES = ['package', 'cve'] as const;
 const REVIEW_STATES = ['unreviewed', 'reviewed'] as const;
 
 const VulnControls: React.FC<{ control: ListControl<'vulns'> }> = ({
-  control: { view, filter },
+  control: { view, filter, hostFixed },
 }) => {
   const { t } = useTranslation();
   const { by, severity, agentId, review } = view.filters;
@@ -44,6 +45,7 @@ const VulnControls: React.FC<{ control: ListControl<'vulns'> }> = ({
           chosen={severity}
           onChoose={option => filter({ severity: option })}
         />
+        {!hostFixed && <HostChip host={view.filters} onChange={filter} />}
         <OptionChip
           name={t('vulnerabilities.review.title')}
           options={REVIEW_STATES}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Live } from '../../hooks/useLive';
@@ -11,9 +10,7 @@ import type {
   PackageKey,
   VulnGroup,
 } from '../../types/vulnerability';
-import LiveList from '../LiveList';
-import RefreshButton from '../RefreshButton';
-import Page from '../ui/Page';
+import DetailPage from '../DetailPage';
 import UnderlineTabs from '../ui/UnderlineTabs';
 import AffectedHostRow from './AffectedHostRow';
 import CveRow from './CveRow';
@@ -42,7 +39,6 @@ const VulnDetail: React.FC<VulnDetailProps> = ({
   header,
 }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isReviewed = useReviewed();
   const hosts = usePaged(useAffectedHostsInfiniteQuery(subject));
   const [tab, setTab] = useState<'members' | 'hosts'>('members');
@@ -88,33 +84,28 @@ const VulnDetail: React.FC<VulnDetailProps> = ({
   }
 
   return (
-    <Page
+    <DetailPage
       title={title}
-      onBack={navigation.goBack}
-      actions={<RefreshButton live={live} />}
-    >
-      <LiveList
-        live={live}
-        renderItem={rowOf}
-        empty={{
-          glyph: 'shield-check-outline',
-          title: t(`vulnerabilities.${kind}.goneTitle`),
-          body: t(`vulnerabilities.${kind}.goneBody`),
-        }}
-        header={
-          <>
-            {header}
-            {whole && (
-              <UnderlineTabs<typeof tab>
-                tabs={tabsOf(whole)}
-                selected={tab}
-                onSelect={setTab}
-              />
-            )}
-          </>
-        }
-      />
-    </Page>
+      live={live}
+      renderItem={rowOf}
+      empty={{
+        glyph: 'shield-check-outline',
+        title: t(`vulnerabilities.${kind}.goneTitle`),
+        body: t(`vulnerabilities.${kind}.goneBody`),
+      }}
+      header={
+        <>
+          {header}
+          {whole && (
+            <UnderlineTabs<typeof tab>
+              tabs={tabsOf(whole)}
+              selected={tab}
+              onSelect={setTab}
+            />
+          )}
+        </>
+      }
+    />
   );
 };
 

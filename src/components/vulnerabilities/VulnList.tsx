@@ -7,11 +7,10 @@ import { useVulnPages } from '../../hooks/useVulnPages';
 import { packageRefKey } from '../../rules/packageKey';
 import { packagesIn } from '../../rules/reviewedRows';
 import type { VulnGroup } from '../../types/vulnerability';
-import LiveList from '../LiveList';
 import Notice from '../ui/Notice';
 import { emptyPanel } from '../views/emptyPanel';
 import SortButton from '../views/SortButton';
-import ViewFrame, { type Placement } from '../views/ViewFrame';
+import ViewList, { type Placement } from '../views/ViewList';
 import CveRow from './CveRow';
 import PackageRow from './PackageRow';
 import VulnControls from './VulnControls';
@@ -33,12 +32,11 @@ const VulnList: React.FC<ListOptions<'vulns'> & Placement> = props => {
   const pages = useVulnPages(control.view);
   const check = useReviewCheck();
   const isReviewed = useReviewed();
-  const live = {
+  const rows = {
     ...pages,
     refresh() {
       pages.refresh();
       check.refresh();
-      props.onRefresh?.();
     },
   };
 
@@ -63,10 +61,10 @@ const VulnList: React.FC<ListOptions<'vulns'> & Placement> = props => {
   );
 
   return (
-    <ViewFrame
+    <ViewList
       placement={props}
       control={control}
-      live={live}
+      rows={rows}
       count={pages.data && countOf(pages.data)}
       sortButton={
         <SortButton
@@ -76,34 +74,22 @@ const VulnList: React.FC<ListOptions<'vulns'> & Placement> = props => {
           onChange={control.sortBy}
         />
       }
+      keyExtractor={keyOf}
+      renderItem={rowOf}
+      empty={emptyPanel(t, 'vulnerabilities', narrowed ? clear : undefined)}
     >
-      {top => (
-        <LiveList
-          live={live}
-          keyExtractor={keyOf}
-          renderItem={rowOf}
-          empty={emptyPanel(t, 'vulnerabilities', narrowed ? clear : undefined)}
-          header={
-            <>
-              {top}
-              <VulnControls control={control} />
-              {check.failure && pages.data && !pages.failure && (
-                <Notice
-                  inset
-                  tone="caution"
-                  glyph="alert-outline"
-                  title={t('vulnerabilities.checkFailed.title')}
-                  body={t('vulnerabilities.checkFailed.body')}
-                  actions={[
-                    { label: t('common.retry'), onPress: check.refresh },
-                  ]}
-                />
-              )}
-            </>
-          }
+      <VulnControls control={control} />
+      {check.failure && pages.data && !pages.failure && (
+        <Notice
+          inset
+          tone="caution"
+          glyph="alert-outline"
+          title={t('vulnerabilities.checkFailed.title')}
+          body={t('vulnerabilities.checkFailed.body')}
+          actions={[{ label: t('common.retry'), onPress: check.refresh }]}
         />
       )}
-    </ViewFrame>
+    </ViewList>
   );
 };
 

@@ -1,12 +1,11 @@
 import React, { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import DetailBlock from '../../components/DetailBlock';
-import LiveList from '../../components/LiveList';
+import DetailPage from '../../components/DetailPage';
 import AlertReviewActions from '../../components/review/AlertReviewActions';
 import SeverityPill from '../../components/SeverityPill';
 import AppText from '../../components/ui/AppText';
 import ButtonRow from '../../components/ui/ButtonRow';
-import Page from '../../components/ui/Page';
 import SectionHeading from '../../components/ui/SectionHeading';
 import { useLive } from '../../hooks/useLive';
 import { eventFields, type EventField } from '../../rules/eventFields';
@@ -21,7 +20,7 @@ const LONGEST_HEADING = 500;
 
 const rowOf = ({ item }: { item: EventField }) => <EventFieldRow {...item} />;
 
-const AlertScreen: React.FC<ScreenProps<'Alert'>> = ({ route, navigation }) => {
+const AlertScreen: React.FC<ScreenProps<'Alert'>> = ({ route }) => {
   const { t } = useTranslation();
   // An alert never changes once it is written.
   const live = useLive(useAlertDetailQuery(route.params), {
@@ -34,50 +33,49 @@ const AlertScreen: React.FC<ScreenProps<'Alert'>> = ({ route, navigation }) => {
   );
 
   return (
-    <Page title={t('alerts.detail.title')} onBack={navigation.goBack}>
-      <LiveList
-        live={{ ...live, data: fields }}
-        renderItem={rowOf}
-        empty={{
-          glyph: 'archive-clock-outline',
-          title: t('alerts.detail.goneTitle'),
-          body: t('alerts.detail.goneBody'),
-        }}
-        header={
-          <>
-            {alert && (
-              <DetailBlock>
-                <AppText kind="heading" role="heading" selectable>
-                  {excerpt(
-                    alert.description ?? t('alerts.noDescription'),
-                    LONGEST_HEADING,
-                  )}
-                </AppText>
-                <ButtonRow>
-                  <SeverityPill severity={bandOf(alert.level)} />
-                </ButtonRow>
-              </DetailBlock>
-            )}
-            {(fields || live.failure) && (
-              <DetailBlock>
-                <AlertReviewActions
-                  alertRef={route.params}
-                  alert={alert ?? undefined}
-                />
-              </DetailBlock>
-            )}
-            {alert && fields && (
-              <>
-                <AlertFacts alert={alert} />
-                <SectionHeading
-                  title={t('alerts.detail.event', { count: fields.length })}
-                />
-              </>
-            )}
-          </>
-        }
-      />
-    </Page>
+    <DetailPage
+      title={t('alerts.detail.title')}
+      live={{ ...live, data: fields }}
+      renderItem={rowOf}
+      empty={{
+        glyph: 'archive-clock-outline',
+        title: t('alerts.detail.goneTitle'),
+        body: t('alerts.detail.goneBody'),
+      }}
+      header={
+        <>
+          {alert && (
+            <DetailBlock>
+              <AppText kind="heading" role="heading" selectable>
+                {excerpt(
+                  alert.description ?? t('alerts.noDescription'),
+                  LONGEST_HEADING,
+                )}
+              </AppText>
+              <ButtonRow>
+                <SeverityPill severity={bandOf(alert.level)} />
+              </ButtonRow>
+            </DetailBlock>
+          )}
+          {(fields || live.failure) && (
+            <DetailBlock>
+              <AlertReviewActions
+                alertRef={route.params}
+                alert={alert ?? undefined}
+              />
+            </DetailBlock>
+          )}
+          {alert && fields && (
+            <>
+              <AlertFacts alert={alert} />
+              <SectionHeading
+                title={t('alerts.detail.event', { count: fields.length })}
+              />
+            </>
+          )}
+        </>
+      }
+    />
   );
 };
 

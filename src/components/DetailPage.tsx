@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import { COLUMN_WIDTH } from '../styles/tokens';
+import LiveList from './LiveList';
+import RefreshButton from './RefreshButton';
+import Page from './ui/Page';
+
+type DetailPageProps<Item> = React.ComponentProps<typeof LiveList<Item>> & {
+  title: string;
+};
+
+/** A detail screen that is one list under a header, centred on a wide screen. */
+function DetailPage<Item>({ title, ...list }: DetailPageProps<Item>) {
+  const navigation = useNavigation();
+
+  return (
+    <Page
+      narrow
+      title={title}
+      onBack={navigation.goBack}
+      actions={<RefreshButton live={list.live} />}
+    >
+      <LiveList {...list} contentContainerStyle={styles.column} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+});
+
+export default DetailPage;

@@ -1,0 +1,135 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import React, { useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ListControl } from '../../hooks/useListView';
+import type { Paged } from '../../hooks/usePaged';
+import { GUTTER, space } from '../../styles/tokens';
+import type { ViewScreen } from '../../types/savedView';
+import { excerpt } from '../../utils/excerpt';
+import { dotted, formatMoment } from '../../utils/format';
+import LiveList from '../LiveList';
+import RefreshButton from '../RefreshButton';
+import AppText from '../ui/AppText';
+import Page from '../ui/Page';
+import type { StatePanelProps } from '../ui/StatePanel';
+import SavedViewsButton from './SavedViewsButton';
+
+/** Where a list stands: on a screen of its own, or inside another. */
+export interface Placement {
+  /** Gives the list its own title bar. */
+  title?: string;
+  /** Scrolls above the controls of a list that has no title bar. */
+  header?: React.ReactNode;
+  /** Called when the user refreshes the list. */
+  onRefresh?(): void;
+}
+
+/** A list as a tab of Host detail. */
+export interface HostListProps extends Omit<Placement, 'title'> {
+  agentId: string;
+  agentName?: string;
+}
+
+interface ViewListProps<Screen extends ViewScreen, Item>
+  extends Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor'> {
+  placement: Placement;
+  control: ListControl<Screen>;
+  rows: Paged<Item>;
+  /** How many rows there are, in words. */
+  count?: string;
+  empty: StatePanelProps;
+  sortButton: React.ReactNode;
+  /** The filters, and notices about the rows. */
+  children: React.ReactNode;
+}
+
+const LONGEST_NAME_SHOWN = 20;
+
+/** Holding the rows still would put those that a refresh adds out of sight, above them. */
+const NOT_HELD = { disabled: true };
+
+/** A list that has saved views. Its count and buttons go in the title bar, if it has one. */
+function ViewList<Screen extends ViewScreen, Item>({
+  placement: { title, header, onRefresh },
+  control,
+  rows,
+  count,
+  sortButton,
+  children,
+  ...listProps
+}: ViewListProps<Screen, Item>) {
+  const { t } = useTranslation();
+  const scroller = useRef<FlashListRef<Item>>(null);
+  // Inside another screen the buttons scroll with the list, so its start is already in view.
+  const showStart = useCallback(() => {
+    if (title) {
+      scroller.current?.scrollToTop();
+    }
+  }, [title]);
+  useEffect(showStart, [showStart, control.revision]);
+
+  const live = {
+    ...rows,
+    refresh() {
+      showStart();
+      rows.refresh();
+      onRefresh?.();
+    },
+  };
+  const summary = dotted(
+    control.current && excerpt(control.current.name, LONGEST_NAME_SHOWN),
+    count ?? (rows.fetching && t('common.loading')),
+    rows.fetchedAt !== undefined &&
+      t('views.asOf', { time: formatMoment(rows.fetchedAt) }),
+  );
+  const buttons = (
+    <>
+      <SavedViewsButton control={control} />
+      {sortButton}
+      <RefreshButton live={live} />
+    </>
+  );
+  const list = (
+    <LiveList
+      {...listProps}
+      ref={scroller}
+      live={live}
+      maintainVisibleContentPosition={NOT_HELD}
+      header={
+        <>
+          {header}
+          {!title && (
+            <View style={styles.bar}>
+              <AppText kind="detail" tone="muted" style={styles.summary}>
+                {summary}
+              </AppText>
+              {buttons}
+            </View>
+          )}
+          {children}
+        </>
+      }
+    />
+  );
+
+  return title ? (
+    <Page title={title} subtitle={summary} actions={buttons}>
+      {list}
+    </Page>
+  ) : (
+    list
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GUTTER,
+    paddingRight: space(1),
+  },
+  summary: { flex: 1 },
+});
+
+export default ViewList;
