@@ -13,7 +13,6 @@ import { readdir, readFile } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import type { Stage } from '../bridge/protocol';
 import { attachBridge } from '../bridge/server';
 import { listen, LOOPBACK } from '../servers/listen';
 
@@ -48,7 +47,7 @@ export async function buildPreview(mode: Mode): Promise<void> {
 }
 
 /** Serves the last build, with its bridge, on a free port. */
-export async function servePreview(mode: Mode, stage?: Stage) {
+export async function servePreview(mode: Mode) {
   const files = new Map<string, Buffer>();
   for (const name of await readdir(folderFor(mode))) {
     files.set(name, await readFile(path.join(folderFor(mode), name)));
@@ -60,7 +59,7 @@ export async function servePreview(mode: Mode, stage?: Stage) {
     response.writeHead(files.has(name) ? 200 : 404, { 'content-type': type });
     response.end(files.get(name));
   });
-  await attachBridge(server, stage);
+  await attachBridge(server);
   const { port, stop } = await listen(server);
   return { url: `http://${LOOPBACK}:${port}`, stop };
 }

@@ -1,3 +1,5 @@
+require('@shopify/flash-list/jestSetup');
+
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );

@@ -1,0 +1,101 @@
+import { packageRefKey } from '../../src/rules/packageKey';
+import { ALERT_BANDS, bandOf, SEVERITIES } from '../../src/rules/severity';
+import type { AlertDetail } from '../../src/types/alert';
+import type { IndexerClient } from '../../src/types/indexerClient';
+import type { Cve, PackageGroup } from '../../src/types/vulnerability';
+
+const HOST = { id: '001', name: 'web-1' };
+
+const alert = (
+  level: number,
+  ruleId: string,
+  description: string,
+): AlertDetail => ({
+  docId: `alert-${ruleId}`,
+  index: 'wazuh-alerts-4.x-2024.05.01',
+  timestamp: Date.now() - 60_000,
+  level,
+  ruleId,
+  description,
+  groups: ['sshd'],
+  agentId: HOST.id,
+  agentName: HOST.name,
+  full: { rule: { id: ruleId, level }, data: { srcip: '203.0.113.7' } },
+});
+
+export const CANNED_ALERTS = [
+  alert(12, '100201', 'A login succeeded after many failures.'),
+  alert(5, '100101', 'A login was refused.'),
+];
+
+export const CANNED_CVES: Cve[] = [
+  { cveId: 'CVE-2024-900001', severity: 'Critical', score: 9.8 },
+  { cveId: 'CVE-2024-900002', severity: 'Medium', score: 5.3 },
+];
+
+export const CANNED_GROUP: PackageGroup = {
+  by: 'package',
+  key: { name: 'openssl', version: '3.0.2' },
+  severity: 'Critical',
+  cveCount: CANNED_CVES.length,
+  hostCount: 1,
+};
+
+const CVE_GROUPS = CANNED_CVES.map(cve => ({
+  ...cve,
+  by: 'cve' as const,
+  packages: [CANNED_GROUP.key],
+  hostCount: 1,
+}));
+
+export const tally = (names, values) =>
+  Object.fromEntries(
+    names.map(name => [name, values.filter(value => value === name).length]),
+  );
+
+const isCanned = key => packageRefKey(key) === packageRefKey(CANNED_GROUP.key);
+
+const alertsFrom = ({ minLevel = 0 }) =>
+  CANNED_ALERTS.filter(({ level }) => level >= minLevel);
+
+/** Two alerts and one vulnerable package, all on one host. Of the filters it knows only the level. */
+export const cannedIndexer = (): IndexerClient => ({
+  identify: async () => {},
+  health: async () => ({ status: 'green', dataNodes: 1 }),
+  holds: async () => true,
+
+  alertCounts: async () =>
+    tally(
+      ALERT_BANDS,
+      CANNED_ALERTS.map(({ level }) => bandOf(level)),
+    ),
+  newestAlertAt: async () => CANNED_ALERTS[0].timestamp,
+  topHosts: async () => [HOST.name],
+  searchAlerts: async filter => ({
+    items: alertsFrom(filter),
+    total: alertsFrom(filter).length,
+  }),
+  alert: async ref => CANNED_ALERTS.find(({ docId }) => docId === ref.docId),
+  alertPairs: async filter =>
+    alertsFrom(filter).map(newest => ({ newest, count: 1 })),
+  unseenAlerts: async (filter, { knownIds }) =>
+    alertsFrom(filter).filter(({ docId }) => !knownIds.includes(docId)),
+
+  findingCounts: async () =>
+    tally(
+      SEVERITIES,
+      CANNED_CVES.map(({ severity }) => severity),
+    ),
+  searchVulns: async ({ by }) => ({
+    items: by === 'cve' ? CVE_GROUPS : [CANNED_GROUP],
+  }),
+  packageGroup: async key => (isCanned(key) ? CANNED_GROUP : undefined),
+  packageCves: async () => ({ items: CANNED_CVES }),
+  cve: async id => CVE_GROUPS.find(({ cveId }) => cveId === id),
+  affectedHosts: async () => ({ items: [HOST] }),
+  hostNames: async keys => keys.map(() => [HOST.name]),
+  severeGroups: async () => [CANNED_GROUP],
+  groupStamps: async keys =>
+    keys.filter(isCanned).map(key => ({ key, findings: CANNED_CVES.length })),
+  groupCves: async () => CANNED_CVES,
+});
