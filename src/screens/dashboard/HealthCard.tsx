@@ -52,6 +52,8 @@ const HealthCard: React.FC<{ tiles: Tiles; onRetry(): void }> = ({
   onRetry,
 }) => {
   const { t } = useTranslation();
+  const explained =
+    cluster.untold && newestAlert.failure && !newestAlert.untold;
 
   return (
     <TileCard testID="health-tile">
@@ -67,9 +69,7 @@ const HealthCard: React.FC<{ tiles: Tiles; onRetry(): void }> = ({
         verdict={cluster.data && ofIndexer(t, cluster.data)}
         onRetry={onRetry}
       >
-        {!(cluster.untold && newestAlert.failure) && (
-          <NewestAlert tile={newestAlert} />
-        )}
+        {!explained && <NewestAlert tile={newestAlert} />}
       </ServerStatus>
     </TileCard>
   );

@@ -1,11 +1,8 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Button from '../../components/ui/Button';
-import ButtonRow from '../../components/ui/ButtonRow';
+import ActionButtons from '../../components/ui/ActionButtons';
 import type { Mark } from '../../components/ui/Pill';
 import { useFailureView } from '../../components/useFailureView';
-import { space } from '../../styles/tokens';
 import type { Failure } from '../../types/failure';
 import type { EndpointName } from '../../types/transport';
 import { formatMoment } from '../../utils/format';
@@ -59,15 +56,7 @@ const Failed: React.FC<
       details={[body]}
     >
       {children}
-      {actions.length > 0 && (
-        <View style={styles.actions}>
-          <ButtonRow>
-            {actions.map(action => (
-              <Button key={action.label} {...action} />
-            ))}
-          </ButtonRow>
-        </View>
-      )}
+      <ActionButtons actions={actions} />
     </StatusLine>
   );
 };
@@ -111,9 +100,5 @@ const ServerStatus: React.FC<ServerStatusProps> = ({
     </StatusLine>
   );
 };
-
-const styles = StyleSheet.create({
-  actions: { marginTop: space(2), marginBottom: space(1) },
-});
 
 export default ServerStatus;

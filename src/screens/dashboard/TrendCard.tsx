@@ -29,7 +29,7 @@ interface TrendCardProps {
 /** The last 30 days, from what this device has recorded. */
 const TrendCard: React.FC<TrendCardProps> = ({ today, note }) => {
   const { t } = useTranslation();
-  const [subject, setSubject] = useState<TrendSubject>('alerts');
+  const [chosen, setChosen] = useState<TrendSubject>();
   const [asTable, setAsTable] = useState(false);
   const { data, error, refetch } = useSnapshotsQuery({
     first: daysBefore(today, TREND_DAYS - 1),
@@ -39,6 +39,7 @@ const TrendCard: React.FC<TrendCardProps> = ({ today, note }) => {
   const drawable = TREND_SUBJECTS.filter(
     one => daysWith(days, SERIES[one]).length >= 2,
   );
+  const subject = chosen ?? drawable[0] ?? 'alerts';
 
   return (
     <Card title={t('dashboard.trend.title')} testID="trend">
@@ -57,7 +58,7 @@ const TrendCard: React.FC<TrendCardProps> = ({ today, note }) => {
                 key={one}
                 label={t(`dashboard.trend.subject.${one}`)}
                 selected={one === subject}
-                onPress={() => setSubject(one)}
+                onPress={() => setChosen(one)}
               />
             ))}
           </ButtonRow>

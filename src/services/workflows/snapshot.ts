@@ -1,5 +1,6 @@
 import { dayKeyOf, daysBefore } from '../../rules/days';
 import { isReturningFromRestart } from '../../rules/restart';
+import { windowEndingAt } from '../../rules/timeRange';
 import type { AgentCounts } from '../../types/agent';
 import type { AlertTally, Reading } from '../../types/dashboard';
 import type { DayKey, SnapshotValues } from '../../types/history';
@@ -20,7 +21,6 @@ import {
   removeSnapshotsBefore,
 } from '../storage/snapshots';
 import type { Runtime } from './runtime';
-import { upToNow } from './tallyAlerts';
 
 const KEPT_DAYS = 365;
 const HOST_NAMES = 10;
@@ -111,7 +111,7 @@ export const recordAlerts: Recorder<AlertTally> = async (
   outer,
 ) => {
   const day = historyOf(runtime, dayKeyOf(at));
-  const period = upToNow(tally.window.to, '24h');
+  const period = windowEndingAt(tally.window.to, '24h');
   await runtime.link
     .withIndexer(async (indexer, signal) => {
       if (await day.lacks('alertsTotal')) {
