@@ -1,3 +1,4 @@
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useState } from 'react';
 import { sameView } from '../rules/savedViews';
 import {
@@ -21,6 +22,9 @@ interface Leftover {
   pages: WindowedPage[];
 }
 
+/** A reload can replace every row, so reading one alert for a while must not cause one. */
+const STALE_AFTER_MS = minutesToMilliseconds(5);
+
 export function useAlertPages({
   view,
   filter,
@@ -34,11 +38,14 @@ export function useAlertPages({
 
   const shown = query.currentData ?? leftover;
   const firstPage = shown?.pages[0];
-  const paged = usePaged({
-    ...query,
-    currentData: shown,
-    hasNextPage: shown?.pages.at(-1)?.next !== undefined,
-  });
+  const paged = usePaged(
+    {
+      ...query,
+      currentData: shown,
+      hasNextPage: shown?.pages.at(-1)?.next !== undefined,
+    },
+    { staleAfterMs: STALE_AFTER_MS },
+  );
 
   function refresh() {
     if (!view.filters.window || !shown) {

@@ -12,7 +12,13 @@ const NoSavedViews: React.FC<{ advice: string }> = ({ advice }) => {
   if (error) {
     return <FailureNotice failure={queryFailure(error)} onRetry={refetch} />;
   }
-  return data ? <AppText tone="muted">{advice}</AppText> : <Spinner />;
+  return data ? (
+    <AppText kind="detail" tone="muted">
+      {advice}
+    </AppText>
+  ) : (
+    <Spinner />
+  );
 };
 
 export default NoSavedViews;
