@@ -66,7 +66,7 @@ test('check 6: a saved view brings back its filters and sort', async ({
     await openTab('Vulnerabilities');
     await radio('By CVE').click();
     await pickHost(DB.name);
-    await expect(rows('cve')).toHaveCount(1);
+    await expect(rows('vuln')).toHaveCount(1);
     await button('Saved views').click();
     await expect(radio('Crit 24h')).toHaveCount(0);
     await saveView('Database');

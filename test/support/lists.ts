@@ -6,7 +6,7 @@ export function listsOn(page: Page) {
     page.getByRole(role, { name, exact: true });
   const button = byRole('button');
   const radio = byRole('radio');
-  const rows = (kind: 'alert' | 'package' | 'cve' | 'affected-host') =>
+  const rows = (kind: 'alert' | 'vuln' | 'affected-host') =>
     page.getByRole('button').and(page.getByTestId(`${kind}-row`));
 
   return {

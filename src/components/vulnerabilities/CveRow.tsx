@@ -17,7 +17,6 @@ const CveRow: React.FC<{ cve: Cve | CveGroup; reviewed?: boolean }> = ({
 
   return (
     <ReviewableRow
-      testID="cve-row"
       glyph="bug-outline"
       title={cveId}
       badge={<SeverityPill severity={severity} />}

@@ -19,7 +19,6 @@ const PackageRow: React.FC<PackageRowProps> = ({ group, tally, reviewed }) => {
 
   return (
     <ReviewableRow
-      testID="package-row"
       glyph="package-variant-closed"
       title={group.name}
       badge={tally && <SeverityPill severity={tally.severity} />}

@@ -27,6 +27,7 @@ const ReviewableRow: React.FC<ReviewableRowProps> = ({
   return (
     <ListRow
       {...row}
+      testID="vuln-row"
       titleLines={2}
       leading={
         reviewed ? (
