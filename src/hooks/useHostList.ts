@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { filterHosts, trueCounts } from '../rules/hostFilter';
 import { sortHosts, withHeadings } from '../rules/hostOrder';
 import type { HostFilter } from '../types/fleet';
@@ -8,11 +8,13 @@ import { useSteady } from './useSteady';
 
 export type HostList = ReturnType<typeof useHostList>;
 
-/** The fleet, sorted and then filtered, so that a keystroke costs one pass and no sort. */
-export function useHostList(typed: HostFilter, { field, dir }: HostSort) {
+/**
+ * The fleet, sorted and then filtered, so that a keystroke costs one pass and no sort. Nothing here may
+ * be deferred: FlashList changes its own state while it renders, and crashes if React discards that render.
+ */
+export function useHostList(filter: HostFilter, { field, dir }: HostSort) {
   const live = useFleet();
   const { steady: fleet, touch } = useSteady(live.data);
-  const filter = useDeferredValue(typed);
 
   const sorted = useMemo(
     () => sortHosts(fleet?.hosts ?? [], { field, dir }),

@@ -10,24 +10,32 @@ const AFTER_TOUCH_MS = 150;
  * `touch` goes on a view around the rows.
  */
 export function useSteady<Value>(value: Value) {
-  const [held, setHeld] = useState<{ value: Value }>();
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timer.current), []);
+  const [steady, setSteady] = useState(value);
+  const latest = useRef(value);
+  const hold = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  function releaseIn(ms: number) {
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => setHeld(undefined), ms);
-  }
+  useEffect(() => {
+    latest.current = value;
+    if (hold.current === undefined) {
+      setSteady(value);
+    }
+  }, [value]);
+  useEffect(() => () => clearTimeout(hold.current), []);
+
+  const holdFor = (ms: number) => () => {
+    clearTimeout(hold.current);
+    hold.current = setTimeout(() => {
+      hold.current = undefined;
+      setSteady(latest.current);
+    }, ms);
+  };
 
   return {
-    steady: held ? held.value : value,
+    steady,
     touch: {
-      onTouchStart() {
-        setHeld(held ?? { value });
-        releaseIn(LONGEST_TOUCH_MS);
-      },
-      onTouchEnd: () => releaseIn(AFTER_TOUCH_MS),
-      onTouchCancel: () => releaseIn(AFTER_TOUCH_MS),
+      onTouchStart: holdFor(LONGEST_TOUCH_MS),
+      onTouchEnd: holdFor(AFTER_TOUCH_MS),
+      onTouchCancel: holdFor(AFTER_TOUCH_MS),
     },
   };
 }

@@ -41,13 +41,11 @@ function describe(agents: Agent[], { hosts }: Pick<Fleet, 'hosts'>): Outage {
 /**
  * Three or more hosts that were last heard from within five minutes of each other in the last day,
  * clean shutdowns aside. Gives the largest such set, led by the latest one if that came after it.
+ * A set is withheld while hosts that are still unread could belong to it.
  */
 export function findOutages(
-  fleet: Pick<Fleet, 'hosts' | 'dropsKnown'>,
+  fleet: Pick<Fleet, 'hosts' | 'dropsKnownAfter'>,
 ): Outage[] {
-  if (!fleet.dropsKnown) {
-    return [];
-  }
   const drops = orderBy(
     fleet.hosts
       .filter(
@@ -81,5 +79,6 @@ export function findOutages(
     drops.slice(largest.start, largest.end),
   ]
     .filter(agents => agents.length >= FEWEST)
-    .map(agents => describe(agents, fleet));
+    .map(agents => describe(agents, fleet))
+    .filter(({ at }) => at - WINDOW_MS > fleet.dropsKnownAfter);
 }

@@ -36,8 +36,8 @@ export interface Fleet {
   /** The server's own summary, from when reading began. */
   counts: AgentCounts;
   access: ManagerAccess;
-  /** Every host that dropped in the last day is among `hosts`. */
-  dropsKnown: boolean;
+  /** Every disconnected host with a later keep-alive than this is among `hosts`. */
+  dropsKnownAfter: number;
   /** When reading began, on the device's clock. */
   fetchedAt: number;
 }

@@ -9,8 +9,8 @@ const drops = (minutes, common = {}) =>
     ago: ago * MINUTE,
     ...common,
   }));
-const outagesOf = (sketches, dropsKnown = true) =>
-  findOutages({ hosts: hostsOf(sketches), dropsKnown });
+const outagesOf = (sketches, dropsKnownAfter = 0) =>
+  findOutages({ hosts: hostsOf(sketches), dropsKnownAfter });
 
 test.each([
   ['three within five minutes', drops([30, 33, 35]), [3]],
@@ -33,8 +33,9 @@ test.each([
   expect(outagesOf(sketches).map(({ ids }) => ids.size)).toEqual(sizes);
 });
 
-test('nothing is said while some drops may be unread', () => {
-  expect(outagesOf(drops([30, 30, 30]), false)).toEqual([]);
+test('nothing is said while unread hosts could change the count', () => {
+  expect(outagesOf(drops([30, 30, 30]), NOW - 35 * MINUTE)).toEqual([]);
+  expect(outagesOf(drops([30, 30, 30]), NOW - 36 * MINUTE)).toHaveLength(1);
 });
 
 test('only what all of them share is stated', () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { makeAgent } from '../../dev/environment/agent';
 import { LOGINS } from '../../dev/logins';
+import { findOutages } from '../../src/rules/outages';
 import { createClientFactory } from '../../src/services/workflows/clientFactory';
 import { createLoginGuards } from '../../src/services/workflows/loginGuards';
 import { FLEET_SIZES, readFleet } from '../../src/services/workflows/readFleet';
@@ -84,7 +85,7 @@ test('hosts that come and go between pages cause no repeat and no loss', async (
           const left = enrolled
             .filter(serial => serial > (expected.at(-1) ?? 0))
             .sort((a, b) => a - b);
-          expected.push(...left.splice(0, turn ? SMALL.page : SMALL.firstPage));
+          expected.push(...left.splice(0, turn < 2 ? 4 : 8));
           if (left.length === 0) {
             break;
           }
@@ -118,20 +119,20 @@ test('a read that failed goes on from where it stopped, unless its rows have age
   const { clients, manager } = await startClients({ fleetSize: 20 });
   manager.faults.once(
     { status: 500, body: { title: 'Timeout', error: 3021 } },
-    'id>012',
+    'id>008',
   );
   const { steps, done } = reading(clients.manager, { sizes: SMALL });
   await expect(done).rejects.toMatchObject({
     failure: { kind: 'serverTimeout' },
   });
   const resume = steps.at(-1);
-  expect(resume).toMatchObject({ whole: false, next: { read: 12 } });
+  expect(resume).toMatchObject({ whole: false, next: { read: 8 } });
 
   manager.log.length = 0;
   const fleet = await reading(clients.manager, { sizes: SMALL, resume }).done;
   expect(valuesOf(fleet.hosts)).toEqual(idsOn(manager));
   expect(Object.fromEntries(manager.log[0].query)).toMatchObject({
-    q: 'id>012',
+    q: 'id>008',
     limit: '2',
   });
   expect(manager.requests('id!=000')).toHaveLength(0);
@@ -159,23 +160,25 @@ test.each([
 );
 
 test.each([
-  [[1, 2], true],
-  [[1, 2, 30, 40], true],
-  [[1, 2, 3, 4], false],
+  [[30, 30, 30], 3, 3],
+  [[30, 30, 30, 90, 91], 3, 3],
+  [[30, 30, 30, 31, 32], undefined, 5],
 ])(
-  'after drops %j hours ago, the first screen knows the last day’s: %s',
-  async (hours, known) => {
-    const dropped = hours.map(ago => ({
+  'drops %j minutes ago count as %s on the first screen and %i in the end',
+  async (minutes, first, last) => {
+    const dropped = minutes.map(ago => ({
       status: 'disconnected',
-      silentForMs: ago * 60 * MINUTE,
+      silentForMs: ago * MINUTE,
     }));
     const { clients } = await startClients({
       agents: [...Array(6).fill({}), ...dropped],
     });
-    const { steps, done } = reading(clients.manager, { sizes: SMALL });
+    const { steps, done } = reading(clients.manager, {
+      sizes: { ...SMALL, latestDrops: 4 },
+    });
 
-    expect((await done).dropsKnown).toBe(true);
-    expect(steps[0].dropsKnown).toBe(known);
+    expect(findOutages(await done)[0].ids.size).toBe(last);
+    expect(findOutages(steps[0])[0]?.ids.size).toBe(first);
   },
 );
 

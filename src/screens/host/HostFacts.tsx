@@ -48,6 +48,7 @@ const HostFacts: React.FC<Expansion & { agent: AgentDetail }> = ({
       />
       {expanded && (
         <>
+          <FactRow label={t('host.facts.name')} value={agent.name} />
           <FactRow
             label={t('host.facts.lastKeepAlive')}
             value={lastKeepAlive ? formatExact(lastKeepAlive) : undefined}

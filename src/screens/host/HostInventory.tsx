@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import React, { useDeferredValue, useMemo, useRef, useState } from 'react';
+import React, { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import LiveList from '../../components/LiveList';
@@ -53,7 +53,7 @@ const HostInventory: React.FC<HostInventoryProps> = ({
   const { t } = useTranslation();
   const [kind, setKind] = useState<InventoryKind>('os');
   const [text, setText] = useState('');
-  const needle = needleOf(useDeferredValue(text));
+  const needle = needleOf(text);
 
   const scan = useLive(useInventoryQuery({ id: agentId, kind }));
   const lines = useMemo(

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { shortAddress } from '../../rules/ipKeys';
 import { searchTextOf } from '../../rules/literalSearch';
 import { naturalKey, orderBy } from '../../rules/naturalOrder';
 import type {
@@ -20,7 +21,7 @@ export interface Line {
 }
 
 const socket = ({ ip = '*', port }: SocketAddress) =>
-  `${ip.includes(':') ? `[${ip}]` : ip}:${port ?? '*'}`;
+  `${ip.includes(':') ? `[${shortAddress(ip)}]` : ip}:${port ?? '*'}`;
 
 const byName = <Item extends { name?: string }>(items: Item[]) =>
   orderBy(items, ({ name }) => name && naturalKey(name));

@@ -1,5 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { standingOf } from '../../rules/hostStanding';
 import { orderBy } from '../../rules/naturalOrder';
 import { prepareHost } from '../../rules/prepareHost';
 import type { AgentPage } from '../../types/agent';
@@ -54,7 +53,7 @@ function withPage(
     total: read + page.remaining,
     whole,
     next,
-    dropsKnown: next ? fleet.dropsKnown : true,
+    dropsKnownAfter: next ? fleet.dropsKnownAfter : 0,
   };
 }
 
@@ -77,9 +76,7 @@ async function open(
     whole: false,
     counts,
     access,
-    dropsKnown:
-      latest.length < sizes.latestDrops ||
-      latest.some(agent => agent.lastKeepAlive && standingOf(agent) === 'away'),
+    dropsKnownAfter: latest[sizes.latestDrops - 1]?.lastKeepAlive ?? 0,
     fetchedAt,
   };
   return withPage(ahead, page, page.items.map(prepareHost), sizes);
@@ -105,7 +102,7 @@ export async function readFleet(
   while (fleet.next) {
     const { from, read, pageSize } = fleet.next;
     try {
-      const limit = Math.min(pageSize, sizes.most - read);
+      const limit = Math.min(pageSize - (read % pageSize), sizes.most - read);
       const page = await manager.listAgents({ from, limit }, signal);
       report(
         withPage(
