@@ -11,7 +11,7 @@ export interface Lock {
   prompting: boolean;
   /** The lock screen may prompt once without being asked to. */
   promptDue: boolean;
-  /** The outcomes of the prompts since the last one that passed. */
+  /** How the latest prompts failed. One that passes empties it, and so does locking anew. */
   misses: PromptOutcome[];
 }
 
@@ -54,6 +54,7 @@ export function afterPresence(
     ...lock,
     locked,
     away: undefined,
+    misses: locked === lock.locked ? lock.misses : [],
     // The system can drop a prompt without an answer when the app leaves.
     prompting: false,
     // Android's passcode screen sends the app to the background, so to prompt again would loop.

@@ -8,7 +8,7 @@ import {
   usePreferences,
 } from '../../hooks/usePreferences';
 import { space } from '../../styles/tokens';
-import LevelPicker from './LevelPicker';
+import LevelField from './LevelField';
 import Note from './Note';
 import Segments from './Segments';
 
@@ -35,7 +35,7 @@ const InboxCard: React.FC = () => {
   return (
     <Card title={t('settings.inbox.title')}>
       <Labelled label={t('settings.inbox.alerts')}>
-        <LevelPicker
+        <LevelField
           chosen={preferences.inboxMinLevel}
           onChoose={inboxMinLevel => change({ inboxMinLevel })}
         />

@@ -1,6 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Column from '../../components/ui/Column';
 import Page from '../../components/ui/Page';
 import { COLUMN_WIDTH } from '../../styles/tokens';
@@ -20,9 +20,13 @@ const SettingsScreen: React.FC<ScreenProps<'Settings'>> = () => {
 
   return (
     <Page title={t('common.tabs.Settings')} narrow>
-      <View style={styles.banner}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        scrollsToTop={false}
+        style={styles.banner}
+      >
         <InsecureBanner />
-      </View>
+      </ScrollView>
       <Column>
         <ConnectionCard />
         <TimeRangeCard />
@@ -38,7 +42,15 @@ const SettingsScreen: React.FC<ScreenProps<'Settings'>> = () => {
 };
 
 const styles = StyleSheet.create({
-  banner: { alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+  // The banner stays in view, but with large text it must leave room for the settings.
+  banner: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '35%',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+  },
 });
 
 export default SettingsScreen;
