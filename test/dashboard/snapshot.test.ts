@@ -247,6 +247,15 @@ test('group history has the 50 most severe groups, with up to ten hosts each', a
   expect([cveCount, hostNames.length]).toEqual([3, 10]);
 });
 
+test('a group is compared with the latest day before today', async () => {
+  const app = await start({ findings: [findingDocument({ version: '' })] });
+  for (const age of [5, 2, 0]) {
+    await app.refresh({ at: noonOf(daysBefore(TODAY, age)) });
+  }
+  const { date } = await app.lastOf({ name: 'openssl' });
+  expect(date).toBe(daysBefore(TODAY, 2));
+});
+
 test('both histories are cut at 365 days', async () => {
   const app = await start({ findings: [findingDocument()] });
   for (const age of [365, 364, 0]) {

@@ -1,4 +1,5 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, gte, lt } from 'drizzle-orm';
+import { dayKeyOf } from '../../rules/days';
 import type {
   DayKey,
   GroupHistoryRow,
@@ -8,6 +9,7 @@ import type { PackageKey } from '../../types/vulnerability';
 import type { Db } from './database';
 import { groupHistory } from './schema';
 
+/** Today's row is usually minutes old and would hide what came overnight, so it is the last resort. */
 export async function readLastGroupHistory(
   db: Db,
   { name, version = '' }: PackageKey,
@@ -18,7 +20,7 @@ export async function readLastGroupHistory(
     .select({ date, cveCount, hostNames })
     .from(groupHistory)
     .where(and(eq(packageName, name), eq(packageVersion, version)))
-    .orderBy(desc(date))
+    .orderBy(gte(date, dayKeyOf(Date.now())), desc(date))
     .limit(1);
   return row ?? null;
 }
