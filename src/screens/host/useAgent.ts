@@ -5,7 +5,7 @@ import { selectFleet } from '../../store/fleetSlice';
 import { useAgentQuery } from '../../store/hostsApi';
 import type { AgentDetail } from '../../types/agent';
 
-/** One agent, or null if it is gone. Until the manager answers, its row in the list serves. */
+/** One agent, or null if it is gone. Its row in the list serves whenever that is newer, so the two agree. */
 export function useAgent(id: string): Live<AgentDetail | null> {
   const live = useLive(useAgentQuery(id));
   const fleet = useStoreState(selectFleet);
@@ -14,7 +14,13 @@ export function useAgent(id: string): Live<AgentDetail | null> {
     [fleet, id],
   );
 
-  return live.data === undefined && listed
-    ? { ...live, data: listed, fetchedAt: fleet?.fetchedAt }
+  const newer =
+    listed && live.data !== null && listed.readAt > (live.data?.readAt ?? 0);
+  return newer
+    ? {
+        ...live,
+        data: { ...live.data, ...listed },
+        fetchedAt: fleet?.fetchedAt,
+      }
     : live;
 }

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { orderBy } from '../../rules/naturalOrder';
 import { prepareHost } from '../../rules/prepareHost';
 import type { AgentPage } from '../../types/agent';
-import type { Fleet, Host } from '../../types/fleet';
+import type { Fleet } from '../../types/fleet';
 import type { ManagerClient } from '../../types/managerClient';
 import { failureOf, stopIfCancelled } from '../../utils/failure';
 import { mapInSlices } from '../../utils/inSlices';
@@ -20,6 +20,8 @@ export const FLEET_SIZES = {
 /** After this long, the rows of a stopped read are too old to be joined to new ones. */
 const RESUME_WITHIN_MS = 5 * millisecondsInMinute;
 
+type Place = NonNullable<Fleet['next']>;
+
 interface FleetRead {
   /** A read that stopped part of the way. */
   resume?: Fleet;
@@ -28,20 +30,26 @@ interface FleetRead {
   sizes?: typeof FLEET_SIZES;
 }
 
+function nextAfter(
+  page: AgentPage,
+  { read, pageSize }: Omit<Place, 'from'>,
+  most: number,
+): Place | undefined {
+  const reached = read + page.items.length;
+  return page.next && reached < most
+    ? { from: page.next, read: reached, pageSize }
+    : undefined;
+}
+
 /** Hosts that the opening read ahead of the pages stay only until the pages reach their ids. */
-function withPage(
+async function withPage(
   fleet: Fleet,
   page: AgentPage,
-  added: Host[],
-  sizes: typeof FLEET_SIZES,
-): Fleet {
-  const { read: before = 0, pageSize = sizes.page } = fleet.next ?? {};
-  const read = before + added.length;
-  const whole = page.next === undefined;
-  const next =
-    page.next && read < sizes.most
-      ? { from: page.next, read, pageSize }
-      : undefined;
+  next?: Place,
+  signal?: AbortSignal,
+): Promise<Fleet> {
+  const added = await mapInSlices(page.items, prepareHost, signal);
+  const before = fleet.next?.read ?? 0;
   const reached = (next && added.at(-1)?.serial) ?? Infinity;
   const ahead = fleet.hosts
     .slice(before)
@@ -50,8 +58,8 @@ function withPage(
   return {
     ...fleet,
     hosts: fleet.hosts.slice(0, before).concat(added, ahead),
-    total: read + page.remaining,
-    whole,
+    total: before + added.length + page.remaining,
+    whole: page.next === undefined,
     next,
     dropsKnownAfter: next ? fleet.dropsKnownAfter : 0,
   };
@@ -79,7 +87,8 @@ async function open(
     dropsKnownAfter: latest[sizes.latestDrops - 1]?.lastKeepAlive ?? 0,
     fetchedAt,
   };
-  return withPage(ahead, page, page.items.map(prepareHost), sizes);
+  const next = nextAfter(page, { read: 0, pageSize: sizes.page }, sizes.most);
+  return withPage(ahead, page, next, signal);
 }
 
 /** Reads every host. If a page fails, the last fleet given to `onProgress` can be resumed. */
@@ -98,28 +107,37 @@ export async function readFleet(
     onProgress(grown);
   }
 
-  report(fleet);
-  while (fleet.next) {
-    const { from, read, pageSize } = fleet.next;
-    try {
-      const limit = Math.min(pageSize - (read % pageSize), sizes.most - read);
-      const page = await manager.listAgents({ from, limit }, signal);
-      report(
-        withPage(
-          fleet,
-          page,
-          await mapInSlices(page.items, prepareHost, signal),
-          sizes,
-        ),
-      );
-    } catch (error) {
-      // On a slow link or a busy manager, the same page would only time out again.
-      if (['timeout', 'serverTimeout'].includes(failureOf(error).kind)) {
-        const smaller = Math.max(sizes.smallestPage, Math.ceil(pageSize / 4));
-        report({ ...fleet, next: { from, read, pageSize: smaller } });
-      }
-      throw error;
+  function ask(place?: Place) {
+    if (!place) {
+      return undefined;
     }
+    const { from, read, pageSize } = place;
+    // Pages end on round numbers, which the screen shows as progress.
+    const limit = Math.min(pageSize - (read % pageSize), sizes.most - read);
+    return {
+      place,
+      answer: Promise.allSettled([manager.listAgents({ from, limit }, signal)]),
+    };
+  }
+
+  // Each page is asked for before the last one is prepared and drawn, so the two overlap.
+  let asked = ask(fleet.next);
+  report(fleet);
+  while (asked) {
+    const { place } = asked;
+    const [answer] = await asked.answer;
+    if (answer.status === 'rejected') {
+      // On a slow link or a busy manager, the same page would only time out again.
+      if (
+        ['timeout', 'serverTimeout'].includes(failureOf(answer.reason).kind)
+      ) {
+        const pageSize = Math.max(sizes.smallestPage, place.pageSize / 4);
+        report({ ...fleet, next: { ...place, pageSize } });
+      }
+      throw answer.reason;
+    }
+    asked = ask(nextAfter(answer.value, place, sizes.most));
+    report(await withPage(fleet, answer.value, asked?.place, signal));
   }
   return fleet;
 }
