@@ -126,7 +126,15 @@ export async function openDataset(url: string, name: string) {
       doomed.forEach(index => own.delete(index));
     },
 
-    count: async () =>
-      (await call<{ count: number }>('GET', '/wazuh-*/_count')).count,
+    async count() {
+      // Until every shard is back, a count would come out too low.
+      for (const index of own) {
+        await call(
+          'GET',
+          `/_cluster/health/${index}?wait_for_status=green&timeout=4m`,
+        );
+      }
+      return (await call<{ count: number }>('GET', '/wazuh-*/_count')).count;
+    },
   };
 }

@@ -51,7 +51,7 @@ export type AlertSort = Sort<'time' | 'level'>;
 export interface AlertPage extends Page<Alert> {
   /** The exact number of matches. Only the first page has it. */
   total?: number;
-  /** The indexer forbids wildcard queries, so the text was not looked for inside descriptions. */
+  /** The indexer forbids expensive queries, so the text was not looked for inside descriptions. */
   descriptionsSkipped?: boolean;
 }
 

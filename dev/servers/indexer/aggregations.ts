@@ -11,6 +11,7 @@ import {
 } from './buckets';
 import { Field, type Reader } from './fields';
 import { HitOptions, topHits } from './hits';
+import { Query } from './query';
 
 type Results = Record<string, object>;
 
@@ -76,11 +77,54 @@ const Metric = v.strictObject({ field: Field });
 
 const COUNT_PATH = '>_count';
 
-const BucketStats = v.strictObject({
-  buckets_path: v.pipe(v.string(), v.endsWith(COUNT_PATH)),
+/** The name of the aggregation in a path to its count. */
+const CountOf = v.pipe(
+  v.string(),
+  v.endsWith(COUNT_PATH),
+  v.transform(path => path.replace(COUNT_PATH, '')),
+);
+
+const BucketStats = v.strictObject({ buckets_path: CountOf });
+
+const Buckets = v.looseObject({
+  buckets: v.array(v.record(v.string(), v.unknown())),
 });
 
-const Sibling = v.object({ buckets: v.array(v.unknown()) });
+const Counted = v.object({ doc_count: v.number() });
+
+const CompositeForm = form('composite', Composite, composite);
+
+const BucketSort = v.strictObject({
+  bucket_sort: v.strictObject({
+    sort: v.strictTuple([CountOf]),
+    size: v.number(),
+  }),
+});
+
+/** A composite whose buckets are then sorted by a count and cut. Its `after_key` stays as it was. */
+const SortedComposite = v.pipe(
+  v.looseObject({ aggs: v.looseObject({ front: v.unknown() }) }),
+  v.transform(({ aggs: { front, ...aggs }, ...rest }): unknown => [
+    { ...rest, aggs },
+    front,
+  ]),
+  v.tuple([CompositeForm, BucketSort]),
+  v.transform(
+    ([
+        run,
+        {
+          bucket_sort: { sort, size },
+        },
+      ]): Aggregate =>
+      (...given) => {
+        const result = v.parse(Buckets, run(...given));
+        const count = (bucket: Record<string, unknown>) =>
+          v.parse(Counted, bucket[sort[0]]).doc_count;
+        const buckets = result.buckets.sort((a, b) => count(a) - count(b));
+        return { ...result, buckets: buckets.slice(0, size) };
+      },
+  ),
+);
 
 /** Checks aggregations and turns each into a function of the matching documents. */
 export const Aggregations: v.GenericSchema<
@@ -91,15 +135,19 @@ export const Aggregations: v.GenericSchema<
   v.union([
     form('terms', Terms, terms),
     form('range', Ranges, ranges),
-    form('composite', Composite, composite),
+    CompositeForm,
+    SortedComposite,
+    form('filter', Query, (matches, documents, fill) =>
+      fill(documents.filter(matches)),
+    ),
     form('max', Metric, extreme(Math.max)),
     form('min', Metric, extreme(Math.min)),
     form('top_hits', HitOptions, (options, documents) => ({
       hits: { hits: topHits(documents, options) },
     })),
     form('stats_bucket', BucketStats, (options, _all, _fill, siblings) => {
-      const sibling = siblings[options.buckets_path.replace(COUNT_PATH, '')];
-      return { count: v.parse(Sibling, sibling).buckets.length };
+      const sibling = siblings[options.buckets_path];
+      return { count: v.parse(Buckets, sibling).buckets.length };
     }),
   ]),
 );

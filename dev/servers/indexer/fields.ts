@@ -16,12 +16,24 @@ const TYPES: Record<string, FieldType> = {
   _index: 'keyword',
 };
 
+// Every search reads the time of every document, and parsing would be most of its work.
+const parsedTimes = new Map<unknown, number>();
+
+function timeOf(raw: unknown): number {
+  let time = parsedTimes.get(raw);
+  if (time === undefined) {
+    time = Date.parse(String(raw));
+    parsedTimes.set(raw, time);
+  }
+  return time;
+}
+
 const INDEXED_AS: Record<FieldType, (raw: unknown) => Value> = {
   keyword: String,
   text: String,
   long: Number,
   float: raw => Math.fround(Number(raw)),
-  date: raw => Date.parse(String(raw)),
+  date: timeOf,
 };
 
 export const isText = (field: string) => TYPES[field] === 'text';

@@ -2,11 +2,11 @@ import type { AlertFilter, AlertPage, AlertSort } from '../../types/alert';
 import type { Cursor } from '../../types/paging';
 import { alertOrder, alertsMatching } from './alertQuery';
 import { ROW_FIELDS, toAlert } from './alertRecord';
-import { NEWEST_TIME } from './alertTotals';
 import type { Search } from './api';
 import { all, hasId, not } from './clauses';
 import { findHits, type Hit, HITS, TOTAL } from './hits';
-import { mapped, ofAllMatches, together } from './measures';
+import { extreme, mapped, ofAllMatches, together } from './measures';
+import { ALERT } from './names';
 import { PAGE_SIZE, pageOf, placeOf } from './paging';
 import { ranInto } from './refusals';
 
@@ -65,7 +65,7 @@ async function firstPage(
       total: TOTAL,
       newest: startsWithNewest
         ? mapped(HITS, ([first]) => first?.sort[0])
-        : ofAllMatches(NEWEST_TIME),
+        : ofAllMatches(extreme('max', ALERT.time)),
     }),
   );
   const to = Math.max(filter.window.to, newest ?? 0);

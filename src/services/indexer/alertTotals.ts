@@ -1,15 +1,11 @@
 import * as v from 'valibot';
 import { ALERT_BANDS, BAND_LEVELS } from '../../rules/severity';
 import type { AlertBand, TimeWindow } from '../../types/alert';
-import { within } from './alertQuery';
+import { NEWEST_FIRST, within } from './alertQuery';
 import type { Search } from './api';
-import {
-  aggregation,
-  DOCUMENTS,
-  extreme,
-  measureAll,
-  valuesOf,
-} from './measures';
+import { has } from './clauses';
+import { findHits } from './hits';
+import { aggregation, DOCUMENTS, measureAll, valuesOf } from './measures';
 import { ALERT } from './names';
 
 const ranges = ALERT_BANDS.map(key => {
@@ -29,8 +25,6 @@ const BANDS = aggregation(
 /** Each shard reports far more than five hosts, or one that is sixth everywhere would be missed. */
 const BUSIEST_HOSTS = valuesOf(ALERT.agentName, 5, { shard_size: 5000 });
 
-export const NEWEST_TIME = extreme('max', ALERT.time);
-
 export const readAlertCounts = async (
   search: Search,
   period: TimeWindow,
@@ -40,5 +34,13 @@ export const readAlertCounts = async (
 export const readTopHosts = (search: Search, period: TimeWindow) =>
   measureAll(search, BUSIEST_HOSTS, within(period));
 
-export const readNewestTime = (search: Search) =>
-  measureAll(search, NEWEST_TIME);
+/** A sort lets the indexer skip the older indices, where a `max` would visit them all. */
+export async function readNewestTime(search: Search) {
+  const [hit] = await findHits(search, {
+    size: 1,
+    query: has(ALERT.time),
+    sort: NEWEST_FIRST,
+    _source: false,
+  });
+  return hit?.sort[0];
+}

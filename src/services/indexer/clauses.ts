@@ -20,6 +20,8 @@ export const is = (field: string, value: string): Clause => ({
   term: { [field]: value },
 });
 
+export const has = (field: string): Clause => ({ exists: { field } });
+
 export const hasId = (values: string[]): Clause => ({ ids: { values } });
 
 /** Any number of values in one clause. A blank among them also matches where the field is absent. */
@@ -29,7 +31,5 @@ export function isOneOf(
 ): Clause {
   const distinct = new Set(values.map(value => value ?? ''));
   const listed = { terms: { [field]: Array.from(distinct) } };
-  return distinct.has('')
-    ? either([listed, not({ exists: { field } })])
-    : listed;
+  return distinct.has('') ? either([listed, not(has(field))]) : listed;
 }

@@ -4,7 +4,7 @@ import type { Clause } from './clauses';
 import { aggregation, bucketsOf, measureAll, together } from './measures';
 import { ranInto } from './refusals';
 
-const GROUPS_PER_REQUEST = 5000;
+export const GROUPS_PER_REQUEST = 5000;
 
 const Position = v.record(
   v.string(),
@@ -19,6 +19,14 @@ const POSITION: Measure<Position> = {
   read: v.pipe(
     v.object({ key: Position }),
     v.transform(bucket => bucket.key),
+  ),
+};
+
+const END: Measure<Position | undefined> = {
+  keep: ['after_key'],
+  read: v.pipe(
+    v.optional(v.object({ after_key: Position })),
+    v.transform(result => result?.after_key),
   ),
 };
 
@@ -51,6 +59,8 @@ export interface Batch<Key, Value> {
   groups: Group<Key, Value>[];
   /** Absent when there are no more. */
   next?: Position;
+  /** The last group that the indexer looked at, even if a measure then left it out. */
+  end?: Position;
 }
 
 export const textOf = (value: Position[string] | undefined) =>
@@ -68,15 +78,22 @@ export async function someGroups<Key, Value>(
     [name]: { terms },
   }));
   const bucket = together({ position: POSITION, value: measure });
+  const reply = together({
+    end: END,
+    buckets: {
+      keep: bucket.keep.map(path => `buckets.${path}`),
+      read: bucketsOf(bucket.read),
+    },
+  });
   const composite = aggregation(
     'by',
     { composite: { size, sources, after }, aggs: bucket.aggs },
-    bucket.keep.map(path => `buckets.${path}`),
-    bucketsOf(bucket.read),
+    reply.keep,
+    reply.read,
   );
 
   try {
-    const buckets = await measureAll(search, composite, query);
+    const { buckets, end } = await measureAll(search, composite, query);
     return {
       groups: buckets.map(({ position, value }) => ({
         key: by.keyAt(position),
@@ -84,6 +101,7 @@ export async function someGroups<Key, Value>(
         position,
       })),
       next: buckets[size - 1]?.position,
+      end,
     };
   } catch (error) {
     if (ranInto('buckets', error) && size > 1) {

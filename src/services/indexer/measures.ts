@@ -37,6 +37,9 @@ export const mapped = <From, To>(
   read: v.pipe(measure.read, v.transform(change)),
 });
 
+/** A value that the query has already settled, so nothing is asked for. */
+export const known = <Value>(value: Value) => mapped(NO_MEASURE, () => value);
+
 /** Several measures in one request, each read into the key that it has here. */
 export function together<Values extends object>(measures: {
   [Key in keyof Values]: Measure<Values[Key]>;

@@ -12,7 +12,14 @@ import { all, type Clause, isOneOf } from './clauses';
 import { countedGroups } from './distinctCounts';
 import { BY_PACKAGE, HIGHEST_SEVERITY, ofPackages } from './findingQuery';
 import { allGroups } from './groups';
-import { DOCUMENTS, extreme, NO_MEASURE, together, valuesOf } from './measures';
+import {
+  DOCUMENTS,
+  extreme,
+  known,
+  NO_MEASURE,
+  together,
+  valuesOf,
+} from './measures';
 import { FINDING } from './names';
 import { inParts } from './paging';
 
@@ -113,7 +120,7 @@ export async function readSevereGroups(
   const groups = await allGroups(search, {
     query: isOneOf(FINDING.severity, severe),
     by: BY_PACKAGE,
-    measure: HIGHEST_SEVERITY,
+    measure: severe.length === 1 ? known(atLeast) : HIGHEST_SEVERITY,
   });
   return groups.map(({ key, value }) => ({ key, severity: value }));
 }

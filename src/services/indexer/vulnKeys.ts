@@ -1,18 +1,11 @@
 import { SEVERITIES } from '../../rules/severity';
 import type { Severity, VulnFilter } from '../../types/vulnerability';
 import type { Search } from './api';
-import { all, type Clause } from './clauses';
-import { HIGHEST_SEVERITY, ofSeverity } from './findingQuery';
-import {
-  type Batch,
-  type Dimension,
-  type Position,
-  someGroups,
-} from './groups';
-import { mapped, NO_MEASURE } from './measures';
+import type { Dimension, Position } from './groups';
 import { PAGE_SIZE } from './paging';
+import { candidatesOf, type GroupListing } from './vulnCandidates';
 
-/** Where few groups belong on the page, each look takes in this many times more than the last. */
+/** While the device may turn groups down, each look takes this many times more than the last. */
 const WIDENING = 4;
 const WIDEST_LOOK = 2000;
 
@@ -27,10 +20,7 @@ export interface RatedKey<Key> {
   severity: Severity;
 }
 
-export interface KeySearch<Key> {
-  filter: VulnFilter;
-  scope: Clause;
-  by: Dimension<Key>;
+interface KeySearch<Key> extends GroupListing<Key> {
   /** Gives the test that these keys must pass on the device. */
   screen?(keys: Key[]): Promise<(key: Key) => boolean>;
 }
@@ -55,53 +45,31 @@ function ordered<Key>(
   return { ...by, sources: Object.fromEntries(sources) };
 }
 
-/** Each call gives the next groups that may belong to a tier, with their highest severity. */
-function candidatesOf<Key>(search: Search, wanted: KeySearch<Key>) {
-  const { filter, scope, screen } = wanted;
-  const by = ordered(wanted.by, filter);
-  let size = PAGE_SIZE;
-  let everyGroup: Batch<Key, Severity> | undefined;
-  const widen = () => (size = Math.min(WIDEST_LOOK, size * WIDENING));
-
-  return async (tier?: Severity, after?: Position) => {
-    // Nothing in scope outranks this tier, so one finding of it settles a group's severity.
-    if (tier && (filter.severity || tier === SEVERITIES[0])) {
-      const query = all(scope, ofSeverity(tier));
-      const measure = mapped(NO_MEASURE, () => tier);
-      return someGroups(
-        search,
-        { query, by, measure },
-        screen ? widen() : PAGE_SIZE,
-        after,
-      );
-    }
-    const rated = { query: scope, by, measure: HIGHEST_SEVERITY };
-    const batch =
-      everyGroup ?? (await someGroups(search, rated, widen(), after));
-    everyGroup = after || batch.next ? undefined : batch;
-    return batch;
-  };
-}
-
 /** The keys of one page of groups, and the place where the next page starts. */
 export async function findKeys<Key>(
   search: Search,
   wanted: KeySearch<Key>,
   start: Place = { tier: 0 },
 ): Promise<{ keys: RatedKey<Key>[]; next?: Place }> {
-  const tiers = tiersOf(wanted.filter);
-  const candidates = candidatesOf(search, wanted);
+  const { filter, by, screen } = wanted;
+  const tiers = tiersOf(filter);
+  const candidates = candidatesOf(search, {
+    ...wanted,
+    by: ordered(by, filter),
+  });
   const keys: RatedKey<Key>[] = [];
+  let size = PAGE_SIZE;
 
   for (let { tier, after } = start; tier < tiers.length; ) {
     const severity = tiers[tier];
-    const { groups, next } = await candidates(severity, after);
+    size = screen ? Math.min(WIDEST_LOOK, size * WIDENING) : size;
+    const { groups, next } = await candidates({ tier: severity, size, after });
     const inTier = groups.filter(
       ({ value }) => !severity || value === severity,
     );
     const passes =
       inTier.length > 0
-        ? await wanted.screen?.(inTier.map(({ key }) => key))
+        ? await screen?.(inTier.map(({ key }) => key))
         : undefined;
 
     for (const { key, value, position } of inTier) {

@@ -1,6 +1,6 @@
 import { catalogueCve } from '../../../dev/environment/findingsCatalogue';
 import { finding } from '../findingsUnderTest';
-import { HOSTS, indexerUnderTest, NOW } from '../indexerUnderTest';
+import { everyRow, HOSTS, indexerUnderTest, NOW } from '../indexerUnderTest';
 import { findingRow, vulnRows } from '../tallies';
 
 const KERNEL = {
@@ -19,44 +19,63 @@ const findings = [
 ];
 
 const indexer = indexerUnderTest();
-beforeAll(async () => {
-  await indexer.load({ findings });
+
+describe('a kernel', () => {
+  beforeAll(async () => {
+    await indexer.load({ findings });
+  });
+
+  test.each([
+    ['the stock bucket limit', 65_535],
+    ['a bucket limit below what the page needs', 5100],
+    ['a bucket limit below what one group needs', 2000],
+  ])('with 5,000 CVEs is exact under %s', async (_name, maxBuckets) => {
+    const filter = { by: 'package', sort: { field: 'severity', dir: 'desc' } };
+    await indexer.limit({ maxBuckets });
+
+    expect(await indexer.client.searchVulns(filter)).toEqual({
+      items: vulnRows(findings.map(findingRow), filter),
+    });
+    expect(await indexer.client.packageGroup(KERNEL)).toMatchObject({
+      cveCount: 5000,
+      hostCount: 3,
+    });
+    expect(
+      (await indexer.client.groupCves(KERNEL)).map(cve => cve.cveId),
+    ).toEqual(CVES.map(cve => cve.cveId).sort());
+  });
+
+  test('one more CVE raises the count, and one swapped for another changes the stamp', async () => {
+    const count = async () =>
+      (await indexer.client.packageGroup(KERNEL)).cveCount;
+    const [before] = await indexer.client.groupStamps([KERNEL]);
+
+    await indexer.add({
+      findings: [finding({ ...KERNEL, cveId: 'CVE-2026-1', detectedAt: NOW })],
+    });
+    expect(await count()).toBe(5001);
+
+    await indexer.remove([findings[0]]);
+    expect(await count()).toBe(5000);
+    expect(await indexer.client.groupStamps([KERNEL])).toEqual([
+      { ...before, lastDetectedAt: NOW },
+    ]);
+    expect(before.lastDetectedAt).toBeLessThan(NOW);
+  });
 });
 
-test.each([
-  ['the stock bucket limit', 65_535],
-  ['a bucket limit below what the page needs', 5100],
-  ['a bucket limit below what one group needs', 2000],
-])('a package with 5,000 CVEs is exact under %s', async (_name, maxBuckets) => {
-  const filter = { by: 'package', sort: { field: 'severity', dir: 'desc' } };
-  await indexer.limit({ maxBuckets });
+test.each([65_535, 300, 40])(
+  'the few mild groups of a long list are all found with a bucket limit of %d',
+  async maxBuckets => {
+    const filter = { by: 'package', sort: { field: 'severity', dir: 'asc' } };
+    const fleet = Array.from({ length: 800 }, (_, index) =>
+      finding({ name: `tool-${index}`, severity: index % 7 ? 'High' : 'Low' }),
+    );
+    await indexer.load({ findings: fleet });
+    await indexer.limit({ maxBuckets });
 
-  expect(await indexer.client.searchVulns(filter)).toEqual({
-    items: vulnRows(findings.map(findingRow), filter),
-  });
-  expect(await indexer.client.packageGroup(KERNEL)).toMatchObject({
-    cveCount: 5000,
-    hostCount: 3,
-  });
-  expect(
-    (await indexer.client.groupCves(KERNEL)).map(cve => cve.cveId),
-  ).toEqual(CVES.map(cve => cve.cveId).sort());
-});
-
-test('one more CVE raises the count, and one swapped for another changes the stamp', async () => {
-  const count = async () =>
-    (await indexer.client.packageGroup(KERNEL)).cveCount;
-  const [before] = await indexer.client.groupStamps([KERNEL]);
-
-  await indexer.add({
-    findings: [finding({ ...KERNEL, cveId: 'CVE-2026-1', detectedAt: NOW })],
-  });
-  expect(await count()).toBe(5001);
-
-  await indexer.remove([findings[0]]);
-  expect(await count()).toBe(5000);
-  expect(await indexer.client.groupStamps([KERNEL])).toEqual([
-    { ...before, lastDetectedAt: NOW },
-  ]);
-  expect(before.lastDetectedAt).toBeLessThan(NOW);
-});
+    expect(
+      await everyRow(from => indexer.client.searchVulns(filter, from)),
+    ).toEqual(vulnRows(fleet.map(findingRow), filter));
+  },
+);

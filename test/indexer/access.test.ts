@@ -1,0 +1,177 @@
+import { alertDocument } from '../../dev/environment/alerts';
+import { findingDocument } from '../../dev/environment/findings';
+import { LOGINS } from '../../dev/logins';
+import { windowEndingAt } from '../../src/rules/timeRange';
+import { startClients } from '../support/harness';
+import { failureOf } from './indexerUnderTest';
+
+async function start({ login, ...options } = {}) {
+  const started = await startClients({
+    agents: [],
+    alerts: [alertDocument()],
+    findings: [findingDocument()],
+    setup: { indexer: login },
+    ...options,
+  });
+  return { ...started, client: started.clients.indexer };
+}
+
+const endpoint = 'indexer';
+
+test('identifying sends no login', async () => {
+  const { client, indexer } = await start();
+  await client.identify();
+  expect(indexer.log.map(({ headers }) => headers.authorization)).toEqual([
+    undefined,
+  ]);
+});
+
+test('a password goes out as UTF-8', async () => {
+  const { client } = await start({ login: LOGINS.indexer.accented });
+  expect(await client.holds('alerts')).toBe(true);
+});
+
+test('a rejected login is not tried again', async () => {
+  const { client, indexer } = await start({ login: { password: 'wrong' } });
+  const rejected = { kind: 'credentialsRejected', endpoint };
+
+  expect(await failureOf(client.findingCounts())).toEqual(rejected);
+  expect(await failureOf(client.health())).toEqual(rejected);
+  expect(indexer.log).toHaveLength(1);
+});
+
+test('a refusal names what may not be read', async () => {
+  const { client } = await start({ login: LOGINS.indexer.searchOnly });
+  const roleless = (await start({ login: LOGINS.indexer.noRole })).client;
+  const forbidden = subject => ({ kind: 'forbidden', endpoint, subject });
+
+  expect(await client.holds('alerts')).toBe(true);
+  expect(await failureOf(client.health())).toEqual(forbidden('health'));
+  expect(await failureOf(roleless.holds('alerts'))).toEqual(
+    forbidden('alerts'),
+  );
+  expect(await failureOf(roleless.findingCounts())).toEqual(
+    forbidden('vulnerabilities'),
+  );
+});
+
+test('health has the colour and the number of data nodes', async () => {
+  const { client, indexer } = await start();
+  Object.assign(indexer.state, { status: 'yellow', dataNodes: 3 });
+  expect(await client.health()).toEqual({ status: 'yellow', dataNodes: 3 });
+});
+
+test('a search that ran out of time is a failure', async () => {
+  const { client, indexer } = await start();
+  indexer.state.timedOut = true;
+  expect(await failureOf(client.findingCounts())).toEqual({
+    kind: 'partialResult',
+    endpoint,
+  });
+});
+
+test('no odd reply passes for a result', async () => {
+  const { client, indexer } = await start();
+  const whole = {
+    timed_out: false,
+    _shards: { total: 3, successful: 3 },
+    hits: { total: { value: 0 } },
+  };
+  const overloaded = {
+    type: 'circuit_breaking_exception',
+    reason: 'Data too large',
+  };
+
+  for (const [status, body, expected] of [
+    [200, { ...whole, timed_out: true }, { kind: 'partialResult' }],
+    [
+      200,
+      { ...whole, _shards: { total: 3, successful: 2 } },
+      { kind: 'partialResult' },
+    ],
+    [200, { ...whole, hits: {} }, { kind: 'malformed' }],
+    [200, {}, { kind: 'malformed' }],
+    [200, '{"timed_out":fal', { kind: 'malformed' }],
+    [403, '', { kind: 'forbidden' }],
+    [
+      404,
+      { error: { type: 'index_not_found_exception' } },
+      { kind: 'missingIndex' },
+    ],
+    [429, { error: overloaded }, { kind: 'rateLimited' }],
+    [
+      503,
+      'OpenSearch Security not initialized.',
+      {
+        kind: 'serverError',
+        detail: expect.stringContaining('not initialized'),
+      },
+    ],
+  ]) {
+    indexer.faults.once({ status, body });
+    expect(await failureOf(client.findingCounts())).toMatchObject({
+      ...expected,
+      endpoint,
+    });
+  }
+});
+
+test('cancelling between the steps of a read sends no more of them', async () => {
+  const { client, indexer } = await start();
+  const leaving = new AbortController();
+  indexer.faults.once({ delayMs: 1 }, () => leaving.abort());
+  const filter = { by: 'package', sort: { field: 'severity', dir: 'desc' } };
+
+  expect(
+    await failureOf(client.searchVulns(filter, undefined, leaving.signal)),
+  ).toEqual({ kind: 'cancelled' });
+  expect(indexer.log).toHaveLength(1);
+});
+
+test("the app's time ranges allow for a manager whose clock is ahead", async () => {
+  const now = Date.now();
+  const { client } = await start({
+    alerts: [alertDocument({ timestamp: now + 600_000 })],
+  });
+  expect((await client.alertCounts(windowEndingAt(now, '1h'))).Low).toBe(1);
+});
+
+describe('the version of Wazuh', () => {
+  const unsupported = (subject, version) => ({
+    kind: 'unsupportedVersion',
+    subject,
+    version,
+  });
+
+  test('4.7 has alerts, and is the reason given for having no vulnerability index', async () => {
+    const { client, indexer } = await start({ version: '4.7.5' });
+    indexer.state.missingIndex.vulnerabilities = true;
+
+    expect(await client.holds('alerts')).toBe(true);
+    expect(await failureOf(client.findingCounts())).toEqual(
+      unsupported('vulnerabilities', '4.7.5'),
+    );
+  });
+
+  test('5.0 has health, and shows nothing from indices that 4.x left behind', async () => {
+    const { client } = await start({ version: '5.0.0' });
+
+    expect((await client.health()).status).toBe('green');
+    expect(await failureOf(client.newestAlertAt())).toEqual(
+      unsupported('alerts', '5.0.0'),
+    );
+    expect(await failureOf(client.findingCounts())).toEqual(
+      unsupported('vulnerabilities', '5.0.0'),
+    );
+  });
+
+  test('is asked for beside the search, not before it', async () => {
+    const { client, indexer, manager } = await start({ version: '5.0.0' });
+    const releaseManager = manager.faults.hold();
+    indexer.faults.once({ delayMs: 1 }, releaseManager);
+
+    expect(await failureOf(client.holds('alerts'))).toEqual(
+      unsupported('alerts', '5.0.0'),
+    );
+  });
+});
