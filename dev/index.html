@@ -17,6 +17,11 @@
       #root {
         display: flex;
       }
+      /* A phone keeps a covered screen laid out. Without that, its list would lose its place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
