@@ -48,12 +48,16 @@ const CVE_GROUPS = CANNED_CVES.map(cve => ({
   hostCount: 1,
 }));
 
-export const tally = (names, values) =>
+export const tally = <Name extends string>(
+  names: readonly Name[],
+  values: string[],
+) =>
   Object.fromEntries(
     names.map(name => [name, values.filter(value => value === name).length]),
-  );
+  ) as Record<Name, number>;
 
-const isCanned = key => packageRefKey(key) === packageRefKey(CANNED_GROUP.key);
+const isCanned = (key: PackageGroup['key']) =>
+  packageRefKey(key) === packageRefKey(CANNED_GROUP.key);
 
 const alertsFrom = ({ minLevel = 0 }) =>
   CANNED_ALERTS.filter(({ level }) => level >= minLevel);
@@ -69,7 +73,7 @@ export const cannedIndexer = (): IndexerClient => ({
       ALERT_BANDS,
       CANNED_ALERTS.map(({ level }) => bandOf(level)),
     ),
-  newestAlertAt: async () => CANNED_ALERTS[0].timestamp,
+  newestAlertAt: async () => CANNED_ALERTS[0]?.timestamp,
   topHosts: async () => [HOST.name],
   searchAlerts: async filter => ({
     items: alertsFrom(filter),
@@ -86,6 +90,7 @@ export const cannedIndexer = (): IndexerClient => ({
       SEVERITIES,
       CANNED_CVES.map(({ severity }) => severity),
     ),
+  newestFindingAt: async () => undefined,
   searchVulns: async ({ by }) => ({
     items: by === 'cve' ? CVE_GROUPS : [CANNED_GROUP],
   }),
