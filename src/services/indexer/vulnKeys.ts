@@ -5,7 +5,7 @@ import type { Dimension, Position } from './groups';
 import { PAGE_SIZE } from './paging';
 import { candidatesOf, type GroupListing } from './vulnCandidates';
 
-/** While the device may turn groups down, each look takes this many times more than the last. */
+/** While the device turns most groups down, each look takes this many times more than the last. */
 const WIDENING = 4;
 const WIDEST_LOOK = 2000;
 
@@ -58,11 +58,11 @@ export async function findKeys<Key>(
     by: ordered(by, filter),
   });
   const keys: RatedKey<Key>[] = [];
-  let size = PAGE_SIZE;
+  const firstSize = screen ? WIDENING * PAGE_SIZE : PAGE_SIZE;
+  let size = firstSize;
 
   for (let { tier, after } = start; tier < tiers.length; ) {
     const severity = tiers[tier];
-    size = screen ? Math.min(WIDEST_LOOK, size * WIDENING) : size;
     const { groups, next } = await candidates({ tier: severity, size, after });
     const inTier = groups.filter(
       ({ value }) => !severity || value === severity,
@@ -80,8 +80,14 @@ export async function findKeys<Key>(
         return { keys, next: { tier, after: position } };
       }
     }
+
     after = next;
-    tier += next ? 0 : 1;
+    if (!next) {
+      tier += 1;
+      size = firstSize;
+    } else if (screen && keys.length < PAGE_SIZE / 2) {
+      size = Math.min(WIDEST_LOOK, size * WIDENING);
+    }
   }
   return { keys };
 }
