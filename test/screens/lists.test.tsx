@@ -1,0 +1,35 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { createFakeClients } from '../support/fakeClients';
+import { openTab, renderApp } from '../support/renderApp';
+
+jest.setTimeout(120_000);
+
+const pullFrontScreen = () =>
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+test('a pull refreshes both lists and a detail, and a failed one keeps the rows', async () => {
+  const fakes = createFakeClients();
+  const { indexer } = fakes;
+  await renderApp(fakes);
+
+  await openTab('Alerts');
+  await screen.findByText(/^2 alerts/);
+  indexer.canned.searchAlerts = async () => ({ items: [], total: 0 });
+  pullFrontScreen();
+  await screen.findByText('No alerts in this period');
+
+  await openTab('Vulnerabilities');
+  await screen.findByText('2 CVEs · 1 host');
+  indexer.trouble = 'timeout';
+  pullFrontScreen();
+  await screen.findByText(/What is shown is from/);
+
+  indexer.trouble = undefined;
+  await userEvent.press(screen.getByTestId('vuln-row'));
+  await screen.findByText('CVSS 9.8');
+  indexer.canned.packageGroup = async () => undefined;
+  pullFrontScreen();
+  await screen.findByText('This package is no longer reported');
+  expect(screen.getByText('Mark group reviewed')).toBeOnTheScreen();
+});
