@@ -2,9 +2,9 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../contexts/PaletteContext';
 import { corner, GUTTER, space } from '../../styles/tokens';
+import ActionButtons from './ActionButtons';
 import AppText from './AppText';
-import Button, { type Action } from './Button';
-import ButtonRow from './ButtonRow';
+import type { Action } from './Button';
 import Glyph from './Glyph';
 import type { Mark } from './Pill';
 import Tappable from './Tappable';
@@ -45,15 +45,7 @@ const Notice: React.FC<NoticeProps> = ({
           {title}
         </AppText>
         {body ? <AppText kind="detail">{body}</AppText> : null}
-        {actions.length > 0 && (
-          <View style={styles.actions}>
-            <ButtonRow>
-              {actions.map(action => (
-                <Button key={action.label} {...action} />
-              ))}
-            </ButtonRow>
-          </View>
-        )}
+        <ActionButtons actions={actions} />
       </View>
     </>
   );
@@ -86,7 +78,6 @@ const styles = StyleSheet.create({
   centred: { alignItems: 'center' },
   inset: { marginHorizontal: GUTTER, marginVertical: space(1) },
   words: { flex: 1 },
-  actions: { marginTop: space(2) },
 });
 
 export default Notice;
