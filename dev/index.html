@@ -23,6 +23,10 @@
         visibility: hidden;
       }
     </style>
+    <script>
+      // Where this exists, React's development build diffs every prop for the profiler: minutes for 100,000 hosts.
+      delete console.timeStamp;
+    </script>
   </head>
   <body>
     <div id="root"></div>
