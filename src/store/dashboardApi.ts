@@ -1,4 +1,5 @@
 import { tallyAlerts } from '../services/workflows/tallyAlerts';
+import type { ManagerAccess } from '../types/access';
 import type { AgentCounts } from '../types/agent';
 import type { TimeRange } from '../types/alert';
 import type { AlertTally } from '../types/dashboard';
@@ -11,6 +12,7 @@ export const {
   useClusterTileQuery,
   useNewestAlertTileQuery,
   useAgentsTileQuery,
+  useAccessQuery,
   useAlertsTileQuery,
   useFindingsTileQuery,
 } = remoteApi.injectEndpoints({
@@ -31,6 +33,9 @@ export const {
     }),
     agentsTile: build.query<AgentCounts, void>({
       queryFn: fromManager((manager, _, signal) => manager.agentCounts(signal)),
+    }),
+    access: build.query<ManagerAccess, void>({
+      queryFn: fromManager((manager, _, signal) => manager.access(signal)),
     }),
     alertsTile: build.query<AlertTally, TimeRange>({
       queryFn: fromIndexer(tallyAlerts),

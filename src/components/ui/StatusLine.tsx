@@ -6,20 +6,22 @@ import Glyph from './Glyph';
 import type { Mark } from './Pill';
 import Spinner from './Spinner';
 
-export const VERDICTS = {
+export const STATUS_MARKS = {
   good: { tone: 'good', glyph: 'check-circle' },
-  caution: { tone: 'caution', glyph: 'alert' },
+  harmless: { tone: 'caution', glyph: 'check-circle' },
+  doubtful: { tone: 'caution', glyph: 'alert' },
   bad: { tone: 'danger', glyph: 'close-circle' },
-  none: { tone: 'muted', glyph: 'circle-outline' },
-} satisfies Record<string, Mark>;
+  unknown: { tone: 'muted', glyph: 'help-circle-outline' },
+  notYet: { tone: 'muted', glyph: 'circle-outline' },
+} as const satisfies Record<string, Mark>;
 
 interface StatusLineProps {
   /** Without one, a spinner shows. */
   mark?: Mark;
   title: string;
-  /** Sets the title in bold, in the mark's tone. */
-  strong?: boolean;
-  detail?: string;
+  /** One line of a checklist, rather than a verdict: lighter, with no room kept for details. */
+  minor?: boolean;
+  details?: string[];
   children?: React.ReactNode;
 }
 
@@ -27,24 +29,33 @@ interface StatusLineProps {
 const StatusLine: React.FC<StatusLineProps> = ({
   mark,
   title,
-  strong,
-  detail,
+  minor,
+  details = [],
   children,
 }) => (
-  <View style={styles.line}>
+  <View aria-live="polite" style={styles.line}>
     {mark ? <Glyph name={mark.glyph} tone={mark.tone} /> : <Spinner />}
-    <View style={styles.words}>
+    <View
+      style={[
+        styles.words,
+        !minor && mark?.tone !== 'muted' && styles.twoLines,
+      ]}
+    >
       <AppText
-        weight={strong ? 'bold' : undefined}
-        tone={strong || mark?.tone === 'muted' ? mark?.tone : 'ink'}
+        weight={minor ? undefined : 'bold'}
+        tone={
+          mark?.tone === 'danger' || mark === STATUS_MARKS.notYet
+            ? mark.tone
+            : 'ink'
+        }
       >
         {title}
       </AppText>
-      {detail ? (
-        <AppText kind="detail" tone="muted">
+      {details.map(detail => (
+        <AppText key={detail} kind="detail" tone="muted">
           {detail}
         </AppText>
-      ) : null}
+      ))}
       {children}
     </View>
   </View>
@@ -52,7 +63,9 @@ const StatusLine: React.FC<StatusLineProps> = ({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: space(2) },
-  words: { flex: 1, gap: space(0.5) },
+  words: { flex: 1 },
+  // Room for one line of detail, so that the cards below stay put when it arrives.
+  twoLines: { minHeight: space(9.5) },
 });
 
 export default StatusLine;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Button, { type Action } from '../../components/ui/Button';
 import Divider from '../../components/ui/Divider';
 import Notice from '../../components/ui/Notice';
-import StatusLine, { VERDICTS } from '../../components/ui/StatusLine';
+import StatusLine, { STATUS_MARKS } from '../../components/ui/StatusLine';
 import { useRuntime } from '../../hooks/useRuntime';
 import { describeFailure } from '../../localization/describeFailure';
 import { isVerified } from '../../rules/trust';
@@ -47,20 +47,20 @@ const TestSteps: React.FC<TestStepsProps> = ({
       {findings.map(finding => (
         <StatusLine
           key={finding.step}
+          minor
           mark={
             finding.step === 'certificate' && !isVerified(finding.protection)
-              ? VERDICTS.caution
-              : VERDICTS.good
+              ? STATUS_MARKS.doubtful
+              : STATUS_MARKS.good
           }
           title={describeFinding(t, name, finding)}
         />
       ))}
       {words && (
         <StatusLine
-          strong
-          mark={VERDICTS.bad}
+          mark={STATUS_MARKS.bad}
           title={words.title}
-          detail={words.body}
+          details={[words.body]}
         >
           {certificate &&
             remedy({
@@ -77,12 +77,13 @@ const TestSteps: React.FC<TestStepsProps> = ({
       {stepsLeft(name, report).map((step, place) => (
         <StatusLine
           key={step}
-          mark={running && place === 0 ? undefined : VERDICTS.none}
+          minor
+          mark={running && place === 0 ? undefined : STATUS_MARKS.notYet}
           title={t(`connection.step.${step}`)}
         />
       ))}
       {!running && !failure && (
-        <Notice {...VERDICTS.good} title={t('connection.ok')} />
+        <Notice {...STATUS_MARKS.good} title={t('connection.ok')} />
       )}
       {notes
         .map(note => describeNote(t, note))

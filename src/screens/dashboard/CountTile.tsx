@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FailureNotice from '../../components/FailureNotice';
+import AppText from '../../components/ui/AppText';
 import { space } from '../../styles/tokens';
 import { formatMoment } from '../../utils/format';
 import CountCell, { type Count } from './CountCell';
@@ -13,6 +14,8 @@ interface CountTileProps {
   title: string;
   tile: Tile<unknown>;
   counts: Count[];
+  /** Says what the counts leave out. */
+  caveat?: string;
   onRetry(): void;
   testID: string;
 }
@@ -21,6 +24,7 @@ interface CountTileProps {
 const CountTile: React.FC<CountTileProps> = ({
   tile: { data, failure, untold, oldSince },
   counts,
+  caveat,
   onRetry,
   ...card
 }) => {
@@ -38,6 +42,11 @@ const CountTile: React.FC<CountTileProps> = ({
           />
         ))}
       </View>
+      {caveat ? (
+        <AppText kind="fine" tone="muted">
+          {caveat}
+        </AppText>
+      ) : null}
       {oldSince !== undefined && (
         <TimeNote text={t('dashboard.old', { time: formatMoment(oldSince) })} />
       )}

@@ -6,7 +6,9 @@ import RefreshButton from '../../components/RefreshButton';
 import Page from '../../components/ui/Page';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useInboxRefresh } from '../../hooks/useInboxRefresh';
+import { useLive } from '../../hooks/useLive';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useAccessQuery } from '../../store/dashboardApi';
 import { dayKeyOf } from '../../rules/days';
 import { GUTTER, space } from '../../styles/tokens';
 import { formatMoment } from '../../utils/format';
@@ -26,11 +28,12 @@ const DashboardScreen: React.FC = () => {
   const tiles = useTiles(range);
   const all = Object.values(tiles);
   const counts = useCounts(tiles, range);
+  const access = useLive(useAccessQuery());
   const inbox = useInboxRefresh();
   const notSaved = useHistoryWriter(tiles);
   const updatedAt = useLastUpdate(all);
 
-  const refresh = () => [...all, inbox].forEach(one => one.refresh());
+  const refresh = () => [...all, access, inbox].forEach(one => one.refresh());
   const live = { refresh, fetching: all.some(({ fetching }) => fetching) };
   const { failure } = tiles.daemons;
   const offline = failure?.kind === 'offline' ? failure : undefined;
@@ -39,7 +42,7 @@ const DashboardScreen: React.FC = () => {
       ? undefined
       : t('dashboard.lastUpdated', { time: formatMoment(updatedAt) });
 
-  const countTile = (name: keyof typeof counts) => (
+  const countTile = (name: keyof typeof counts, caveat?: string) => (
     <CountTile
       testID={`${name}-tile`}
       title={t(`dashboard.${name}.title`, {
@@ -47,6 +50,7 @@ const DashboardScreen: React.FC = () => {
       })}
       tile={tiles[name]}
       counts={counts[name]}
+      caveat={caveat}
       onRetry={refresh}
     />
   );
@@ -65,7 +69,12 @@ const DashboardScreen: React.FC = () => {
         {notSaved && <HistoryNotSaved failure={notSaved} onRetry={refresh} />}
         <TileRow>
           <HealthCard tiles={tiles} onRetry={refresh} />
-          {countTile('agents')}
+          {countTile(
+            'agents',
+            access.data?.agents === 'some'
+              ? t('hosts.limited.title')
+              : undefined,
+          )}
         </TileRow>
         <TileRow>
           {countTile('alerts')}

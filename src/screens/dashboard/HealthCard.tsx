@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { STATUS_MARKS } from '../../components/ui/StatusLine';
 import { clusterVerdict, managerHealth } from '../../rules/health';
 import type { Daemon, IndexerHealth } from '../../types/health';
 import NewestAlert from './NewestAlert';
 import ServerStatus, { type Verdict } from './ServerStatus';
-import { STATUS_MARKS } from './StatusLine';
 import { TileCard } from './TileRow';
 import type { Tiles } from './useTiles';
 

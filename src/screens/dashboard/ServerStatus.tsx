@@ -2,11 +2,11 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButtons from '../../components/ui/ActionButtons';
 import type { Mark } from '../../components/ui/Pill';
+import StatusLine, { STATUS_MARKS } from '../../components/ui/StatusLine';
 import { useFailureView } from '../../components/useFailureView';
 import type { Failure } from '../../types/failure';
 import type { EndpointName } from '../../types/transport';
 import { formatMoment } from '../../utils/format';
-import StatusLine, { STATUS_MARKS } from './StatusLine';
 import TimeNote from './TimeNote';
 import type { Tile } from './useTiles';
 

@@ -1,7 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/ui/AppText';
-import StatusLine, { VERDICTS } from '../../components/ui/StatusLine';
+import StatusLine, { STATUS_MARKS } from '../../components/ui/StatusLine';
 import type { Live } from '../../hooks/useLive';
 import { describeFailure } from '../../localization/describeFailure';
 import { shortFingerprint } from '../../rules/certificate';
@@ -29,7 +29,7 @@ const EndpointSummary: React.FC<EndpointSummaryProps> = ({
   if (!settings) {
     return (
       <StatusLine
-        mark={VERDICTS.none}
+        mark={STATUS_MARKS.notYet}
         title={dotted(title, t('connection.card.notSetUp'))}
       />
     );
@@ -37,10 +37,13 @@ const EndpointSummary: React.FC<EndpointSummaryProps> = ({
 
   function verdict() {
     if (failure) {
-      return { mark: VERDICTS.bad, words: describeFailure(t, failure).title };
+      return {
+        mark: STATUS_MARKS.bad,
+        words: describeFailure(t, failure).title,
+      };
     }
     return data
-      ? { mark: VERDICTS.good, words: t('connection.card.connected') }
+      ? { mark: STATUS_MARKS.good, words: t('connection.card.connected') }
       : { words: t('connection.card.checking') };
   }
   const { mark, words } = verdict();
@@ -50,11 +53,13 @@ const EndpointSummary: React.FC<EndpointSummaryProps> = ({
     <StatusLine
       mark={mark}
       title={dotted(title, words)}
-      detail={dotted(
-        settings.url,
-        data?.version &&
-          t('connection.passed.version', { version: data.version }),
-      )}
+      details={[
+        dotted(
+          settings.url,
+          data?.version &&
+            t('connection.passed.version', { version: data.version }),
+        ),
+      ]}
     >
       <AppText
         kind="detail"
