@@ -1,6 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Live } from '../../hooks/useLive';
+import { FLEET_SIZES } from '../../services/workflows/readFleet';
 import type { Fleet } from '../../types/fleet';
 import FailureNotice from '../FailureNotice';
 import Notice from '../ui/Notice';
@@ -33,7 +34,7 @@ const FleetCaveats: React.FC<FleetCaveatsProps> = ({ fleet, live }) => {
           glyph="alert-outline"
           title={t('hosts.capped.title')}
           body={t('hosts.capped.body', {
-            read: fleet.hosts.length,
+            read: FLEET_SIZES.most,
             total: fleet.total,
           })}
         />

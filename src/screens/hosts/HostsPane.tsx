@@ -31,15 +31,16 @@ function subtitleOf(t: TFunction, { fleet, live }: HostList) {
     return undefined;
   }
   const { total, next, fetchedAt } = fleet;
-  return next
-    ? t(live.failure ? 'hosts.partial' : 'hosts.progress', {
-        read: next.read,
-        total,
-      })
-    : dotted(
-        t('hosts.count', { count: total }),
-        t('hosts.asOf', { time: formatMoment(fetchedAt) }),
-      );
+  if (next) {
+    return t(live.failure ? 'hosts.partial' : 'hosts.progress', {
+      read: next.read,
+      total,
+    });
+  }
+  const time = formatMoment(fetchedAt);
+  return live.failure
+    ? t('hosts.old', { time })
+    : dotted(t('hosts.count', { count: total }), t('hosts.asOf', { time }));
 }
 
 const HostsPane: React.FC<HostsPaneProps> = ({

@@ -50,7 +50,8 @@ async function withPage(
 ): Promise<Fleet> {
   const added = await mapInSlices(page.items, prepareHost, signal);
   const before = fleet.next?.read ?? 0;
-  const reached = (next && added.at(-1)?.serial) ?? Infinity;
+  const whole = page.next === undefined;
+  const reached = whole ? Infinity : added.at(-1)?.serial ?? 0;
   const ahead = fleet.hosts
     .slice(before)
     .filter(({ serial }) => serial > reached);
@@ -59,9 +60,9 @@ async function withPage(
     ...fleet,
     hosts: fleet.hosts.slice(0, before).concat(added, ahead),
     total: before + added.length + page.remaining,
-    whole: page.next === undefined,
+    whole,
     next,
-    dropsKnownAfter: next ? fleet.dropsKnownAfter : 0,
+    dropsKnownAfter: whole ? 0 : fleet.dropsKnownAfter,
   };
 }
 
