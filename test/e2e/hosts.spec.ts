@@ -111,7 +111,7 @@ test('what dropped shows first, and hosts are found, copied and sorted with no r
   await button('Show all hosts').click();
 
   await button('Filter hosts').click();
-  await page.getByRole('radio', { name: /^web/ }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: /^web/ }).click();
   await page.getByRole('switch', { name: 'Outdated agents' }).click();
   await checkAccessibility();
   await button(/^Show \d+ hosts?$/).click();
