@@ -140,6 +140,13 @@ export const Aggregations: v.GenericSchema<
     form('filter', Query, (matches, documents, fill) =>
       fill(documents.filter(matches)),
     ),
+    form(
+      'filters',
+      v.strictObject({ filters: v.array(Query) }),
+      ({ filters }, documents, fill) => ({
+        buckets: filters.map(matches => fill(documents.filter(matches))),
+      }),
+    ),
     form('max', Metric, extreme(Math.max)),
     form('min', Metric, extreme(Math.min)),
     form('top_hits', HitOptions, (options, documents) => ({

@@ -5,8 +5,8 @@ import type {
   Severity,
 } from '../../types/vulnerability';
 import type { Search } from './api';
-import { all, type Clause } from './clauses';
-import { countedGroups } from './distinctCounts';
+import type { Clause } from './clauses';
+import { countEach } from './distinctCounts';
 import {
   BY_CVE,
   BY_PACKAGE,
@@ -19,7 +19,11 @@ import { findHits, textAt } from './hits';
 import { NO_MEASURE } from './measures';
 import { FINDING } from './names';
 
-const COUNTED = { hosts: FINDING.agentId };
+const COUNTING = {
+  documentsOf: (items: { key: string }[]) =>
+    ofCves(items.map(({ key }) => key)),
+  fields: { hosts: FINDING.agentId },
+};
 
 /** Every package of each CVE, on any host. */
 export async function packagesOf(search: Search, cveIds: string[]) {
@@ -42,25 +46,19 @@ export async function countCves(
   scope: Clause,
 ): Promise<CveGroup[]> {
   const cveIds = cves.map(({ key }) => key);
-  const [packages, groups] = await Promise.all([
+  const [packages, counted] = await Promise.all([
     packagesOf(search, cveIds),
-    countedGroups(
-      search,
-      { query: all(scope, ofCves(cveIds)), by: BY_CVE, measure: HIGHEST_SCORE },
-      COUNTED,
-    ),
+    countEach(search, cves, { ...COUNTING, scope, measure: HIGHEST_SCORE }),
   ]);
-  return cves.flatMap(({ key: cveId, severity }) =>
-    groups
-      .filter(({ key }) => key === cveId)
-      .map(({ value: score, counts }) => ({
-        by: 'cve' as const,
-        cveId,
-        severity,
-        score,
-        packages: packages(cveId),
-        hostCount: counts.hosts,
-      })),
+  return counted.map(
+    ({ item: { key: cveId, severity }, value: score, counts }) => ({
+      by: 'cve',
+      cveId,
+      severity,
+      score,
+      packages: packages(cveId),
+      hostCount: counts.hosts,
+    }),
   );
 }
 
@@ -71,7 +69,7 @@ export async function readCve(
   const query = ofCves([cveId]);
   const [packages, [found], [hit]] = await Promise.all([
     packagesOf(search, [cveId]),
-    countedGroups(search, { query, by: BY_CVE, measure: CVE_RATING }, COUNTED),
+    countEach(search, [{ key: cveId }], { ...COUNTING, measure: CVE_RATING }),
     findHits(search, { size: 1, query, _source: [FINDING.description] }),
   ]);
   return (

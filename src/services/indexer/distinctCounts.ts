@@ -1,8 +1,17 @@
 import * as v from 'valibot';
 import type { Measure, Search } from './api';
-import { allGroups, type Grouping } from './groups';
-import { aggregation, NO_MEASURE, together } from './measures';
-import { PAGE_SIZE } from './paging';
+import { all, type Clause } from './clauses';
+import { allGroups } from './groups';
+import {
+  aggregation,
+  bucketsOf,
+  DOCUMENTS,
+  known,
+  measureAll,
+  NO_MEASURE,
+  together,
+} from './measures';
+import { inParts } from './paging';
 import { ranInto } from './refusals';
 
 /** Beyond any real count, so that the indexer refuses a list that is too long and never cuts it. */
@@ -27,65 +36,82 @@ function distinct(name: string, field: string): Measure<number> {
   return { ...count, aggs: { ...listing, ...count.aggs } };
 }
 
-/** Pages through the values and counts them here. Gives the count for a group's key. */
-async function countOnDevice<Key>(
-  search: Search,
-  { query, by }: Grouping<Key, unknown>,
-  field: string,
-) {
-  const pairs = await allGroups(search, {
-    query,
-    by: { ...by, sources: { ...by.sources, counted: { field } } },
-    measure: NO_MEASURE,
-  });
-  const counts = new Map<string, number>();
-  for (const id of pairs.map(pair => JSON.stringify(pair.key))) {
-    counts.set(id, (counts.get(id) ?? 0) + 1);
-  }
-  return (key: Key) => counts.get(JSON.stringify(key)) ?? 0;
+/** Pages through the values and counts them here. */
+async function countOnDevice(search: Search, query: Clause, field: string) {
+  const by = { sources: { counted: { field } }, keyAt: () => undefined };
+  return (await allGroups(search, { query, by, measure: NO_MEASURE })).length;
 }
 
-/** About a page of groups, each with the exact number of different values in each of the fields. */
-export async function countedGroups<Key, Value, Name extends string>(
-  search: Search,
-  grouping: Grouping<Key, Value>,
-  fields: Record<Name, string>,
-): Promise<{ key: Key; value: Value; counts: Record<Name, number> }[]> {
-  const names = Object.keys(fields) as Name[];
-  const byName = <T>(make: (name: Name, index: number) => T) =>
-    Object.fromEntries(
-      names.map((name, index) => [name, make(name, index)]),
-    ) as Record<Name, T>;
-  const measure = together({
-    value: grouping.measure,
-    counts: together<Record<Name, number>>(
-      byName(name => distinct(name, fields[name])),
-    ),
-  });
+interface Counting<Item, Value, Name extends string> {
+  /** The documents of some of the items. It has to be exact for a single one. */
+  documentsOf(items: Item[]): Clause;
+  scope?: Clause;
+  measure: Measure<Value>;
+  /** The fields whose different values are counted. */
+  fields: Record<Name, string>;
+}
 
-  try {
-    const groups = await allGroups(
-      search,
-      { ...grouping, measure },
-      2 * PAGE_SIZE,
+interface Counted<Item, Value, Name extends string> {
+  item: Item;
+  value: Value;
+  counts: Record<Name, number>;
+}
+
+/** Exact counts for up to a page of items, in their order. One that has no documents is left out. */
+export async function countEach<Item, Value, Name extends string>(
+  search: Search,
+  items: Item[],
+  counting: Counting<NoInfer<Item>, Value, Name>,
+): Promise<Counted<Item, Value, Name>[]> {
+  const { documentsOf, scope, measure, fields } = counting;
+  const query = all(scope, documentsOf(items));
+
+  // The buckets are known by their place, which keeps the names out of the reply.
+  async function ask(counts: [string, Measure<number>][]) {
+    const { aggs, keep, read } = together({
+      documents: DOCUMENTS,
+      value: measure,
+      counts: together(Object.fromEntries(counts)) as Measure<
+        Record<Name, number>
+      >,
+    });
+    const each = aggregation(
+      'each',
+      { filters: { filters: items.map(item => documentsOf([item])) }, aggs },
+      keep.map(path => `buckets.${path}`),
+      v.pipe(bucketsOf(read), v.length(items.length)),
     );
-    return groups.map(({ key, value }) => ({ key, ...value }));
+    const buckets = await measureAll(search, each, query);
+    return items.flatMap((item, place) => {
+      const bucket = buckets[place];
+      return bucket?.documents ? [{ item, ...bucket }] : [];
+    });
+  }
+
+  const named = Object.entries<string>(fields);
+  try {
+    return await ask(
+      named.map(([name, field]) => [name, distinct(name, field)]),
+    );
   } catch (error) {
     if (!ranInto('buckets', error)) {
       throw error;
     }
   }
-
-  // One group alone has more values than the cluster allows buckets.
-  const [groups, counters] = await Promise.all([
-    allGroups(search, grouping),
-    Promise.all(
-      names.map(name => countOnDevice(search, grouping, fields[name])),
+  if (items.length > 1) {
+    return inParts(items, Math.ceil(items.length / 2), part =>
+      countEach(search, part, counting),
+    );
+  }
+  // One item alone has more values than the cluster allows buckets.
+  return ask(
+    await Promise.all(
+      named.map(
+        async ([name, field]): Promise<[string, Measure<number>]> => [
+          name,
+          known(await countOnDevice(search, query, field)),
+        ],
+      ),
     ),
-  ]);
-  return groups.map(({ key, value }) => ({
-    key,
-    value,
-    counts: byName((_name, index) => counters[index]!(key)),
-  }));
+  );
 }

@@ -8,8 +8,8 @@ import type {
   Severity,
 } from '../../types/vulnerability';
 import type { Measure, Search } from './api';
-import { all, type Clause, isOneOf } from './clauses';
-import { countedGroups } from './distinctCounts';
+import { type Clause, isOneOf } from './clauses';
+import { countEach } from './distinctCounts';
 import { BY_PACKAGE, HIGHEST_SEVERITY, ofPackages } from './findingQuery';
 import { allGroups } from './groups';
 import {
@@ -25,7 +25,11 @@ import { inParts } from './paging';
 
 const KEYS_PER_REQUEST = 2000;
 
-const COUNTED = { cves: FINDING.cveId, hosts: FINDING.agentId };
+const COUNTING = {
+  documentsOf: (items: { key: PackageKey }[]) =>
+    ofPackages(items.map(({ key }) => key)),
+  fields: { cves: FINDING.cveId, hosts: FINDING.agentId },
+};
 
 const STAMP = together({
   findings: DOCUMENTS,
@@ -39,7 +43,7 @@ function finderIn<Found extends { key: PackageKey }>(groups: Found[]) {
 
 const toGroup = (
   { key, severity }: RatedPackage,
-  counts: Record<keyof typeof COUNTED, number>,
+  counts: Record<keyof typeof COUNTING.fields, number>,
 ): PackageGroup => ({
   by: 'package',
   key,
@@ -54,29 +58,22 @@ export async function countPackages(
   packages: RatedPackage[],
   scope: Clause,
 ): Promise<PackageGroup[]> {
-  const query = all(scope, ofPackages(packages.map(({ key }) => key)));
-  const find = finderIn(
-    await countedGroups(
-      search,
-      { query, by: BY_PACKAGE, measure: NO_MEASURE },
-      COUNTED,
-    ),
-  );
-  return packages.flatMap(rated => {
-    const found = find(rated.key);
-    return found ? [toGroup(rated, found.counts)] : [];
+  const counted = await countEach(search, packages, {
+    ...COUNTING,
+    scope,
+    measure: NO_MEASURE,
   });
+  return counted.map(({ item, counts }) => toGroup(item, counts));
 }
 
 export async function readPackageGroup(
   search: Search,
   key: PackageKey,
 ): Promise<PackageGroup | undefined> {
-  const [found] = await countedGroups(
-    search,
-    { query: ofPackages([key]), by: BY_PACKAGE, measure: HIGHEST_SEVERITY },
-    COUNTED,
-  );
+  const [found] = await countEach(search, [{ key }], {
+    ...COUNTING,
+    measure: HIGHEST_SEVERITY,
+  });
   return found && toGroup({ key, severity: found.value }, found.counts);
 }
 
