@@ -78,6 +78,7 @@ export function createStandInDevice(platform: Platform) {
     copyText(text) {
       observed.clipboard = text;
       platform.copyText?.(text);
+      return true;
     },
     openSystemSettings() {
       observed.systemSettingsOpened += 1;

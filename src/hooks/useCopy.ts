@@ -11,8 +11,12 @@ export function useCopy(): (text: string, confirmation?: string) => void {
 
   return useCallback(
     (text, confirmation) => {
-      device.copyText(text);
-      snack({ text: confirmation ?? t('common.copied') });
+      const copied = device.copyText(text);
+      snack({
+        text: copied
+          ? confirmation ?? t('common.copied')
+          : t('common.notCopied'),
+      });
     },
     [device, snack, t],
   );

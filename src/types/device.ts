@@ -70,6 +70,7 @@ export interface DeviceServices {
   uptimeMs(): number;
   /** Whether the app switcher's picture of the app is blank. */
   hideInSwitcher(hidden: boolean): void;
-  copyText(text: string): void;
+  /** False if the text is more than the clipboard takes. */
+  copyText(text: string): boolean;
   openSystemSettings(): void;
 }

@@ -3,14 +3,10 @@ import type { TFunction } from 'i18next';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import GlyphButton from '../../components/ui/GlyphButton';
-import { useSnack } from '../../contexts/SnackContext';
 import { useCopy } from '../../hooks/useCopy';
 import type { HostList } from '../../hooks/useHostList';
 import { systemLabel } from '../../rules/hostSystem';
 import type { Agent } from '../../types/agent';
-
-/** Android refuses a clip that nears 1 MB, at two bytes a character. */
-const MOST_COPIED = 2000;
 
 const lineFor = (t: TFunction, agent: Agent) =>
   [
@@ -32,13 +28,8 @@ const CopyHostsButton: React.FC<{ list: HostList }> = ({
 }) => {
   const { t } = useTranslation();
   const copy = useCopy();
-  const snack = useSnack();
 
   function copyShown() {
-    if (shown.length > MOST_COPIED) {
-      snack({ text: t('hosts.copy.tooMany', { most: MOST_COPIED }) });
-      return;
-    }
     const lines = [
       t('hosts.copy.columns'),
       ...shown.map(({ agent }) => lineFor(t, agent)),

@@ -1,7 +1,7 @@
-import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking } from 'react-native';
 import type { DeviceServices } from '../../types/device';
 import { biometrics } from './biometrics';
+import { copyText } from './clipboard';
 import { databaseFile } from './databaseFile';
 import { keychain } from './keychain';
 import { watchNetwork } from './network';
@@ -18,6 +18,6 @@ export const createDeviceServices = (): DeviceServices => ({
   presence,
   uptimeMs: () => NativePrivacy.uptimeMs(),
   hideInSwitcher: hidden => NativePrivacy.hideInSwitcher(hidden),
-  copyText: text => Clipboard.setString(text),
+  copyText,
   openSystemSettings: () => Linking.openSettings(),
 });
