@@ -40,13 +40,13 @@ const HeaderFields: React.FC<{ name: EndpointName }> = ({ name }) => {
         style={styles.toggle}
       >
         <AppText style={styles.title}>{t('connection.headers.title')}</AppText>
-        {fields.length > 0 && (
-          <AppText kind="detail" tone="muted">
-            {t('connection.headers.summary', { count: fields.length })}
-          </AppText>
-        )}
         <Glyph name={open ? 'chevron-up' : 'chevron-down'} />
       </Tappable>
+      {!open && fields.length > 0 && (
+        <AppText kind="detail" tone="muted">
+          {t('connection.headers.summary', { count: fields.length })}
+        </AppText>
+      )}
       {/* Hidden rather than unmounted, so that the fields are still checked. */}
       <View style={open ? styles.fields : styles.hidden}>
         <AppText kind="detail" tone="muted">
