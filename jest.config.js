@@ -4,6 +4,8 @@ const transformIgnorePatterns = [
 
 module.exports = {
   testTimeout: 30000,
+  // Left alone, jest uses only one of two cores.
+  maxWorkers: 2,
   projects: [
     {
       displayName: 'services',

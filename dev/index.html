@@ -22,6 +22,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* And it detaches the tabs that are not showing, which here only lie underneath. */
+      [aria-hidden='true'][style*='z-index: -1'] {
+        visibility: hidden;
+      }
     </style>
     <script>
       // Where this exists, React's development build diffs every prop for the profiler: minutes for 100,000 hosts.

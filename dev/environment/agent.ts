@@ -44,8 +44,7 @@ export interface FleetAgent {
 
 export type AgentSketch = Partial<FleetAgent>;
 
-export const agentId = (serial: number): string =>
-  String(serial).padStart(3, '0');
+const agentId = (serial: number): string => String(serial).padStart(3, '0');
 
 /** What an agent lacks until its first full keep-alive. */
 export const NO_CONTACT: AgentSketch = {

@@ -7,7 +7,7 @@ export const USUAL_PORT: Record<EndpointName, number> = {
   indexer: 9200,
 };
 
-export const MAX_ADDRESS_LENGTH = 500;
+const MAX_ADDRESS_LENGTH = 500;
 
 export type AddressProblem =
   | 'addressMissing'

@@ -1,6 +1,6 @@
 import type { EndpointName } from '../types/transport';
 
-export const MAX_CREDENTIAL_LENGTH = 1000;
+const MAX_CREDENTIAL_LENGTH = 1000;
 
 export type CredentialProblem =
   | 'usernameMissing'

@@ -1,5 +1,5 @@
 export const MAX_EXTRA_HEADERS = 8;
-export const MAX_HEADER_LENGTH = 4000;
+const MAX_HEADER_LENGTH = 4000;
 
 export type HeaderProblem =
   | 'headerNameMissing'

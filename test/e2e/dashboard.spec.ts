@@ -171,6 +171,12 @@ test('with no indexer, or on 5.x, the manager’s tiles work and the rest are un
   await connect({ indexer: LOGINS.indexer.searchOnly });
   await expectOnly('Wazuh 5.0.0 is not supported yet');
   await expect(text(page, 'may not read cluster health')).toBeVisible();
+
+  await test.step('an account limited to one group is told so', async () => {
+    await expect(text(page, 'only part of the fleet')).toHaveCount(0);
+    await connect({ manager: LOGINS.manager.oneGroup });
+    await expect(text(page, 'only part of the fleet')).toBeVisible();
+  });
 });
 
 test('check 8: offline, the Dashboard draws its trend and Hosts says so', async ({

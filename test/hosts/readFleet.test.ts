@@ -1,9 +1,8 @@
 import fc from 'fast-check';
+import { bareClients } from '../../dev/bareClients';
 import { makeAgent } from '../../dev/environment/agent';
 import { LOGINS } from '../../dev/logins';
 import { findOutages } from '../../src/rules/outages';
-import { createClientFactory } from '../../src/services/workflows/clientFactory';
-import { createLoginGuards } from '../../src/services/workflows/loginGuards';
 import { FLEET_SIZES, readFleet } from '../../src/services/workflows/readFleet';
 import { startClients } from '../support/harness';
 import { DAY, MINUTE, valuesOf } from './agents';
@@ -93,11 +92,7 @@ test('hosts that come and go between pages cause no repeat and no loss', async (
 
         const steps = [];
         enrol(fleets[0]);
-        const client = createClientFactory(device)(
-          setup(),
-          session,
-          createLoginGuards().guardFor,
-        ).manager;
+        const client = bareClients(device, setup(), session).clients.manager;
         const fleet = await readFleet(client, {
           sizes: SMALL,
           onProgress: step =>

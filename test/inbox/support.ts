@@ -1,7 +1,7 @@
 import { alertDocument } from '../../dev/environment/alerts';
 import { findingDocument } from '../../dev/environment/findings';
 
-export const MINUTE = 60_000;
+const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 
 export const OPENSSL = { name: 'openssl', version: '3.0.2' };

@@ -1,6 +1,6 @@
 // What the client should say, worked out from the documents with none of its code.
 
-export const SEVERITIES = ['Critical', 'High', 'Medium', 'Low', 'Unrated'];
+const SEVERITIES = ['Critical', 'High', 'Medium', 'Low', 'Unrated'];
 
 export function groupBy(items, keyOf) {
   const groups = new Map();

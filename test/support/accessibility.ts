@@ -6,6 +6,8 @@ export async function checkAccessibility(page: Page) {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.evaluate(axe.source);
   }
+  // A sheet gets its role only when it has faded in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   const violations = await page.evaluate(async () => {
     // Text that is still fading in would be measured at the wrong contrast.
     const ending = document

@@ -42,8 +42,6 @@ function guarded<Client extends object>(
   ) as Client;
 }
 
-export type FakeClients = ReturnType<typeof createFakeClients>;
-
 /** Clients that give canned records with no server, and the factory that hands them to the app. */
 export function createFakeClients() {
   const indexer = { canned: cannedIndexer(), trouble: undefined };

@@ -23,17 +23,17 @@ const alert = (
   full: { rule: { id: ruleId, level }, data: { srcip: '203.0.113.7' } },
 });
 
-export const CANNED_ALERTS = [
+const CANNED_ALERTS = [
   alert(12, '100201', 'A login succeeded after many failures.'),
   alert(5, '100101', 'A login was refused.'),
 ];
 
-export const CANNED_CVES: Cve[] = [
+const CANNED_CVES: Cve[] = [
   { cveId: 'CVE-2024-900001', severity: 'Critical', score: 9.8 },
   { cveId: 'CVE-2024-900002', severity: 'Medium', score: 5.3 },
 ];
 
-export const CANNED_GROUP: PackageGroup = {
+const CANNED_GROUP: PackageGroup = {
   by: 'package',
   key: { name: 'openssl', version: '3.0.2' },
   severity: 'Critical',

@@ -17,7 +17,7 @@ const agent = (facts: Pick<Agent, 'id' | 'name'> & Partial<Agent>): Agent => ({
   ...facts,
 });
 
-export const CANNED_AGENTS = [
+const CANNED_AGENTS = [
   agent({ id: '001', name: 'web-1', ip: '10.0.0.5' }),
   agent({ id: '002', name: 'web-2', ip: '10.0.0.6' }),
   agent({

@@ -13,8 +13,6 @@ import type { Gate } from './gate';
 import { createLoginGuards } from './loginGuards';
 import { sessionHolder } from './sessionHolder';
 
-export type Link = ReturnType<typeof createLink>;
-
 type Work<Client, T> = (client: Client, signal: AbortSignal) => Promise<T>;
 
 /** The clients of the saved connection. They are lent out only through the gate. */
