@@ -1,4 +1,4 @@
-import React, { useState } from 'react';
+import React, { useLayoutEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import LaunchGate from './src/navigation/LaunchGate';
 import RootStack from './src/navigation/RootStack';
 import { createRuntime } from './src/services/workflows/runtime';
 import { createStore } from './src/store/createStore';
+import { followDevice } from './src/store/followDevice';
 import type { ClientFactory } from './src/types/connection';
 import type { DeviceServices } from './src/types/device';
 
@@ -22,6 +23,8 @@ const App: React.FC<AppProps> = ({ device, createClients }) => {
   const [runtime] = useState(() => createRuntime(device, createClients));
   const [store] = useState(() => createStore(runtime));
   const [translator] = useState(createTranslator);
+  // Android can mount the app anew in the same process. The device must not keep the old one alive.
+  useLayoutEffect(() => followDevice(store, device), [store, device]);
 
   return (
     <RuntimeContext value={runtime}>

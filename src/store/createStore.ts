@@ -8,7 +8,7 @@ import { enforceLock } from './enforceLock';
 import { fleetSlice } from './fleetSlice';
 import { launchSlice, storeCleared } from './launchSlice';
 import { localApi } from './localApi';
-import { lockSlice, presenceChanged } from './lockSlice';
+import { lockSlice } from './lockSlice';
 import { remoteApi } from './remoteApi';
 import { statusChanged, statusSlice, type Status } from './statusSlice';
 
@@ -49,20 +49,10 @@ export function createStore(runtime: Runtime) {
       ),
   });
 
-  const { device, database, gate, link } = runtime;
+  const { database, gate, link } = runtime;
   const mirror = (change: Partial<Status>) =>
     store.dispatch(statusChanged(change));
 
-  mirror({
-    network: device.network.current(),
-    presence: device.presence.current(),
-  });
-  device.network.subscribe(network => mirror({ network }));
-  device.presence.subscribe(presence => {
-    // The lock hears first, so that no screen takes a return for its cue to reload.
-    store.dispatch(presenceChanged({ presence, at: device.uptimeMs() }));
-    mirror({ presence });
-  });
   gate.closed.subscribe(paused => mirror({ paused }));
   link.onRejection(rejected => mirror({ rejected }));
   link.onChange(connected => {

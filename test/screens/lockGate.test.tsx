@@ -16,6 +16,7 @@ import { RuntimeContext } from '../../src/hooks/useRuntime';
 import { createTranslator } from '../../src/localization/translator';
 import LaunchGate from '../../src/navigation/LaunchGate';
 import { createStore } from '../../src/store/createStore';
+import { followDevice } from '../../src/store/followDevice';
 import { localApi } from '../../src/store/localApi';
 import { cleanUp } from '../support/cleanUp';
 import { startRuntime } from '../support/harness';
@@ -33,6 +34,7 @@ test('on Android, nothing reaches through the lock in either direction', async (
   const { runtime, controls } = await startRuntime();
   await controls.sql('UPDATE preferences SET biometric_lock = 1');
   const store = createStore(runtime);
+  followDevice(store, runtime.device);
   cleanUp(async () => {
     store.dispatch(localApi.util.resetApiState());
     // The store tells its subscribers at the next frame.

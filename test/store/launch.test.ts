@@ -1,4 +1,5 @@
 import { createStore } from '../../src/store/createStore';
+import { followDevice } from '../../src/store/followDevice';
 import { fleetGrew } from '../../src/store/fleetSlice';
 import { launch } from '../../src/store/launchSlice';
 import { localApi } from '../../src/store/localApi';
@@ -21,6 +22,7 @@ async function launchLocked() {
   const app = await startConnected({ fleetSize: 3, alerts: 0, findings: 0 });
   await app.controls.sql('UPDATE preferences SET biometric_lock = 1');
   const store = createStore(app.runtime);
+  followDevice(store, app.device);
   cleanUp(() => store.dispatch(localApi.util.resetApiState()));
   const initial = store.getState();
   await store.dispatch(launch({ reset: false }));

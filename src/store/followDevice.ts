@@ -1,0 +1,26 @@
+import type { DeviceServices } from '../types/device';
+import type { AppStore } from './createStore';
+import { presenceChanged } from './lockSlice';
+import { statusChanged } from './statusSlice';
+
+/** Keeps the store in step with the device, until the function returned is called. */
+export function followDevice(
+  { dispatch }: AppStore,
+  device: DeviceServices,
+): () => void {
+  dispatch(
+    statusChanged({
+      network: device.network.current(),
+      presence: device.presence.current(),
+    }),
+  );
+  const subscriptions = [
+    device.network.subscribe(network => dispatch(statusChanged({ network }))),
+    device.presence.subscribe(presence => {
+      // The lock hears first, so that no screen takes a return for its cue to reload.
+      dispatch(presenceChanged({ presence, at: device.uptimeMs() }));
+      dispatch(statusChanged({ presence }));
+    }),
+  ];
+  return () => subscriptions.forEach(end => end());
+}
