@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useOpen } from '../hooks/useOpen';
 import { useRuntime } from '../hooks/useRuntime';
 import { describeFailure } from '../localization/describeFailure';
@@ -22,6 +24,8 @@ export function useFailureView(failure: Failure, onRetry: () => void) {
   const { t } = useTranslation();
   const { device } = useRuntime();
   const open = useOpen();
+  const words = describeFailure(t, failure);
+  useAnnouncement(useIsFocused() ? words.title : undefined);
   const retry = { label: t('common.retry'), onPress: onRetry };
 
   function actionsFor(): Action[] {
@@ -58,7 +62,7 @@ export function useFailureView(failure: Failure, onRetry: () => void) {
 
   return {
     ...(MARKS[failure.kind] ?? FAULT),
-    ...describeFailure(t, failure),
+    ...words,
     actions: actionsFor(),
   };
 }

@@ -1,4 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createFakeClients } from '../support/fakeClients';
 import { openTab, renderApp } from '../support/renderApp';
@@ -32,4 +37,23 @@ test('a pull refreshes both lists and a detail, and a failed one keeps the rows'
   pullFrontScreen();
   await screen.findByText('This package is no longer reported');
   expect(screen.getByText('Mark group reviewed')).toBeOnTheScreen();
+});
+
+test('the spinner of a pull stays until the reply is in', async () => {
+  const fakes = createFakeClients();
+  const spinning = () =>
+    screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.refreshing;
+  await renderApp(fakes);
+  await openTab('Alerts');
+  await screen.findByText(/^2 alerts/);
+
+  let reply;
+  fakes.indexer.canned.searchAlerts = () =>
+    new Promise(resolve => (reply = resolve));
+  pullFrontScreen();
+  await screen.findByRole('button', { name: 'Refresh', busy: true });
+  expect(spinning()).toBe(true);
+
+  reply({ items: [], total: 0 });
+  await waitFor(() => expect(spinning()).toBe(false));
 });

@@ -1,4 +1,5 @@
-import React, { useContext } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import React, { useContext, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -32,6 +33,10 @@ const Overlay: React.FC<OverlayProps> = ({
   const concealed = useContext(ConcealedContext);
   const { top, bottom } = useContext(WindowInsetsContext);
   const { height } = useSafeAreaFrame();
+
+  // Its window would otherwise stay on top of the next screen.
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
 
   return concealed ? null : (
     <Modal

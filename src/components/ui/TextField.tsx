@@ -1,6 +1,7 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { space } from '../../styles/tokens';
 import AppText from './AppText';
 import GlyphButton from './GlyphButton';
@@ -25,6 +26,7 @@ const TextField: React.FC<TextFieldProps> = ({
 }) => {
   const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>

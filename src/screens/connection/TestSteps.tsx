@@ -5,6 +5,7 @@ import Button, { type Action } from '../../components/ui/Button';
 import Divider from '../../components/ui/Divider';
 import Notice from '../../components/ui/Notice';
 import StatusLine, { STATUS_MARKS } from '../../components/ui/StatusLine';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRuntime } from '../../hooks/useRuntime';
 import { describeFailure } from '../../localization/describeFailure';
 import { isVerified } from '../../rules/trust';
@@ -12,6 +13,7 @@ import { space } from '../../styles/tokens';
 import type { EndpointSettings } from '../../types/connection';
 import type { TestReport } from '../../types/connectionTest';
 import type { EndpointName } from '../../types/transport';
+import { dotted } from '../../utils/format';
 import CertificateSheet from './CertificateSheet';
 import { describeFinding, describeNote, stepsLeft } from './reportText';
 
@@ -36,6 +38,15 @@ const TestSteps: React.FC<TestStepsProps> = ({
   const words = failure && describeFailure(t, failure);
   const certificate =
     failure && 'certificate' in failure ? failure.certificate : undefined;
+
+  useAnnouncement(
+    running
+      ? undefined
+      : dotted(
+          t(`connection.${name}.title`),
+          words?.title ?? t('connection.ok'),
+        ),
+  );
 
   const remedy = (action: Action) => (
     <Button {...action} style={styles.remedy} />

@@ -1,10 +1,13 @@
-import { useRef } from 'react';
-import type { ScrollView, View } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import { Keyboard, TextInput, type ScrollView, type View } from 'react-native';
 import { useWhen } from '../../hooks/useWhen';
 import { space } from '../../styles/tokens';
 import type { Connection } from '../../types/connection';
 import type { TestReport } from '../../types/connectionTest';
 import type { EndpointName } from '../../types/transport';
+
+/** Room for a field's error, or for the footer's hint. */
+const MARGIN = space(10);
 
 /**
  * Scrolls with the test: to the manager's steps and, once those pass, to the indexer's.
@@ -17,16 +20,36 @@ export function useReveal(
   const scroller = useRef<ScrollView>(null);
   const cards = { manager: useRef<View>(null), indexer: useRef<View>(null) };
 
-  const show = (name: EndpointName) =>
-    scroller.current
-      ?.getNativeScrollRef()
-      ?.measure((_x, _y, _width, visibleHeight) =>
-        cards[name].current?.measure((_left, top, _cardWidth, height) =>
+  /** Puts a point of the content, with a margin under it, at the foot of the view. */
+  const scrollFootTo = useCallback(
+    (foot: number) =>
+      scroller.current
+        ?.getNativeScrollRef()
+        ?.measure((_x, _y, _width, visible) =>
           scroller.current?.scrollTo({
-            y: Math.max(0, top + height + space(3) - visibleHeight),
+            y: Math.max(0, foot + MARGIN - visible),
           }),
         ),
-      );
+    [],
+  );
+  const show = (name: EndpointName) =>
+    cards[name].current?.measure((_x, top, _width, height) =>
+      scrollFootTo(top + height),
+    );
+
+  // The keyboard shrinks the view only after the system has scrolled to the focused field.
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', () => {
+      const view = scroller.current?.getNativeScrollRef();
+      if (view) {
+        TextInput.State.currentlyFocusedInput()?.measureLayout(
+          view,
+          (_x, top, _width, height) => scrollFootTo(top + height),
+        );
+      }
+    });
+    return () => listener.remove();
+  }, [scrollFootTo]);
 
   const managerPassed = manager?.running === false && !manager.failure;
   useWhen(manager?.running === true, () => show('manager'));

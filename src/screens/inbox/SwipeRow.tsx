@@ -87,7 +87,8 @@ const SwipeRow: React.FC<SwipeRowProps> = ({
         </Pressable>
         <Pressable
           role="button"
-          aria-label={action.spokenLabel}
+          // On a phone this Pressable ignores `aria-label`.
+          accessibilityLabel={action.spokenLabel}
           onPress={action.run}
           style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         >
