@@ -53,7 +53,7 @@ export function useAlertPages({
       return;
     }
     const filters = { ...view.filters, window: undefined };
-    link.allowLogins();
+    link.allowLoginAfter(paged.failure);
     setLeftover({ until: { ...view, filters }, pages: shown.pages });
     filter({ window: undefined });
   }

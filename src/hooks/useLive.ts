@@ -67,7 +67,8 @@ export function useLive<T>(
       query.refetch();
     }
   });
-  useWhen(!focused && isFetching && !keepRunning, () => {
+  // Only at the moment of leaving: a later request may be another screen's, for the same query.
+  useWhen(!focused && !keepRunning, () => {
     dispatch(remoteApi.util.getRunningQueriesThunk())
       .find(({ requestId }) => requestId === query.requestId)
       ?.abort();
@@ -79,7 +80,7 @@ export function useLive<T>(
     failure: offline ? OFFLINE : failure,
     fetching: isFetching,
     refresh() {
-      link.allowLogins();
+      link.allowLoginAfter(failure);
       if (idle) {
         query.refetch();
       }

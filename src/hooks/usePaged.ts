@@ -52,7 +52,7 @@ export function usePaged<Item>(
     ...live,
     fetching: live.fetching && !extending,
     refresh() {
-      link.allowLogins();
+      link.allowLoginAfter(live.failure);
       query.refetch();
     },
     more: query.hasNextPage

@@ -61,11 +61,14 @@ test('a second 401 stops all attempts until the user acts, and erases nothing', 
   expect(manager.log).toHaveLength(sent);
   expect(Object.keys(await controls.keychainItems())).toHaveLength(3);
 
-  runtime.link.allowLogins();
+  runtime.link.allowLoginAfter({
+    kind: 'credentialsRejected',
+    endpoint: 'manager',
+  });
   await expect(count(runtime)).resolves.toMatchObject({ total: 3 });
 });
 
-test('a login that the indexer rejects is not sent again, and the manager goes on', async () => {
+test('a login that the indexer rejects costs one attempt for each retry, and the manager goes on', async () => {
   const { runtime, indexer } = await startConnected(small);
   indexer.state.rejectLogins = true;
   for (let attempt = 0; attempt < 3; attempt++) {
@@ -74,6 +77,22 @@ test('a login that the indexer rejects is not sent again, and the manager goes o
     ).rejects.toMatchObject(rejected);
   }
   expect(indexer.log).toHaveLength(1);
+
+  const retrySeven = endpoint => {
+    runtime.link.allowLoginAfter({ kind: 'credentialsRejected', endpoint });
+    return Promise.allSettled(
+      Array.from({ length: 7 }, () =>
+        runtime.link.withIndexer(client => client.health()),
+      ),
+    );
+  };
+  await retrySeven('manager');
+  expect(indexer.log).toHaveLength(1);
+  await retrySeven('indexer');
+  expect(indexer.log).toHaveLength(2);
+  indexer.state.rejectLogins = false;
+  await retrySeven('indexer');
+  expect(indexer.log).toHaveLength(9);
   await expect(count(runtime)).resolves.toMatchObject({ total: 3 });
 });
 

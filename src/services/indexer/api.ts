@@ -2,11 +2,11 @@ import * as v from 'valibot';
 import { requireSupport } from '../../rules/versions';
 import type { Login, LoginGuard } from '../../types/connection';
 import { FailureError, stopIfCancelled } from '../../utils/failure';
-import { basicAuth } from '../http/basicAuth';
 import type { Http, HttpRequest } from '../http/createHttp';
 import { readJson } from '../http/replies';
 import { INDICES, type IndexedSubject } from './names';
 import { refusalOf } from './refusals';
+import { signedSender } from './signedSender';
 
 const endpoint = 'indexer';
 
@@ -53,18 +53,14 @@ export function createApi({
   guard,
   platformVersion,
 }: IndexerAccess) {
-  const authorization = basicAuth(login, 'utf8');
+  const send = signedSender(http, login, guard);
 
   async function ask(
     subject: IndexedSubject | 'health',
     request: HttpRequest,
     signal?: AbortSignal,
   ) {
-    guard.check();
-    const reply = await http.send({ ...request, authorization }, signal);
-    if (reply.status === 401) {
-      guard.reject();
-    }
+    const reply = await send(request, signal);
     if (reply.status !== 200) {
       throw refusalOf(reply, subject);
     }

@@ -4,6 +4,7 @@ import type {
   ManagerSession,
   Setup,
 } from '../../types/connection';
+import type { Failure } from '../../types/failure';
 import type { IndexerClient } from '../../types/indexerClient';
 import type { ManagerClient } from '../../types/managerClient';
 import { FailureError } from '../../utils/failure';
@@ -24,13 +25,6 @@ export function createLink(
   const { rejected, guardFor } = createLoginGuards();
   const clients = watched<Clients | undefined>(undefined);
 
-  /** Lets a rejected login be tried once more. Only something that the user did may call this. */
-  const allowLogins = () => {
-    if (rejected.current().length > 0) {
-      rejected.set([]);
-    }
-  };
-
   const lend = <Client, T>(
     client: Client | undefined,
     work: Work<Client, T>,
@@ -46,7 +40,14 @@ export function createLink(
     }, signal);
 
   return {
-    allowLogins,
+    /** If the failure is a rejected login, lets it be tried once more. Only for what the user did. */
+    allowLoginAfter(failure?: Failure) {
+      if (failure?.kind === 'credentialsRejected') {
+        rejected.set(
+          rejected.current().filter(name => name !== failure.endpoint),
+        );
+      }
+    },
     onRejection: rejected.subscribe,
     onChange: (listener: (connected: boolean) => void) =>
       clients.subscribe(now => listener(now !== undefined)),
@@ -55,12 +56,12 @@ export function createLink(
       // A token that could not be kept costs one more login at the next launch, and nothing else.
       const keep = (next: ManagerSession) =>
         secrets.write('session', setup.manager.url, next).catch(() => {});
-      allowLogins();
+      rejected.set([]);
       clients.set(createClients(setup, sessionHolder(session, keep), guardFor));
     },
 
     disconnect() {
-      allowLogins();
+      rejected.set([]);
       clients.set(undefined);
     },
 
