@@ -1,5 +1,6 @@
 import ipaddr from 'ipaddr.js';
 import type { Certificate } from '../types/transport';
+import type { Address } from './address';
 
 export type CertificateDoubt =
   | 'selfSigned'
@@ -54,13 +55,14 @@ export const shortFingerprint = (sha256: string): string =>
   `${formatFingerprint(sha256.slice(0, 12))}…`;
 
 /**
- * Prints the fingerprint when run on the machine that serves the address. It asks that machine's
- * own loopback, where nobody can sit in between.
+ * Prints the fingerprint when run on the machine that serves the address, where nobody can sit in
+ * between. A stock install listens on loopback, and may not reach itself by its outside address.
  */
-export function fingerprintCommand(host: string, port: number): string {
-  const serverName =
-    /^[\w.-]+$/.test(host) && !ipaddr.isValid(host)
-      ? ` -servername ${host}`
-      : '';
-  return `openssl s_client -connect localhost:${port}${serverName} </dev/null 2>/dev/null | openssl x509 -noout -fingerprint -sha256`;
+export function fingerprintCommand(
+  { host, port }: Pick<Address, 'host' | 'port'>,
+  certificate: Certificate,
+): string {
+  const own = host.includes(':') ? `[${host}]` : host;
+  const target = `${looksStock(certificate) ? 'localhost' : own}:${port}`;
+  return `openssl s_client -connect '${target}' </dev/null | openssl x509 -noout -fingerprint -sha256`;
 }

@@ -262,6 +262,15 @@ test.each([
     'The proxy cannot reach the manager',
     { status: 502, headers: html, body: 'Bad Gateway' },
   ],
+  [
+    'The proxy cannot reach the manager',
+    { status: 530, body: 'error code: 1033' },
+  ],
+  ['A web page or proxy answered', { status: 401, body: 'Unauthorized' }],
+  [
+    'Not a Wazuh manager',
+    { status: 404, body: { title: 'Not Found', detail: '404: Not Found' } },
+  ],
   ['Not a Wazuh manager', { status: 200, body: { hello: 'world' } }],
 ])(
   '"%s" is said of a stranger, which gets no password (%#)',
@@ -359,6 +368,21 @@ test.each([
     notes,
     report: { failure: undefined },
   });
+});
+
+test('the indexer tested alone is judged by the version already known', async () => {
+  const { runtime, setup, indexer } = await bench();
+  const run = (version, login) =>
+    testConnection(runtime, setup({ indexer: login }), version).run(
+      'indexer',
+      () => {},
+    );
+  expect((await run('4.7.5', LOGINS.indexer.noRole)).failure.kind).toBe(
+    'forbidden',
+  );
+
+  indexer.state.missingIndex = { alerts: true, vulnerabilities: true };
+  expect(await run('5.0.0')).toMatchObject({ failure: undefined, notes: [] });
 });
 
 test('a saved token cannot pass a wrong password', async () => {

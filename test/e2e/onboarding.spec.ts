@@ -144,7 +144,7 @@ test('a stock manager is reached by trusting its certificate, with the indexer s
   ).toContain(certificates.selfSigned.sha256);
   await form.press('Copy command');
   expect((await device.observed()).clipboard).toContain(
-    `openssl s_client -connect localhost:${manager.port}`,
+    `openssl s_client -connect 'localhost:${manager.port}'`,
   );
   await checkAccessibility();
   expect(manager.log).toEqual([]);
@@ -176,6 +176,29 @@ test('refused local network access links to system settings, and is tried again 
   await device.set({ presence: 'background', transportFailure: undefined });
   await device.set({ presence: 'active' });
   await expect(form.says('manager', 'OK')).toBeVisible();
+});
+
+test('turning "Allow insecure" off during a test stops it before the login', async ({
+  page,
+  launch,
+  standIns,
+}) => {
+  const form = connectionForm(page);
+  const { manager, indexer } = standIns;
+  const release = manager.faults.hold();
+  const releaseIndexer = indexer.faults.hold();
+  await launch();
+  await form.fill('Manager', manager);
+  await form.fill('Indexer', indexer);
+  await form.field('Allow insecure (manager)').check();
+  await form.press('Test');
+  await expect.poll(() => manager.log.length).toBe(1);
+
+  await form.field('Allow insecure (manager)').uncheck();
+  release();
+  releaseIndexer();
+  await expect(form.says('indexer', 'OK')).toBeVisible();
+  expect(manager.log).toHaveLength(1);
 });
 
 test.describe('over plain http', () => {

@@ -55,6 +55,16 @@ test('a rejected login opens setup once, and is tried again only when the user a
   await expect(form.button('Retry')).toBeVisible();
   await expect(setupTitle(page)).toHaveCount(0);
 
+  await test.step('a sheet does not stay on top of setup', async () => {
+    await openTab('Alerts');
+    await form.press('Host');
+    await form.press('Open connection setup');
+    await expect(setupTitle(page)).toBeVisible();
+    await expect(page.locator('[aria-modal]')).toHaveCount(0);
+    await form.press('Back');
+    await openTab('Hosts');
+  });
+
   standIns.manager.state.reject = undefined;
   await form.press('Retry');
   await expect(page.getByTestId('host-row')).toHaveCount(2);
@@ -126,12 +136,20 @@ test('the saved password, headers and trust do not follow an edited address', as
   await form.press('Edit connection');
 
   await test.step('a slip of the finger loses nothing', async () => {
+    await form.press('Advanced (manager)');
+    await expect(form.field('Manager header 1 value')).toHaveValue('');
+    await form.press('Add a header');
+    await form.field('Manager header 2 name').fill('X-Team');
+    await form.field('Manager header 2 value').fill('blue');
     await form.field('Manager URL').fill(other.url);
     await form.field('Manager URL').fill(standIns.manager.url);
     await expect(form.field('Allow insecure (manager)')).toBeChecked();
-    await expect(page.getByText('1 extra header')).toBeVisible();
     await form.press('Test');
     await expect(form.says('manager', 'OK')).toBeVisible();
+    expect(standIns.manager.log.at(-1).headers).toMatchObject({
+      'x-access': 'proxy-secret',
+      'x-team': 'blue',
+    });
   });
 
   await form.field('Manager URL').fill(other.url);

@@ -34,6 +34,7 @@ test.each([
   ['https:/wazuh:55000', 'addressInvalid'],
   ['https://https://wazuh', 'addressInvalid'],
   ['https://wazuh:99999', 'addressInvalid'],
+  ["https://a'$(id)", 'addressInvalid'],
   ['https://wazuh:0', 'addressInvalid'],
   ['https://10.0.0.256', 'addressInvalid'],
   ['https://10,0,0,5:55000', 'addressInvalid'],

@@ -26,7 +26,7 @@ const AddressField: React.FC<{ name: EndpointName; saved?: SavedEndpoint }> = ({
   saved,
 }) => {
   const { t } = useTranslation();
-  const { control, setValue, clearErrors } = useFormContext<Draft>();
+  const { control, getValues, setValue, clearErrors } = useFormContext<Draft>();
   const [typed, managerTyped] = useWatch({
     control,
     name: [`${name}.url`, 'manager.url'],
@@ -34,12 +34,14 @@ const AddressField: React.FC<{ name: EndpointName; saved?: SavedEndpoint }> = ({
   const address = addressOf(typed);
   const manager = addressOf(managerTyped);
 
-  /** Saved headers and "Allow insecure" leave when the address leaves their server, and return with it. */
+  /** Headers and "Allow insecure" go when the address leaves the saved server, and return with it. */
   function follow(next: string) {
-    const atSaved = sameOrigin(next, saved?.url);
-    if (saved && atSaved !== sameOrigin(typed, saved.url)) {
-      setValue(`${name}.insecure`, atSaved && saved.insecure);
-      setValue(`${name}.headers`, (atSaved && saved.headers) || []);
+    if (sameOrigin(next, saved?.url) !== sameOrigin(typed, saved?.url)) {
+      const { insecure, headers, aside } = getValues(name);
+      const arriving = { ...aside };
+      setValue(`${name}.aside`, { insecure, headers });
+      setValue(`${name}.insecure`, arriving.insecure);
+      setValue(`${name}.headers`, arriving.headers);
       clearErrors(`${name}.password`);
     }
   }

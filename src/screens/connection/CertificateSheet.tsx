@@ -47,7 +47,7 @@ const CertificateSheet: React.FC<CertificateSheetProps> = ({
   const copy = useCopy();
   const { sha256, subject, issuer, names, notBefore, notAfter } = certificate;
   const { host = '', port = 0 } = addressOf(endpoint.url) ?? {};
-  const command = fingerprintCommand(host, port);
+  const command = fingerprintCommand({ host, port }, certificate);
   const changed = endpoint.pins.length > 0;
   const facts = [
     ['subject', subject],

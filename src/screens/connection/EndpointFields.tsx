@@ -46,7 +46,7 @@ const EndpointFields: React.FC<EndpointFieldsProps> = ({
         name={`${name}.password`}
         label={t(`connection.${name}.password`)}
         placeholder={
-          keptPassword(url, saved) ? t('connection.passwordKept') : undefined
+          keptPassword(url, saved) ? t('connection.secretKept') : undefined
         }
         hint={moved ? t('connection.newServer') : undefined}
         problemWith={(text, draft) =>

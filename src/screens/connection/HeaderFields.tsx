@@ -52,7 +52,7 @@ const HeaderFields: React.FC<{ name: EndpointName }> = ({ name }) => {
         <AppText kind="detail" tone="muted">
           {t('connection.headers.about')}
         </AppText>
-        {fields.map(({ id }, place) => (
+        {fields.map(({ id, kept = '' }, place) => (
           <React.Fragment key={id}>
             <DraftField
               name={`${name}.headers.${place}.name`}
@@ -71,7 +71,8 @@ const HeaderFields: React.FC<{ name: EndpointName }> = ({ name }) => {
             <DraftField
               name={`${name}.headers.${place}.value`}
               label={t(`connection.${name}.headerValue`, { number: place + 1 })}
-              problemWith={headerValueProblem}
+              placeholder={kept && t('connection.secretKept')}
+              problemWith={text => headerValueProblem(text.trim() || kept)}
               secret
             />
             <ButtonRow align="flex-end">

@@ -1,9 +1,27 @@
 import { addressOf, sameOrigin } from '../../rules/address';
 import type { SavedEndpoint } from '../../services/workflows/loadSetup';
-import type { Connection, Endpoint, Setup } from '../../types/connection';
+import type {
+  Connection,
+  Endpoint,
+  ExtraHeader,
+  Login,
+  Setup,
+} from '../../types/connection';
+
+/** Its saved value is `kept` out of the field, and serves while nothing is typed there. */
+type HeaderDraft = ExtraHeader & { kept?: string };
+
+/** What belongs to one server, and must not follow the address to another. */
+interface ServerOptions {
+  insecure: boolean;
+  headers: HeaderDraft[];
+}
 
 /** An endpoint as it stands in the form. */
-export interface EndpointDraft extends Omit<Endpoint, 'pins'> {
+export interface EndpointDraft extends Login, ServerOptions {
+  url: string;
+  /** Those of the saved server while the address names another, and the other way round. */
+  aside: ServerOptions;
   /** Each pin stays with the server that it was accepted for, wherever the address goes. */
   pins: { origin: string; sha256: string }[];
 }
@@ -25,7 +43,7 @@ export const pinsFor = (
     sha256,
   }));
 
-/** A saved password is never put in the form, so nobody holding the device can reveal it. */
+/** A saved secret is never put in a field, so nobody holding the device can reveal it. */
 const endpointDraft = ({
   url = '',
   username = '',
@@ -38,7 +56,8 @@ const endpointDraft = ({
   password: '',
   insecure,
   pins: pinsFor(url, pins),
-  headers,
+  headers: headers.map(({ name, value }) => ({ name, value: '', kept: value })),
+  aside: { insecure: false, headers: [] },
 });
 
 export const draftOf = (saved: Saved, addIndexer: boolean): Draft => ({
@@ -61,9 +80,9 @@ function endpointOf(draft: EndpointDraft, saved?: SavedEndpoint): Endpoint {
     pins: draft.pins
       .filter(({ origin }) => origin === address?.origin)
       .map(({ sha256 }) => sha256),
-    headers: draft.headers.map(({ name, value }) => ({
+    headers: draft.headers.map(({ name, value, kept = '' }) => ({
       name: name.trim(),
-      value: value.trim(),
+      value: value.trim() || kept,
     })),
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useWhen } from '../../hooks/useWhen';
 import { changeBetween } from '../../rules/saving';
 import { testConnection } from '../../services/workflows/testConnection';
 import type {
@@ -26,7 +27,11 @@ export function useConnectionTest(setup: Setup) {
   useEffect(() => () => stops.forEach(stop => stop.abort()), [stops]);
 
   function start(values: Setup, names: EndpointName[]) {
-    const { run, session } = testConnection(runtime, values);
+    const { run, session } = testConnection(
+      runtime,
+      values,
+      names.includes('manager') ? undefined : managerSession()?.version,
+    );
     for (const [name, tested] of partsOf(values).filter(([each]) =>
       names.includes(each),
     )) {
@@ -44,15 +49,28 @@ export function useConnectionTest(setup: Setup) {
   }
 
   const reports: Partial<Connection<TestReport>> = {};
-  for (const [name, endpoint] of partsOf(setup)) {
-    reports[name] =
-      changeBetween(runs[name]?.tested, endpoint) === 'none'
-        ? runs[name]?.report
-        : undefined;
+  const outdated: EndpointName[] = [];
+  for (const [name, { tested, report }] of partsOf(runs)) {
+    const endpoint = setup[name];
+    if (endpoint && changeBetween(tested, endpoint) === 'none') {
+      reports[name] = report;
+    } else if (report.running) {
+      outdated.push(name);
+    }
   }
+  // A test must not go on to send a login under values that the user has taken back.
+  useWhen(outdated.length > 0, () =>
+    outdated.forEach(name => {
+      stops.get(name)?.abort();
+      setRuns(all => ({ ...all, [name]: undefined }));
+    }),
+  );
+
   const whose = (holds: (report: TestReport) => unknown) =>
     partsOf(reports).flatMap(([name, report]) => (holds(report) ? [name] : []));
   const passed = whose(({ running, failure }) => !running && !failure);
+  const managerSession = () =>
+    passed.includes('manager') ? runs.manager?.session() : undefined;
 
   return {
     start,
@@ -60,7 +78,6 @@ export function useConnectionTest(setup: Setup) {
     whose,
     passed,
     /** The session of a passing manager test, which saves the app a login. */
-    session: () =>
-      passed.includes('manager') ? runs.manager?.session() : undefined,
+    session: managerSession,
   };
 }

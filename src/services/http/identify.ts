@@ -17,13 +17,10 @@ function serviceOf(reply: HttpReply): EndpointName | 'other' {
   if (tryJson(ManagerRefusal, reply)) {
     return 'manager';
   }
-  const challenge = reply.headers['www-authenticate'] ?? '';
+  const said = `${reply.headers['www-authenticate']} ${reply.body}`;
+  // With single sign-on set up, the indexer's 401 can come with only the last of these.
   const isIndexer =
-    /OpenSearch|Open Distro/i.test(challenge + reply.body) ||
-    // With single sign-on set up, the indexer's 401 can come with no challenge.
-    (reply.status === 401 &&
-      !challenge &&
-      /^(Unauthorized|Authentication finally failed|)$/.test(reply.body)) ||
+    /OpenSearch|Open Distro|Authentication finally failed/i.test(said) ||
     tryJson(OpenIndexer, reply);
   return isIndexer ? 'indexer' : 'other';
 }
@@ -37,7 +34,9 @@ export async function identify(
     { method: 'GET', path: PROBE_PATH[endpoint] },
     signal,
   );
-  const found = serviceOf(reply);
+  // Each API has the path that it is asked for, so a 404 can identify only the other one.
+  const seen = serviceOf(reply);
+  const found = seen === endpoint && reply.status === 404 ? 'other' : seen;
   if (found === 'other' && (reply.status === 429 || reply.status >= 500)) {
     throw replyFailure(reply, endpoint);
   }

@@ -7,11 +7,16 @@ const isDashboard = ({ headers }: HttpReply) =>
   'kbn-name' in headers ||
   /\/app\/login\b/.test(headers.location ?? '');
 
-/** The indexer sends 503s of its own, which a retry would not help. */
+/** 520 to 530 are Cloudflare's. The indexer sends 503s of its own, which a retry would not help. */
 const isGatewayError = ({ status, body }: HttpReply) =>
   status === 502 ||
   status === 504 ||
+  (status >= 520 && status <= 530) ||
   (status === 503 && !/OpenSearch|_exception"/.test(body));
+
+/** Both APIs explain a 403 in JSON. iOS can hand over the indexer's without its body. */
+const isProxyRefusal = ({ status, body }: HttpReply) =>
+  status === 403 && body !== '' && !/_exception"|"error":\s*\d/.test(body);
 
 function pageFailure({ status, body }: HttpReply): Failure | undefined {
   if (status === 400 && /plain HTTP/i.test(body)) {
@@ -41,6 +46,9 @@ export function strangerFailure(reply: HttpReply): Failure | undefined {
   }
   if (isGatewayError(reply)) {
     return { kind: 'gateway' };
+  }
+  if (isProxyRefusal(reply)) {
+    return { kind: 'signInPage' };
   }
   return /html/i.test(headers['content-type'] ?? '')
     ? pageFailure(reply)

@@ -14,10 +14,14 @@ import {
 
 /**
  * Prepares a test of unsaved values. Its clients have a session of their own, so a saved token
- * cannot pass a wrong password, and nothing is stored.
+ * cannot pass a wrong password, and nothing is stored. `knownVersion` is for testing the indexer alone.
  */
-export function testConnection({ createClients, gate }: Runtime, setup: Setup) {
-  const session = sessionHolder();
+export function testConnection(
+  { createClients, gate }: Runtime,
+  setup: Setup,
+  knownVersion?: string,
+) {
+  const session = sessionHolder({ version: knownVersion });
   const { guardFor } = createLoginGuards();
   const identified = new Set<EndpointName>();
 
@@ -72,6 +76,9 @@ export function testConnection({ createClients, gate }: Runtime, setup: Setup) {
         signal,
       )
       .then(() => undefined, failureOf);
+    if (failure) {
+      identified.delete(name);
+    }
     update({ failure, running: false });
     return report;
   }

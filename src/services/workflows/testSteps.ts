@@ -128,10 +128,8 @@ export async function indexerSteps(
     INDEXED.map(subject => indexer.holds(subject, signal).catch(tolerate)),
   );
   const failures = outcomes.filter(outcome => typeof outcome !== 'boolean');
-  const [refusal, ...moreRefusals] = failures.filter(
-    ({ kind }) => kind === 'forbidden',
-  );
-  if (refusal && moreRefusals.length > 0) {
+  const refusal = failures.find(({ kind }) => kind === 'forbidden');
+  if (refusal && failures.length === outcomes.length) {
     throw new FailureError(refusal);
   }
   pass({ step: 'read' });
