@@ -16,11 +16,8 @@ function valueOfAll<Value>(agents: Agent[], read: (agent: Agent) => Value) {
   return agents.every(agent => read(agent) === value) ? value : undefined;
 }
 
-function describe(agents: Agent[], { hosts }: Pick<Fleet, 'hosts'>): Outage {
+function describe(agents: Agent[], clustered: boolean): Outage {
   const node = valueOfAll(agents, agent => agent.node);
-  const clustered = hosts.some(
-    ({ agent }) => agent.node && agent.node !== node,
-  );
 
   return {
     ids: new Set(agents.map(({ id }) => id)),
@@ -38,9 +35,30 @@ function describe(agents: Agent[], { hosts }: Pick<Fleet, 'hosts'>): Outage {
   };
 }
 
+/** Takes the largest set out of drops that are in order of time, then does the same on each side of it. */
+function setsAmong(drops: Agent[]): Agent[][] {
+  let largest = { start: 0, end: 0 };
+  let end = 0;
+  drops.forEach((newest, start) => {
+    while (timeOf(newest) - timeOf(drops[end]) <= WINDOW_MS) {
+      end += 1;
+    }
+    if (end - start > largest.end - largest.start) {
+      largest = { start, end };
+    }
+  });
+  return largest.end - largest.start < FEWEST
+    ? []
+    : [
+        ...setsAmong(drops.slice(0, largest.start)),
+        drops.slice(largest.start, largest.end),
+        ...setsAmong(drops.slice(largest.end)),
+      ];
+}
+
 /**
  * Three or more hosts that were last heard from within five minutes of each other in the last day,
- * clean shutdowns aside. Gives the largest such set, led by the latest one if that came after it.
+ * clean shutdowns aside. Gives every such set, latest first.
  * A set is withheld while hosts that are still unread could belong to it.
  */
 export function findOutages(
@@ -57,28 +75,12 @@ export function findOutages(
     'desc',
   );
 
-  let end = 0;
-  const windows = drops
-    .map((newest, start) => {
-      while (timeOf(newest) - timeOf(drops[end]) <= WINDOW_MS) {
-        end += 1;
-      }
-      return { start, end, size: end - start };
-    })
-    .filter(({ size }) => size >= FEWEST);
-
-  const [latest] = windows;
-  if (!latest) {
-    return [];
-  }
-  const largest = windows.reduce((most, next) =>
-    next.size > most.size ? next : most,
+  const node = drops.find(agent => agent.node)?.node;
+  const clustered = fleet.hosts.some(
+    ({ agent }) => agent.node && agent.node !== node,
   );
-  return [
-    drops.slice(latest.start, Math.min(latest.end, largest.start)),
-    drops.slice(largest.start, largest.end),
-  ]
-    .filter(agents => agents.length >= FEWEST)
-    .map(agents => describe(agents, fleet))
+
+  return setsAmong(drops)
+    .map(agents => describe(agents, clustered))
     .filter(({ at }) => at - WINDOW_MS > fleet.dropsKnownAfter);
 }

@@ -28,7 +28,7 @@ test.each([
   ],
   ['three over a day ago', drops([1441, 1442, 1443]), []],
   ['three, after four', drops([30, 31, 32, 90, 90, 91, 92]), [3, 4]],
-  ['four, after three', drops([30, 31, 32, 33, 90, 91, 92]), [4]],
+  ['four, after three', drops([30, 31, 32, 33, 90, 91, 92]), [4, 3]],
 ])('drops: %s', (_, sketches, sizes) => {
   expect(outagesOf(sketches).map(({ ids }) => ids.size)).toEqual(sizes);
 });
@@ -65,7 +65,7 @@ test('only what all of them share is stated', () => {
   ).toMatchObject([{ subnet: '2001:db8::/64', node: undefined }]);
 });
 
-test('the largest set agrees with trying every window', () => {
+test('the largest set agrees with trying every window, and no host is in two', () => {
   fc.assert(
     fc.property(
       fc.array(fc.nat(40), { maxLength: 25, size: 'max' }),
@@ -76,9 +76,11 @@ test('the largest set agrees with trying every window', () => {
               minutes.filter(ago => ago >= from && ago <= from + 5).length,
           ),
         );
-        expect(outagesOf(drops(minutes)).at(-1)?.ids.size).toBe(
-          most >= 3 ? most : undefined,
+        const sets = outagesOf(drops(minutes)).map(({ ids }) => [...ids]);
+        expect(Math.max(0, ...sets.map(ids => ids.length))).toBe(
+          most >= 3 ? most : 0,
         );
+        expect(new Set(sets.flat()).size).toBe(sets.flat().length);
       },
     ),
     { seed: 4 },

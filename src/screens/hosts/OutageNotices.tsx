@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
-import React, { useMemo } from 'react';
+import React, { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FilterControl } from '../../components/hosts/HostSearch';
+import Button from '../../components/ui/Button';
 import Notice from '../../components/ui/Notice';
 import type { HostList } from '../../hooks/useHostList';
 import { findOutages } from '../../rules/outages';
@@ -29,13 +30,17 @@ function inCommon(
     : t('hosts.outage.nothingShared');
 }
 
-/** Says which hosts dropped together, unless the user is looking at other hosts altogether. */
+/**
+ * Says which hosts dropped together, unless the user is looking at other hosts altogether.
+ * Of many sets, the latest and the largest show and the rest unfold.
+ */
 const OutageNotices: React.FC<FilterControl & { list: HostList }> = ({
   list: { fleet, shown },
   filter,
   onChange,
 }) => {
   const { t } = useTranslation();
+  const [unfolded, setUnfolded] = useState(false);
   const outages = useMemo(() => (fleet ? findOutages(fleet) : []), [fleet]);
   const relevant = useMemo(
     () =>
@@ -43,9 +48,20 @@ const OutageNotices: React.FC<FilterControl & { list: HostList }> = ({
     [outages, shown],
   );
 
-  return filter.outage
-    ? null
-    : relevant.map(outage => (
+  const largest = Math.max(...relevant.map(({ ids }) => ids.size));
+  const foremost = [
+    relevant[0],
+    relevant.find(({ ids }) => ids.size === largest),
+  ];
+  const told =
+    unfolded || relevant.length <= foremost.length
+      ? relevant
+      : relevant.filter(outage => foremost.includes(outage));
+  const count = relevant.length - told.length;
+
+  return filter.outage ? null : (
+    <>
+      {told.map(outage => (
         <Notice
           key={outage.at}
           inset
@@ -58,7 +74,25 @@ const OutageNotices: React.FC<FilterControl & { list: HostList }> = ({
           body={inCommon(t, outage)}
           onPress={() => onChange({ outage })}
         />
-      ));
+      ))}
+      {count > 0 && (
+        <Button
+          look="bare"
+          glyph="chevron-down"
+          label={t('hosts.outage.more', { count })}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+      {unfolded && relevant.length > foremost.length && (
+        <Button
+          look="bare"
+          glyph="chevron-up"
+          label={t('hosts.outage.fewer')}
+          onPress={() => setUnfolded(false)}
+        />
+      )}
+    </>
+  );
 };
 
 export default OutageNotices;
