@@ -1,6 +1,7 @@
 import ipaddr from 'ipaddr.js';
 import { URL } from 'whatwg-url-minimum';
 import type { EndpointName } from '../types/transport';
+import { withoutInvisibleMarks } from '../utils/invisibleMarks';
 
 export const USUAL_PORT: Record<EndpointName, number> = {
   manager: 55000,
@@ -48,8 +49,7 @@ export const isPrivateHost = (host: string): boolean =>
 
 /** Drops what pasting and phone keyboards add: invisible marks, and spaces around punctuation. */
 const withoutStraySpaces = (text: string): string =>
-  text
-    .replace(/[\u200b-\u200f\u2060]/g, '')
+  withoutInvisibleMarks(text)
     .trim()
     .replace(/\s*([:/.])\s*/g, '$1');
 

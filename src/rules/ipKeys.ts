@@ -34,7 +34,8 @@ export const fullSpelling = (ip?: Ip): string | undefined =>
     : undefined;
 
 /** The first and last key of a typed CIDR range or IPv6 address. `10.10` is neither. */
-export function keyRangeOf(text: string): [string, string] | undefined {
+export function keyRangeOf(typed: string): [string, string] | undefined {
+  const text = typed.replace(/[\s[\]]/g, '');
   const range = ipaddr.IPv6.isValid(text) ? `${text}/128` : text;
   if (
     !ipaddr.IPv4.isValidCIDRFourPartDecimal(range) &&

@@ -22,6 +22,7 @@ const FLEET = hostsOf([
 test.each([
   ['-db', ['eu-db']],
   ['web_1', ['web_1']],
+  ['ＥＵ-db\u200b', ['eu-db']],
   ['  WEB ', ['web-1', 'web_1']],
   ['10.10', ['web_1']],
   ['all', ['firewall']],
@@ -38,6 +39,8 @@ test.each([
   ['2001:DB8::', ['Büro-MÜNCHEN']],
   ['2001:0DB8:0000', ['Büro-MÜNCHEN']],
   ['2001:db8:0:0:0:0:0:17', ['Büro-MÜNCHEN']],
+  ['[2001:db8::17]', ['Büro-MÜNCHEN']],
+  ['10.0.0.0 /15', ['web-1', 'eu-db']],
   ['::/0', ['Büro-MÜNCHEN']],
 ])('searching for %j finds %j', (text, expected) => {
   expect(names(FLEET, { text })).toEqual(expected);
