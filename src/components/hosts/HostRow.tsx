@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { formatAge } from '../../localization/formatAge';
 import { silenceOf } from '../../rules/hostStanding';
 import { systemLabel } from '../../rules/hostSystem';
@@ -55,6 +56,9 @@ function toneOf({ agent, standing }: Host): Tone {
   return standing === 'quiet' ? 'caution' : 'muted';
 }
 
+/** On a narrower screen the name needs the whole line that the badge leaves. */
+const ID_BESIDE_NAME_FROM = 360;
+
 interface HostRowProps {
   host: Host;
   selected: boolean;
@@ -64,6 +68,7 @@ interface HostRowProps {
 const HostRow: React.FC<HostRowProps> = ({ host, selected, onPick }) => {
   const { t } = useTranslation();
   const { id, name, ip, status, reason, version, outdated } = host.agent;
+  const cramped = useSafeAreaFrame().width < ID_BESIDE_NAME_FROM;
 
   return (
     <ListRow
@@ -72,10 +77,11 @@ const HostRow: React.FC<HostRowProps> = ({ host, selected, onPick }) => {
       onPress={() => onPick({ id, name })}
       leading={<RoundGlyph glyph={glyphOf(host.agent)} />}
       title={name}
-      titleLines={2}
-      tag={id}
+      titleLines={3}
+      tag={cramped ? undefined : id}
       badge={<AgentStatusPill status={status} />}
       detail={dotted(
+        cramped && id,
         ip ?? t('hosts.row.noAddress'),
         systemLabel(host.agent),
         version &&

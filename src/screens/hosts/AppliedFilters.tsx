@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FilterControl } from '../../components/hosts/HostSearch';
 import Button from '../../components/ui/Button';
+import ButtonRow from '../../components/ui/ButtonRow';
 import Chip from '../../components/ui/Chip';
-import ChipRow from '../../components/ui/ChipRow';
 import { HOST_FACETS } from '../../rules/hostFilter';
-import { space } from '../../styles/tokens';
+import { GUTTER, space } from '../../styles/tokens';
 import { formatMoment } from '../../utils/format';
 
 /** The filters that have no control of their own on the screen. A tap removes one, or all. */
@@ -33,37 +33,29 @@ const AppliedFilters: React.FC<FilterControl> = ({ filter, onChange }) => {
 
   return applied.some(({ label }) => label) ? (
     <View style={styles.line}>
-      <View style={styles.chips}>
-        <ChipRow>
-          {applied.map(({ key, label }) =>
-            label ? (
-              <Chip
-                key={key}
-                kind="removable"
-                label={label}
-                onPress={() => onChange({ ...filter, [key]: undefined })}
-              />
-            ) : null,
-          )}
-        </ChipRow>
-      </View>
-      <Button
-        look="bare"
-        label={t('hosts.filter.clear')}
-        onPress={() => onChange({})}
-      />
+      <ButtonRow>
+        {applied.map(({ key, label }) =>
+          label ? (
+            <Chip
+              key={key}
+              kind="removable"
+              label={label}
+              onPress={() => onChange({ ...filter, [key]: undefined })}
+            />
+          ) : null,
+        )}
+        <Button
+          look="bare"
+          label={t('hosts.filter.clear')}
+          onPress={() => onChange({})}
+        />
+      </ButtonRow>
     </View>
   ) : null;
 };
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: -space(1),
-    paddingRight: space(1),
-  },
-  chips: { flex: 1 },
+  line: { marginTop: -space(1), paddingHorizontal: GUTTER },
 });
 
 export default AppliedFilters;
