@@ -9,15 +9,16 @@ import { useWorkflow } from './useWorkflow';
 export function useMove(): (
   target: InboxRow | InboxFacts,
   state: InboxState,
+  cvesShown?: number,
 ) => Promise<boolean> {
   const { t } = useTranslation();
   const run = useWorkflow();
   const snack = useSnack();
 
   return useCallback(
-    (target, state) =>
+    (target, state, cvesShown) =>
       run(async runtime => {
-        const { count, undo } = await moveTo(runtime, target, state);
+        const { count, undo } = await moveTo(runtime, target, state, cvesShown);
         // A second tap changes nothing, and must not take the first one's Undo away.
         if (count > 0) {
           snack({

@@ -13,16 +13,21 @@ import StandingPill from './StandingPill';
 
 interface ReviewActionsProps {
   factsAt(now: number): InboxFacts;
+  cvesShown?: number;
 }
 
 /** Where an alert or a group stands in the Inbox, and the ways to change that. */
-const ReviewActions: React.FC<ReviewActionsProps> = ({ factsAt }) => {
+const ReviewActions: React.FC<ReviewActionsProps> = ({
+  factsAt,
+  cvesShown,
+}) => {
   const { t } = useTranslation();
   const move = useMove();
   const { kind, refKey } = factsAt(0);
   const query = useStandingQuery({ kind, refKey });
   const standing = query.currentData;
-  const moveTo = (state: InboxState) => () => move(factsAt(Date.now()), state);
+  const moveTo = (state: InboxState) => () =>
+    move(factsAt(Date.now()), state, cvesShown);
 
   if (query.error) {
     return (

@@ -55,7 +55,7 @@ const PackageGroupScreen: React.FC<ScreenProps<'PackageGroup'>> = ({
           {group && <GroupChange group={group} />}
           {(group !== undefined || summary.failure) && (
             <DetailBlock>
-              <GroupReviewActions group={key} severity={group?.severity} />
+              <GroupReviewActions group={key} shown={group ?? undefined} />
             </DetailBlock>
           )}
         </>

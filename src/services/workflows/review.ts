@@ -37,7 +37,11 @@ async function markFor(
   return { ...OPEN, state, reviewedAt: new Date().toISOString(), coversUntil };
 }
 
-async function recordCves({ database, link }: Runtime, review: GroupReview) {
+async function recordCves(
+  { database, link }: Runtime,
+  review: GroupReview,
+  cvesShown = Infinity,
+) {
   const patience = new AbortController();
   const timer = setTimeout(() => patience.abort(), CVE_IDS_WAIT_MS);
   try {
@@ -45,6 +49,10 @@ async function recordCves({ database, link }: Runtime, review: GroupReview) {
       // The stamp comes first, so that a change between the two answers shows as a new stamp.
       const [stamp] = await indexer.groupStamps([review.group], signal);
       const cves = await indexer.groupCves(review.group, signal);
+      if (cves.length > cvesShown) {
+        // One came after the screen was drawn. Without ids, the review does not cover it.
+        return;
+      }
       const found = {
         stamp: stamp ? stampText(stamp) : null,
         cveIds: cves.map(({ cveId }) => cveId),
@@ -66,6 +74,7 @@ export async function moveTo(
   runtime: Runtime,
   target: InboxRow | InboxFacts,
   state: InboxState,
+  cvesShown?: number,
 ): Promise<Move> {
   const { database } = runtime;
   const { added, mark, former } = await database.write(['inbox'], async db => {
@@ -94,7 +103,7 @@ export async function moveTo(
       ),
     settled:
       'group' in subject && state === 'reviewed' && count > 0
-        ? recordCves(runtime, { ...mark, group: subject.group })
+        ? recordCves(runtime, { ...mark, group: subject.group }, cvesShown)
         : Promise.resolve(),
   };
 }
