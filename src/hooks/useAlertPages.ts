@@ -1,5 +1,6 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useState } from 'react';
+import { spansRange } from '../rules/alertFilters';
 import { sameView } from '../rules/savedViews';
 import {
   useAlertListInfiniteQuery,
@@ -7,9 +8,12 @@ import {
 } from '../store/alertsApi';
 import type { Alert } from '../types/alert';
 import type { ListView } from '../types/savedView';
+import { useAttended } from './useAttended';
 import type { ListControl } from './useListView';
+import { isStale } from './useLive';
 import { usePaged, type Paged } from './usePaged';
 import { useRuntime } from './useRuntime';
+import { useWhen } from './useWhen';
 
 export interface AlertPages extends Paged<Alert> {
   /** It has the total, and the period that the rows cover. */
@@ -47,15 +51,32 @@ export function useAlertPages({
     { staleAfterMs: STALE_AFTER_MS },
   );
 
-  function refresh() {
-    if (!view.filters.window || !shown) {
-      paged.refresh();
-      return;
-    }
+  const { window: period, range } = view.filters;
+
+  function leavePeriod() {
     const filters = { ...view.filters, window: undefined };
-    link.allowLoginAfter(paged.failure);
-    setLeftover({ until: { ...view, filters }, pages: shown.pages });
+    setLeftover(shown && { until: { ...view, filters }, pages: shown.pages });
     filter({ window: undefined });
+  }
+
+  // A period that passes for the range must move on with it. Any other is named on the screen.
+  useWhen(useAttended(), () => {
+    if (
+      period &&
+      spansRange(period, range) &&
+      isStale(query.fulfilledTimeStamp, STALE_AFTER_MS)
+    ) {
+      leavePeriod();
+    }
+  });
+
+  function refresh() {
+    if (period && shown) {
+      link.allowLoginAfter(paged.failure);
+      leavePeriod();
+    } else {
+      paged.refresh();
+    }
   }
 
   return { ...paged, firstPage, fetchedAt: firstPage?.asOf, refresh };

@@ -37,6 +37,9 @@ export interface LiveOptions {
   keepRunning?: boolean;
 }
 
+export const isStale = (fetchedAt: number | undefined, afterMs: number) =>
+  fetchedAt !== undefined && Math.abs(Date.now() - fetchedAt) > afterMs;
+
 /**
  * Gives a `remoteApi` query the life that every screen wants. It reloads when the user or the network
  * returns and its data is stale or failed, is cancelled when the user leaves, and never polls.
@@ -60,9 +63,7 @@ export function useLive<T>(
 
   useWhen(attended && interrupted, query.refetch);
   useWhen(attended, () => {
-    const stale =
-      fetchedAt !== undefined &&
-      Math.abs(Date.now() - fetchedAt) > staleAfterMs;
+    const stale = isStale(fetchedAt, staleAfterMs);
     if (idle && !interrupted && (failure || stale)) {
       query.refetch();
     }

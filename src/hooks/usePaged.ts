@@ -28,7 +28,10 @@ interface PagedQuery<Item> extends RemoteQuery<{ pages: Page<Item>[] }> {
   fetchNextPage(): unknown;
 }
 
-/** `useLive` for an infinite query. Coming back from a detail never throws further pages away. */
+/** A reload drops all but the first page, so coming back from a detail must not cause one. */
+const PAGES_KEPT_MS = 30 * 60_000;
+
+/** `useLive` for an infinite query. */
 export function usePaged<Item>(
   query: PagedQuery<Item>,
   options?: LiveOptions,
@@ -45,7 +48,7 @@ export function usePaged<Item>(
       currentData: items,
       refetch: () => (failed ? query.fetchNextPage() : query.refetch()),
     },
-    extending ? { ...options, staleAfterMs: Infinity } : options,
+    extending ? { ...options, staleAfterMs: PAGES_KEPT_MS } : options,
   );
 
   return {

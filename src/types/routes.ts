@@ -4,15 +4,20 @@ import type { AgentStatus } from './agent';
 import type { AlertCriteria, AlertRef, TimeRange, TimeWindow } from './alert';
 import type { PackageKey, VulnCriteria } from './vulnerability';
 
-/** The first screen of each tab. A `preset` replaces the list's filters each time that one arrives. */
+/**
+ * The first screen of each tab. A `preset` replaces the list's filters each time that one arrives.
+ * `countedAt` is when the count that led there was read.
+ */
 export type HomeParams = {
   Dashboard: undefined;
-  Hosts: { preset: { status?: AgentStatus } } | undefined;
+  Hosts: { preset: { status?: AgentStatus }; countedAt?: number } | undefined;
   /** With a `window`, the list shows exactly that period until it is refreshed. */
   Alerts:
     | { preset: AlertCriteria & { range: TimeRange; window?: TimeWindow } }
     | undefined;
-  Vulnerabilities: { preset: Partial<VulnCriteria> } | undefined;
+  Vulnerabilities:
+    | { preset: Partial<VulnCriteria>; countedAt?: number }
+    | undefined;
   Inbox: undefined;
   Settings: undefined;
 };

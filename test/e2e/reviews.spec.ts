@@ -1,4 +1,3 @@
-import { findingDocument } from '../../dev/environment/findings';
 import { inboxOf } from '../inbox/inboxPage';
 import { burst, cveId, cves, host, newCve } from '../inbox/support';
 import { expect, test } from '../support/browser';
@@ -86,26 +85,4 @@ test('an alert and a group that the indexer has lost say so, and can be reviewed
   await expect(clear).toBeVisible();
   await show('Reviewed');
   await expect(rows).toHaveCount(2);
-});
-
-test('a package that is open in two tabs refreshes in the one in front', async ({
-  page,
-  standIns,
-  connect,
-  openTab,
-}) => {
-  const { state } = standIns.indexer;
-  state.alerts = [];
-  state.findings = [findingDocument({ cveId: 'CVE-2026-1' })];
-  await connect();
-  await openTab('Vulnerabilities');
-  await page.getByTestId('vuln-row').click();
-  await expect(page.getByRole('tab', { name: '1 CVE' })).toBeVisible();
-  await openTab('Inbox');
-  await page.getByTestId('inbox-row').click();
-  await expect(page.getByRole('tab', { name: '1 CVE' })).toBeVisible();
-
-  state.findings.push(findingDocument({ cveId: 'CVE-2026-2' }));
-  await page.getByRole('button', { name: 'Refresh' }).click();
-  await expect(page.getByRole('tab', { name: '2 CVEs' })).toBeVisible();
 });

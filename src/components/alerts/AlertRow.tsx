@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpen } from '../../hooks/useOpen';
+import { useRedrawEachDay } from '../../hooks/useRedrawEachDay';
 import { hostLabel } from '../../localization/describeView';
 import { bandOf } from '../../rules/severity';
 import { space } from '../../styles/tokens';
@@ -18,6 +19,7 @@ const LONGEST_TITLE = 300;
 const AlertRow: React.FC<{ alert: Alert }> = ({ alert }) => {
   const { t } = useTranslation();
   const open = useOpen();
+  useRedrawEachDay();
   const { docId, index, timestamp, level, ruleId, description } = alert;
 
   return (

@@ -1,5 +1,6 @@
 import React, { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCatchUp } from '../../hooks/useCatchUp';
 import { useListView, type ListOptions } from '../../hooks/useListView';
 import { useReviewCheck } from '../../hooks/useReviewCheck';
 import { useReviewed } from '../../hooks/useReviewed';
@@ -23,7 +24,9 @@ const SORTS = [
 const keyOf = (row: VulnGroup) =>
   row.by === 'package' ? packageRefKey(row.key) : row.cveId;
 
-const VulnList: React.FC<ListOptions<'vulns'> & Placement> = props => {
+const VulnList: React.FC<
+  ListOptions<'vulns'> & Placement & { countedAt?: number }
+> = props => {
   const { t } = useTranslation();
   const control = useListView(
     { screen: 'vulns', filters: { by: 'package' }, sort: SORTS[0] },
@@ -39,6 +42,7 @@ const VulnList: React.FC<ListOptions<'vulns'> & Placement> = props => {
       check.refresh();
     },
   };
+  useCatchUp(rows, props.countedAt);
 
   const { by, severity, agentId, review } = control.view.filters;
   const narrowed = severity || (agentId && !control.hostFixed) || review;

@@ -58,7 +58,8 @@ export function useCounts(
       spoken: t(`dashboard.agents.spoken.${status}`),
       tone: toneOf(AGENT_MARKS[status]),
       amount: agents.data?.[status],
-      onPress: () => open.tab('Hosts', { preset: { status } }),
+      onPress: () =>
+        open.tab('Hosts', { preset: { status }, countedAt: agents.fetchedAt }),
     })),
     alerts: ALERT_BANDS.map(band => ({
       ...rated(band, 'alerts'),
@@ -71,7 +72,11 @@ export function useCounts(
     findings: SEVERITIES.map(severity => ({
       ...rated(severity, 'findings'),
       amount: findings.data?.[severity],
-      onPress: () => open.tab('Vulnerabilities', { preset: { severity } }),
+      onPress: () =>
+        open.tab('Vulnerabilities', {
+          preset: { severity },
+          countedAt: findings.fetchedAt,
+        }),
     })),
   };
 }

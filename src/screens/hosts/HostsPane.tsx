@@ -6,6 +6,7 @@ import HostSearch from '../../components/hosts/HostSearch';
 import RefreshButton from '../../components/RefreshButton';
 import GlyphButton from '../../components/ui/GlyphButton';
 import Page from '../../components/ui/Page';
+import { useCatchUp } from '../../hooks/useCatchUp';
 import { useHostList, type HostList } from '../../hooks/useHostList';
 import { usePreferences } from '../../hooks/usePreferences';
 import { HOST_FACETS } from '../../rules/hostFilter';
@@ -52,6 +53,7 @@ const HostsPane: React.FC<HostsPaneProps> = ({
   const [sheet, setSheet] = useState<'filter' | 'sort'>();
   const [filter, setFilter] = useState<HostFilter>({ ...params?.preset });
   const list = useHostList(filter, usePreferences().hostSort);
+  useCatchUp(list.live, params?.countedAt);
 
   // Each arrival brings a new object, even when it asks for the same preset as the last.
   const [arrived, setArrived] = useState(params);

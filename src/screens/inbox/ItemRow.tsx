@@ -8,6 +8,7 @@ import RoundGlyph from '../../components/ui/RoundGlyph';
 import RowBody from '../../components/ui/RowBody';
 import { useMove } from '../../hooks/useMove';
 import { useOpen } from '../../hooks/useOpen';
+import { useRedrawEachDay } from '../../hooks/useRedrawEachDay';
 import { space } from '../../styles/tokens';
 import type { InboxRow } from '../../types/inbox';
 import { rowWords } from './rowWords';
@@ -33,6 +34,7 @@ const ItemRow: React.FC<{ row: InboxRow }> = ({ row }) => {
   const { t } = useTranslation();
   const open = useOpen();
   const move = useMove();
+  useRedrawEachDay();
   const { subject, severity, count } = row;
   const { title, detail, when } = rowWords(t, row);
   const { to, words, ...mark } = MOVES[row.state];

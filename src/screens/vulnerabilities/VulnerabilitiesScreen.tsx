@@ -10,7 +10,13 @@ const VulnerabilitiesScreen: React.FC<ScreenProps<'Vulnerabilities'>> = ({
   const { t } = useTranslation();
   const preset = usePreset(route.params);
 
-  return <VulnList title={t('common.tabs.Vulnerabilities')} preset={preset} />;
+  return (
+    <VulnList
+      title={t('common.tabs.Vulnerabilities')}
+      preset={preset}
+      countedAt={route.params?.countedAt}
+    />
+  );
 };
 
 export default VulnerabilitiesScreen;
