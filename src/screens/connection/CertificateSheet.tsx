@@ -24,6 +24,9 @@ interface CertificateSheetProps {
   onClose(): void;
 }
 
+/** Lets a distinguished name wrap between its parts. */
+const spaced = (name?: string) => name?.replace(/,(?=\w+=)/g, ', ');
+
 /** Four lines of eight bytes are easier to compare by eye than one run of 32. */
 const Fingerprint: React.FC<{ title: string; sha256: string }> = ({
   title,
@@ -50,8 +53,8 @@ const CertificateSheet: React.FC<CertificateSheetProps> = ({
   const command = fingerprintCommand({ host, port }, certificate);
   const changed = endpoint.pins.length > 0;
   const facts = [
-    ['subject', subject],
-    ['issuer', issuer],
+    ['subject', spaced(subject)],
+    ['issuer', spaced(issuer)],
     ['names', names?.join(', ')],
     ['notBefore', notBefore && formatDay(notBefore)],
     ['notAfter', notAfter && formatDay(notAfter)],
