@@ -32,7 +32,7 @@ async function photograph(page: Page, { manager, setup }: StandIns) {
   await shoot('dashboard');
 
   await openTab(page, 'Hosts');
-  await page.getByText(/hosts · as of/).waitFor();
+  await page.getByText('hosts · as of').waitFor();
   await shoot('hosts');
 
   await page.emulateMedia({ colorScheme: 'dark' });
