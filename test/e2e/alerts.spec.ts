@@ -31,7 +31,7 @@ test('check 5: a minimum level of 12 leaves only such alerts, and one opens in f
   );
   standIns.indexer.state.alerts = [
     ...[0, 5, 11, 12, 14, 16].map(level =>
-      alertDocument({ level, timestamp: ago(2 * HOUR + level) }),
+      alertDocument({ level, timestamp: ago((2 + level) * HOUR) }),
     ),
     alertDocument({ level: 15, timestamp: ago(30 * HOUR) }),
     alertDocument({
