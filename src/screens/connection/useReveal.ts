@@ -10,7 +10,7 @@ import type { EndpointName } from '../../types/transport';
 const MARGIN = space(10);
 
 /**
- * Scrolls with the test: to the manager's steps and, once those pass, to the indexer's.
+ * Scrolls with the test: to the manager's steps and, once those pass with nothing to read, to the indexer's.
  * The steps are at the foot of each card.
  */
 export function useReveal(
@@ -51,11 +51,13 @@ export function useReveal(
     return () => listener.remove();
   }, [scrollFootTo]);
 
-  const managerPassed = manager?.running === false && !manager.failure;
+  const managerDone = manager?.running === false;
+  const movingOn =
+    managerDone && !manager.failure && manager.notes.length === 0;
   useWhen(manager?.running === true, () => show('manager'));
-  useWhen(manager?.failure !== undefined, () => show('manager'));
-  useWhen(managerPassed, () => show('indexer'));
-  useWhen(managerPassed && indexer?.running === false, () => show('indexer'));
+  useWhen(managerDone && !movingOn, () => show('manager'));
+  useWhen(movingOn, () => show('indexer'));
+  useWhen(movingOn && indexer?.running === false, () => show('indexer'));
   useWhen(startAtIndexer, () => show('indexer'));
 
   return { scroller, cards };
