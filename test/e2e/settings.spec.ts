@@ -171,3 +171,19 @@ test('stored data that cannot be opened is kept until the user resets, and a fai
   await button(page, 'Retry').click();
   await expectFreshInstall(page, device);
 });
+
+test('a screen that cannot be drawn offers a way back', async ({
+  page,
+  connect,
+  device,
+  openTab,
+  pageConsole,
+}) => {
+  await connect({
+    beforeLaunch: () => device.sql("UPDATE preferences SET host_sort = 'null'"),
+  });
+  await openTab('Hosts');
+  await page.getByRole('button', { name: 'Start again' }).click();
+  await expect(page.getByText('Manager healthy')).toBeVisible();
+  expect(pageConsole.problems.splice(0).join()).toContain('TypeError');
+});
