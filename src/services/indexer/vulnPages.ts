@@ -1,4 +1,4 @@
-import { packageRefKey } from '../../rules/packageKey';
+import { allAmong } from '../../rules/reviewedRows';
 import type { Cursor, Page } from '../../types/paging';
 import type {
   PackageKey,
@@ -49,11 +49,9 @@ async function readPage<Key>(
 
   // A row is reviewed when all its packages are.
   async function screen(keys: Key[]) {
-    const marked = new Set(reviewed.map(packageRefKey));
+    const isReviewed = allAmong(reviewed);
     const packages = await mode.packagesOf(search, keys);
-    return (key: Key) =>
-      packages(key).every(one => marked.has(packageRefKey(one))) ===
-      (review === 'reviewed');
+    return (key: Key) => isReviewed(packages(key)) === (review === 'reviewed');
   }
 
   const { keys, next } = await findKeys(
