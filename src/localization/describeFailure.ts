@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { doubtsAbout, looksStock } from '../rules/certificate';
 import { isAtLeast, oldestSupported } from '../rules/versions';
 import type { Failure } from '../types/failure';
+import type { Daemon } from '../types/health';
 import type { Certificate } from '../types/transport';
 import { formatDay } from '../utils/format';
 import type { english } from './english';
@@ -46,6 +47,9 @@ export function describeDoubts(
     ...(looksStock(certificate) ? [t('failures.doubt.stock')] : []),
   ].join(' ');
 }
+
+export const describeDaemon = (t: TFunction, { name, state }: Daemon): string =>
+  t('failures.daemonIs', { name, state: t(`failures.daemonState.${state}`) });
 
 function messageFor(
   t: TFunction,
@@ -96,11 +100,8 @@ function messageFor(
         { wait: formatAge(t, (failure.waitSeconds ?? 60) * 1000) },
       ];
     case 'daemonsDown': {
-      const sentences = failure.daemons.map(({ name, state }) =>
-        t('failures.daemonIs', {
-          name,
-          state: t(`failures.daemonState.${state}`),
-        }),
+      const sentences = failure.daemons.map(daemon =>
+        describeDaemon(t, daemon),
       );
       return [failure.kind, { daemons: sentences.join('') }];
     }

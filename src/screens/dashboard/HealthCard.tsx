@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_MARKS } from '../../components/ui/StatusLine';
+import { describeDaemon } from '../../localization/describeFailure';
 import { clusterVerdict, managerHealth } from '../../rules/health';
 import type { Daemon, IndexerHealth } from '../../types/health';
 import NewestAlert from './NewestAlert';
@@ -25,9 +26,7 @@ function ofManager(t: TFunction, daemons: Daemon[]): Verdict {
     running: t('dashboard.manager.running', { count: running }),
     count: optionalStopped,
   });
-  const named = amiss.map(({ name, state }) =>
-    t('failures.daemonIs', { name, state: t(`failures.daemonState.${state}`) }),
-  );
+  const named = amiss.map(daemon => describeDaemon(t, daemon));
   return {
     mark: MARKS[verdict],
     title: t(`dashboard.manager.${verdict}`),
