@@ -6,29 +6,30 @@ import Chip from './ui/Chip';
 import OptionRow from './ui/OptionRow';
 import Sheet from './ui/Sheet';
 
-export interface SortChoice<Field extends string> extends Sort<Field> {
-  label: string;
-  /** The words for each direction, such as "Newest first". Absent where there is only one. */
-  directions?: Record<Sort<Field>['dir'], string>;
-}
+/** A field's name and, where it sorts both ways, the words for each, such as "Newest first". */
+type SortWords =
+  | { label: string }
+  | { label: string; asc: string; desc: string };
 
-interface SortSheetProps<Field extends string> {
-  /** Each with the direction that it starts in. */
-  choices: SortChoice<Field>[];
+export interface SortSheetProps<Field extends string> {
+  /** Each field, with the direction that it starts in. */
+  starts: readonly Sort<Field>[];
+  words: Record<Field, SortWords>;
   sort: Sort<Field>;
   onChange(sort: Sort<Field>): void;
   onClose(): void;
 }
 
 function SortSheet<Field extends string>({
-  choices,
+  starts,
+  words,
   sort,
   onChange,
   onClose,
 }: SortSheetProps<Field>) {
   const { t } = useTranslation();
-  const { directions, dir: usual } =
-    choices.find(({ field }) => field === sort.field) ?? {};
+  const usual = starts.find(({ field }) => field === sort.field)?.dir;
+  const chosen: SortWords = words[sort.field];
   const order =
     usual === 'desc' ? (['desc', 'asc'] as const) : (['asc', 'desc'] as const);
 
@@ -37,12 +38,12 @@ function SortSheet<Field extends string>({
       title={t('common.sortBy')}
       onClose={onClose}
       footer={
-        directions && (
+        'asc' in chosen && (
           <ButtonRow>
             {order.map(dir => (
               <Chip
                 key={dir}
-                label={directions[dir]}
+                label={chosen[dir]}
                 selected={dir === sort.dir}
                 onPress={() => onChange({ ...sort, dir })}
               />
@@ -51,10 +52,10 @@ function SortSheet<Field extends string>({
         )
       }
     >
-      {choices.map(({ field, dir, label }) => (
+      {starts.map(({ field, dir }) => (
         <OptionRow
           key={field}
-          label={label}
+          label={words[field].label}
           selected={field === sort.field}
           onPress={() => onChange({ field, dir })}
         />

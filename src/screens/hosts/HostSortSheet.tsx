@@ -7,7 +7,8 @@ import {
 } from '../../hooks/usePreferences';
 import type { HostSort } from '../../types/preferences';
 
-const REVERSIBLE = [
+const SORTS = [
+  { field: 'attention', dir: 'asc' },
   { field: 'name', dir: 'asc' },
   { field: 'id', dir: 'asc' },
   { field: 'ip', dir: 'asc' },
@@ -24,18 +25,8 @@ const HostSortSheet: React.FC<{ onClose(): void }> = ({ onClose }) => {
       sort={usePreferences().hostSort}
       onChange={hostSort => change({ hostSort })}
       onClose={onClose}
-      choices={[
-        { field: 'attention', dir: 'asc', label: t('hosts.sort.attention') },
-        ...REVERSIBLE.map(({ field, dir }) => ({
-          field,
-          dir,
-          label: t(`hosts.sort.${field}.label`),
-          directions: {
-            asc: t(`hosts.sort.${field}.asc`),
-            desc: t(`hosts.sort.${field}.desc`),
-          },
-        })),
-      ]}
+      starts={SORTS}
+      words={t('hosts.sort', { returnObjects: true })}
     />
   );
 };
