@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { queryFailure } from '../store/fromWorkflow';
 import { remoteApi } from '../store/remoteApi';
 import type { Failure } from '../types/failure';
+import { msSince } from '../utils/msSince';
 import { useAttended } from './useAttended';
 import { useRuntime } from './useRuntime';
 import { useStoreDispatch, useStoreState } from './useStoreState';
@@ -38,7 +39,7 @@ export interface LiveOptions {
 }
 
 export const isStale = (fetchedAt: number | undefined, afterMs: number) =>
-  fetchedAt !== undefined && Math.abs(Date.now() - fetchedAt) > afterMs;
+  fetchedAt !== undefined && msSince(fetchedAt) > afterMs;
 
 /**
  * Gives a `remoteApi` query the life that every screen wants. It reloads when the user or the network

@@ -3,6 +3,7 @@ import { bareVersion, requireSupport } from '../../rules/versions';
 import type { Subject } from '../../types/failure';
 import { shared } from '../../utils/cancellation';
 import { stopIfCancelled } from '../../utils/failure';
+import { msSince } from '../../utils/msSince';
 import type { Query } from '../http/createHttp';
 import { readJson } from '../http/replies';
 import { refusalOf } from './refusals';
@@ -78,7 +79,7 @@ export function createManagerApi(options: ManagerOptions) {
 
   async function version(signal?: AbortSignal): Promise<string> {
     const known = session.read().version;
-    return known && Math.abs(Date.now() - versionReadAt) < VERSION_LASTS_MS
+    return known && msSince(versionReadAt) < VERSION_LASTS_MS
       ? known
       : readVersion(signal);
   }

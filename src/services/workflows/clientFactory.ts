@@ -1,6 +1,7 @@
 import type { ClientFactory, SessionHolder } from '../../types/connection';
 import type { ManagerClient } from '../../types/managerClient';
 import { delay } from '../../utils/cancellation';
+import { msSince } from '../../utils/msSince';
 import type { Route } from '../http/adapter';
 import { createHttp, type Pacer } from '../http/createHttp';
 import { createIndexerClient } from '../indexer/createIndexerClient';
@@ -18,7 +19,7 @@ function platformVersionOf(manager: ManagerClient, session: SessionHolder) {
   let missedAt = -Infinity;
 
   return async (signal?: AbortSignal) => {
-    if (Math.abs(Date.now() - missedAt) > VERSION_RETRY_MS) {
+    if (msSince(missedAt) > VERSION_RETRY_MS) {
       const wait = new AbortController();
       const version = await Promise.race([
         manager.version(signal),

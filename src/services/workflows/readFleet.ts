@@ -6,6 +6,7 @@ import type { Fleet } from '../../types/fleet';
 import type { ManagerClient } from '../../types/managerClient';
 import { failureOf, stopIfCancelled } from '../../utils/failure';
 import { mapInSlices } from '../../utils/inSlices';
+import { msSince } from '../../utils/msSince';
 
 export const FLEET_SIZES = {
   /** These two fill a screen, and together take a sixth of a round trip to download. */
@@ -98,8 +99,7 @@ export async function readFleet(
   { resume, onProgress, sizes = FLEET_SIZES }: FleetRead,
   signal?: AbortSignal,
 ): Promise<Fleet> {
-  const resumable =
-    resume && Math.abs(Date.now() - resume.fetchedAt) < RESUME_WITHIN_MS;
+  const resumable = resume && msSince(resume.fetchedAt) < RESUME_WITHIN_MS;
   let fleet = resumable ? resume : await open(manager, sizes, signal);
 
   function report(grown: Fleet) {
