@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { WindowInsetsProvider } from './src/contexts/WindowInsetsContext';
-import { RuntimeContext } from './src/hooks/useRuntime';
+import { RuntimeContext } from './src/hooks/query/useApp';
 import { createTranslator } from './src/localization/translator';
 import LaunchGate from './src/navigation/LaunchGate';
 import RootStack from './src/navigation/RootStack';

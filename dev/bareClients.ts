@@ -1,13 +1,12 @@
-import type { Route } from '../src/services/http/adapter';
-import { createClientFactory } from '../src/services/workflows/clientFactory';
-import { createLoginGuards } from '../src/services/workflows/loginGuards';
-import { sessionHolder } from '../src/services/workflows/sessionHolder';
-import type { Setup } from '../src/types/connection';
+import { createClientFactory } from '../src/services/wazuh/clientFactory';
+import type { HttpTarget } from '../src/services/wazuh/http/adapter';
+import { createLoginGuards, sessionHolder } from '../src/services/wazuh/logins';
+import type { ConnectionWithSecrets } from '../src/types/connection';
 
-/** The app's real clients, with no database, keychain or gate around them. */
+/** The app's real clients, with no database, keychain or request scope around them. */
 export function bareClients(
-  device: Route['device'],
-  setup: Setup,
+  device: HttpTarget['device'],
+  setup: ConnectionWithSecrets,
   session = sessionHolder(),
 ) {
   const { guardFor } = createLoginGuards();

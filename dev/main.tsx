@@ -1,9 +1,9 @@
 /** The preview's entry: the dev panel around a frame, or with `?bare` the app on a stand-in device. */
 import { createRoot } from 'react-dom/client';
 import App from '../App';
-import { createClientFactory } from '../src/services/workflows/clientFactory';
+import { createClientFactory } from '../src/services/wazuh/clientFactory';
+import { saveConnection } from '../src/services/workflows/connection/save';
 import { createRuntime } from '../src/services/workflows/runtime';
-import { saveConnection } from '../src/services/workflows/saveConnection';
 import { startUp } from '../src/services/workflows/startUp';
 import { createBrowserDevice } from './device/browserDevice';
 import Workbench from './panel/Workbench';
@@ -36,7 +36,7 @@ async function prepareApp(): Promise<PreviewHandle> {
       const runtime = createRuntime(device, createClients);
       await startUp(runtime);
       await saveConnection(runtime, setup);
-      runtime.gate.close();
+      runtime.requestScope.close();
       controls.kill();
     },
   };

@@ -6,18 +6,17 @@ import {
   alertFacts,
   groupFacts,
   unreadAlertFacts,
-} from '../src/rules/inboxFacts';
-import { stampText } from '../src/rules/reopening';
+} from '../src/rules/inbox/facts';
+import { changeTokenOf } from '../src/rules/inbox/reopening';
 import { createDatabase, type Db } from '../src/services/storage/database';
 import { writeConnection } from '../src/services/storage/endpoints';
-import { addGroupHistory } from '../src/services/storage/groupHistory';
-import { addItems } from '../src/services/storage/inboxItems';
-import { markItems, OPEN } from '../src/services/storage/inboxMarks';
-import { writeProgress } from '../src/services/storage/inboxProgress';
+import { addGroupHistory, fillSnapshot } from '../src/services/storage/history';
+import { addItems } from '../src/services/storage/inbox/items';
+import { writeProgress } from '../src/services/storage/inbox/progress';
+import { markItems, OPEN } from '../src/services/storage/inbox/reviews';
 import { MIGRATIONS } from '../src/services/storage/migrations';
 import { writePreferences } from '../src/services/storage/preferences';
 import { insertSavedView } from '../src/services/storage/savedViews';
-import { fillSnapshot } from '../src/services/storage/snapshots';
 
 const ISO = '2027-01-05T09:00:00.000Z';
 const TIME = Date.parse(ISO);
@@ -101,7 +100,7 @@ async function writeInbox(db: Db) {
   await markItems(db, viewer, { ...reviewed, coversUntil: TIME });
   await markItems(db, openssl, {
     ...reviewed,
-    stamp: stampText({ key: OPENSSL, findings: 2, lastDetectedAt: TIME }),
+    stamp: changeTokenOf({ key: OPENSSL, findings: 2, lastDetectedAt: TIME }),
     cveCount: 2,
     cveIds: ['CVE-2026-900001', 'CVE-2026-900002'],
   });

@@ -1,4 +1,4 @@
-import type { Setup } from '../../src/types/connection';
+import type { ConnectionWithSecrets } from '../../src/types/connection';
 import type { Transport } from '../../src/types/transport';
 import type { KeychainItems } from '../device/keychain';
 
@@ -6,7 +6,11 @@ export const BRIDGE_PATH = '/bridge';
 
 /** What the dev panel asks about the stand-in servers. */
 export interface Stage {
-  describe(): { scenarios: string[]; scenario: string; setup: Setup };
+  describe(): {
+    scenarios: string[];
+    scenario: string;
+    setup: ConnectionWithSecrets;
+  };
   play(scenario: string): void;
 }
 

@@ -1,7 +1,7 @@
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { Transport } from '../../src/types/transport';
-import { delay } from '../../src/utils/cancellation';
+import { delay } from '../../src/utils/async';
 import { callBridge } from '../bridge/client';
 import type { Disk } from './databaseFile';
 import type { KeychainVault } from './keychain';

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { windowEndingAt } from '../../src/rules/timeRange';
+import { windowEndingAt } from '../../src/rules/time';
 import { EVENT_MAKERS } from './alertsEvents';
 import { SEED_RULES } from './alertsRules';
 import { createDice } from './dice';

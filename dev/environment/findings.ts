@@ -22,7 +22,7 @@ export interface FindingFacts {
   detectedAt?: number;
 }
 
-export type FindingDocument = ReturnType<typeof findingDocument>;
+export type VulnerabilityDocument = ReturnType<typeof vulnerabilityDocument>;
 
 const USUAL_SCORES: Record<string, number> = {
   Critical: 9.8,
@@ -32,7 +32,7 @@ const USUAL_SCORES: Record<string, number> = {
 };
 
 /** One CVE in one installed package on one host, as the indexer holds it. */
-export function findingDocument({
+export function vulnerabilityDocument({
   cveId = 'CVE-2026-900001',
   severity = 'Critical',
   score = USUAL_SCORES[severity] ?? -1,
@@ -145,7 +145,7 @@ function* endlessFindings({ seed, count, now, hosts }: SeedOptions) {
       // A host that has not been scanned since the CVE came out lacks it.
       for (const copy of copies.slice(0, dice.chance(5) ? 1 : undefined)) {
         const detectedAt = now - hoursToMilliseconds(dice.between(1, 60 * 24));
-        yield findingDocument({ ...key, ...cve, ...copy, detectedAt });
+        yield vulnerabilityDocument({ ...key, ...cve, ...copy, detectedAt });
       }
     }
   }
@@ -154,7 +154,7 @@ function* endlessFindings({ seed, count, now, hosts }: SeedOptions) {
 /** Findings detected in the 60 days before `now`, group by group. */
 export function* streamFindings(
   options: SeedOptions,
-): Generator<FindingDocument> {
+): Generator<VulnerabilityDocument> {
   if (options.count === 0 || options.hosts.length === 0) {
     return;
   }
@@ -167,5 +167,6 @@ export function* streamFindings(
   }
 }
 
-export const seedFindings = (options: SeedOptions): FindingDocument[] =>
-  Array.from(streamFindings(options));
+export const seedVulnerabilities = (
+  options: SeedOptions,
+): VulnerabilityDocument[] => Array.from(streamFindings(options));

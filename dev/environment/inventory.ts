@@ -4,7 +4,7 @@ import { createDice } from './dice';
 import { SOFTWARE } from './software';
 import { familyOf, kernelName, SYSTEMS, versionParts } from './systems';
 
-/** Keyed by the manager's own dotted field names. */
+/** Keyed by the manager's own joinFacts field names. */
 export type InventoryRow = Record<string, string | number | undefined>;
 
 /** What agents send for a text that they do not know. */

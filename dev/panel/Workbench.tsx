@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
-import type { Setup } from '../../src/types/connection';
-import { partsOf } from '../../src/utils/connection';
+import { partsOf } from '../../src/rules/connection/endpoint';
+import type { ConnectionWithSecrets } from '../../src/types/connection';
 import { callBridge } from '../bridge/client';
 import type { Stage } from '../bridge/protocol';
 import { BARE, PAUSED, type PreviewHandle } from '../preview/handle';
 import Choice from './Choice';
 import DeviceSwitches from './DeviceSwitches';
+
 import './workbench.css';
 
 const SIZES = {
@@ -19,7 +20,10 @@ const SIZES = {
 export default function Workbench() {
   const [stage, setStage] = useState<ReturnType<Stage['describe']>>();
   const [size, setSize] = useState(SIZES.Phone);
-  const [run, setRun] = useState<{ count: number; setup?: Setup }>({
+  const [run, setRun] = useState<{
+    count: number;
+    setup?: ConnectionWithSecrets;
+  }>({
     count: 0,
   });
   const [preview, setPreview] = useState<PreviewHandle>();
@@ -28,7 +32,7 @@ export default function Workbench() {
     callBridge('describe').then(setStage);
   }, [run]);
 
-  const relaunch = (setup?: Setup) =>
+  const relaunch = (setup?: ConnectionWithSecrets) =>
     setRun(({ count }) => ({ count: count + 1, setup }));
 
   async function launchIn(frame: HTMLIFrameElement) {

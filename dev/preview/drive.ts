@@ -1,7 +1,7 @@
 /** Drives the preview from Playwright. The page's `baseURL` must be the preview's address. */
 import type { Page } from '@playwright/test';
-import type { Setup } from '../../src/types/connection';
-import type { Home } from '../../src/types/routes';
+import type { ConnectionWithSecrets } from '../../src/types/connection';
+import type { TabName } from '../../src/types/routes';
 import type { DeviceControls } from '../device/standInDevice';
 import { PAUSED } from './handle';
 
@@ -32,7 +32,7 @@ export function deviceOf(page: Page): RemoteDevice {
 
 export interface LaunchOptions {
   /** Saved first, in place of filling in the form. */
-  setup?: Setup;
+  setup?: ConnectionWithSecrets;
   /** Runs when the connection is saved and the tables exist, but the app has not started. */
   beforeLaunch?(): Promise<unknown>;
 }
@@ -56,5 +56,5 @@ export async function launchApp(
 }
 
 /** Opens one of the app's six main tabs. */
-export const openTab = (page: Page, tab: Home) =>
+export const openTab = (page: Page, tab: TabName) =>
   page.getByTestId(`tab-${tab}`).click();

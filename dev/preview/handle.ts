@@ -1,4 +1,4 @@
-import type { Setup } from '../../src/types/connection';
+import type { ConnectionWithSecrets } from '../../src/types/connection';
 import type { DeviceControls } from '../device/standInDevice';
 
 /** The app alone, filling the window. */
@@ -12,7 +12,7 @@ export interface PreviewHandle {
   device: DeviceControls;
   onDeviceChange(listener: () => void): () => void;
   /** Stores a connection as the form would. Call it before `launch`. */
-  saveConnection(setup: Setup): Promise<void>;
+  saveConnection(setup: ConnectionWithSecrets): Promise<void>;
   launch(): void;
 }
 

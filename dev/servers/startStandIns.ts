@@ -12,10 +12,16 @@
  *   manager.requests('/authenticate').length;          // server.ts
  *   setup({ manager: LOGINS.manager.noRole });         // what the app saves to connect
  */
-import type { Endpoint, Setup } from '../../src/types/connection';
+import type {
+  ConnectionWithSecrets,
+  Endpoint,
+} from '../../src/types/connection';
 import { type FleetAgent, MANAGER_AGENT } from '../environment/agent';
 import { type AlertDocument, seedAlerts } from '../environment/alerts';
-import { type FindingDocument, seedFindings } from '../environment/findings';
+import {
+  seedVulnerabilities,
+  type VulnerabilityDocument,
+} from '../environment/findings';
 import { LOGINS } from '../logins';
 import { makeCertificates } from './certificates';
 import { createIndexerStandIn } from './indexer';
@@ -24,7 +30,7 @@ import { type FleetOptions, startManager } from './startManager';
 
 export interface StandInOptions extends FleetOptions {
   alerts?: number | AlertDocument[];
-  findings?: number | FindingDocument[];
+  findings?: number | VulnerabilityDocument[];
   manager?: ServerOptions;
   indexer?: ServerOptions;
 }
@@ -51,16 +57,16 @@ export function documentsFor(
       : seedAlerts({ ...common, count: alerts, hosts: [...hosts, itself] }),
     findings: Array.isArray(findings)
       ? findings
-      : seedFindings({ ...common, count: findings }),
+      : seedVulnerabilities({ ...common, count: findings }),
   };
 }
 
 /** A connection to these addresses with the read-only logins. */
 export function setupFor(
-  urls: Record<keyof Setup, string>,
+  urls: Record<keyof ConnectionWithSecrets, string>,
   { manager, indexer }: SetupChanges = {},
-): Setup {
-  const endpoint = (name: keyof Setup): Endpoint => ({
+): ConnectionWithSecrets {
+  const endpoint = (name: keyof ConnectionWithSecrets): Endpoint => ({
     url: urls[name],
     insecure: false,
     pins: [],

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type { StandInReply } from '../../dev/servers/exchange';
 import { PAGING } from '../../dev/servers/manager/listing';
-import { isAllowed } from '../../src/services/http/allowList';
+import { isAllowed } from '../../src/services/wazuh/http/allowList';
 import {
   type Check,
   loadRecordings,

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import { COLUMN_WIDTH } from '../styles/tokens';
-import LiveList from './LiveList';
-import RefreshButton from './RefreshButton';
+import QueryList from './query/QueryList';
+import RefreshButton from './query/RefreshButton';
 import Page from './ui/Page';
 
-type DetailPageProps<Item> = React.ComponentProps<typeof LiveList<Item>> & {
+type DetailPageProps<Item> = React.ComponentProps<typeof QueryList<Item>> & {
   title: string;
 };
 
@@ -19,9 +19,9 @@ function DetailPage<Item>({ title, ...list }: DetailPageProps<Item>) {
       narrow
       title={title}
       onBack={navigation.goBack}
-      actions={<RefreshButton live={list.live} />}
+      actions={<RefreshButton result={list.result} />}
     >
-      <LiveList {...list} contentContainerStyle={styles.column} />
+      <QueryList {...list} contentContainerStyle={styles.column} />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStoreDispatch } from '../hooks/useStoreState';
+import { useStoreDispatch } from '../hooks/query/useApp';
 import { launch } from '../store/launchSlice';
 import { space } from '../styles/tokens';
 import AppText from './ui/AppText';

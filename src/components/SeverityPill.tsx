@@ -1,10 +1,10 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Severity } from '../types/vulnerability';
-import Pill, { type Mark } from './ui/Pill';
+import Pill, { type StatusStyle } from './ui/Pill';
 
 /** For alert bands and vulnerability severities alike. */
-export const SEVERITY_MARKS: Record<Severity, Mark> = {
+export const SEVERITY_STYLES: Record<Severity, StatusStyle> = {
   Critical: { tone: 'danger', glyph: 'alert-octagon' },
   High: { tone: 'caution', glyph: 'alert' },
   Medium: { tone: 'ink', glyph: 'alert-circle-outline' },
@@ -17,7 +17,7 @@ const SeverityPill: React.FC<{ severity: Severity }> = ({ severity }) => {
 
   return (
     <Pill
-      {...SEVERITY_MARKS[severity]}
+      {...SEVERITY_STYLES[severity]}
       label={t(`common.severity.${severity}`)}
     />
   );

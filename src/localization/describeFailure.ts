@@ -1,12 +1,15 @@
 import type { TFunction } from 'i18next';
-import { doubtsAbout, looksStock } from '../rules/certificate';
+import {
+  certificateProblems,
+  looksStock,
+} from '../rules/connection/certificate';
 import { isAtLeast, oldestSupported } from '../rules/versions';
 import type { Failure } from '../types/failure';
 import type { Daemon } from '../types/health';
 import type { Certificate } from '../types/transport';
 import { formatDay } from '../utils/format';
 import type { english } from './english';
-import { formatAge } from './formatAge';
+import { formatAge } from './format';
 
 type Texts = typeof english.failures;
 type MessageKey = {
@@ -23,7 +26,7 @@ const FOUND = {
 const MOST_NAMES = 3;
 
 /** Why a certificate was refused, in a sentence or a few. */
-export function describeDoubts(
+export function describeCertificateProblems(
   t: TFunction,
   host: string,
   certificate?: Certificate,
@@ -41,7 +44,7 @@ export function describeDoubts(
     until: formatDay(notAfter),
   };
   return [
-    ...doubtsAbout(certificate, host, Date.now()).map(doubt =>
+    ...certificateProblems(certificate, host, Date.now()).map(doubt =>
       t(`failures.doubt.${doubt}`, values),
     ),
     ...(looksStock(certificate) ? [t('failures.doubt.stock')] : []),
@@ -87,7 +90,13 @@ function messageFor(
     case 'untrustedCertificate':
       return [
         failure.kind,
-        { why: describeDoubts(t, failure.host, failure.certificate) },
+        {
+          why: describeCertificateProblems(
+            t,
+            failure.host,
+            failure.certificate,
+          ),
+        },
       ];
     case 'redirected':
       return [

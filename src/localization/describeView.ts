@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { HostChoice, ListView, ViewScreen } from '../types/savedView';
-import { dotted } from '../utils/format';
+import { joinFacts } from '../utils/format';
 
 /** A host by its name, or by its id where the name is not known. */
 export const hostLabel = (
@@ -14,7 +14,7 @@ const DESCRIBERS: {
 } = {
   alerts(t, { filters, sort }) {
     const { range, minLevel, maxLevel, ruleId, text } = filters;
-    return dotted(
+    return joinFacts(
       t('alerts.inRange', { range: t(`common.rangeInWords.${range}`) }),
       !!minLevel && t('alerts.level.from', { level: minLevel }),
       maxLevel !== undefined && t('alerts.level.upTo', { level: maxLevel }),
@@ -26,7 +26,7 @@ const DESCRIBERS: {
   },
   vulns(t, { filters, sort }) {
     const { by, severity, review } = filters;
-    return dotted(
+    return joinFacts(
       t(`vulnerabilities.listedBy.${by}`),
       severity && t(`common.severity.${severity}`),
       hostLabel(t, filters),

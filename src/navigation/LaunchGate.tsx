@@ -3,7 +3,7 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import CrashBoundary from '../components/CrashBoundary';
 import SnackHost from '../components/ui/SnackHost';
 import { PaletteProvider, usePalette } from '../contexts/PaletteContext';
-import { useStoreDispatch, useStoreState } from '../hooks/useStoreState';
+import { useStoreDispatch, useStoreState } from '../hooks/query/useApp';
 import LaunchFailureScreen from '../screens/launch/LaunchFailureScreen';
 import ResetScreen from '../screens/launch/ResetScreen';
 import { queryFailure } from '../store/fromWorkflow';

@@ -8,8 +8,8 @@ import {
   View,
 } from 'react-native';
 import { ConcealedContext } from '../contexts/ConcealedContext';
-import { useStoreState } from '../hooks/useStoreState';
-import { useWhen } from '../hooks/useWhen';
+import { useStoreState } from '../hooks/query/useApp';
+import { useOnBecomeTrue } from '../hooks/ui/useOnBecomeTrue';
 import { isConcealed } from '../rules/lock';
 import LockScreen from '../screens/lock/LockScreen';
 
@@ -37,7 +37,7 @@ const LockGate: React.FC<React.PropsWithChildren> = ({ children }) => {
     setEntered(true);
   }
 
-  useWhen(concealed, () => Keyboard.dismiss());
+  useOnBecomeTrue(concealed, () => Keyboard.dismiss());
 
   return (
     <>

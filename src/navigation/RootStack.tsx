@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React, { useMemo } from 'react';
 import { usePalette } from '../contexts/PaletteContext';
-import { useStoreState } from '../hooks/useStoreState';
+import { useStoreState } from '../hooks/query/useApp';
 import ConnectionScreen from '../screens/connection/ConnectionScreen';
 import type { RootParams } from '../types/routes';
 import Tabs from './Tabs';

@@ -2,12 +2,12 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import React from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { usePaletteStyles } from '../contexts/PaletteContext';
-import { useWide } from '../hooks/useWide';
+import { useWide } from '../hooks/ui/useWide';
 import { useOpenCountQuery } from '../store/inboxApi';
 import type { Palette } from '../styles/palettes';
 import { HAIRLINE, space } from '../styles/tokens';
-import { HOME_NAMES } from './homes';
 import TabButton from './TabButton';
+import { TAB_NAMES } from './tabRoots';
 
 /** At the foot of a phone, at the side of a tablet. It scrolls rather than cut a label. */
 const TabBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets }) => {
@@ -47,13 +47,13 @@ const TabBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets }) => {
         { paddingBottom: insets.bottom },
       ]}
     >
-      {HOME_NAMES.map((home, place) => (
+      {TAB_NAMES.map((tab, place) => (
         <TabButton
-          key={home}
-          home={home}
+          key={tab}
+          tab={tab}
           selected={place === state.index}
           roomy={wide}
-          count={home === 'Inbox' ? openCount : undefined}
+          count={tab === 'Inbox' ? openCount : undefined}
           onPress={() => select(place)}
         />
       ))}

@@ -4,18 +4,18 @@ import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { useWide } from '../hooks/useWide';
+import { useWide } from '../hooks/ui/useWide';
 import AlertScreen from '../screens/alert/AlertScreen';
 import CveScreen from '../screens/cve/CveScreen';
 import HostScreen from '../screens/host/HostScreen';
 import PackageGroupScreen from '../screens/packageGroup/PackageGroupScreen';
-import type { Home, ScreenProps, StackParams } from '../types/routes';
-import { HOMES } from './homes';
+import type { ScreenProps, StackParams, TabName } from '../types/routes';
+import { TAB_ROOTS } from './tabRoots';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 /** One tab: its first screen, and the details that can open on top of it. */
-const TabStack: React.FC<{ home: Home }> = ({ home }) => {
+const TabStack: React.FC<{ tab: TabName }> = ({ tab }) => {
   const insets = useSafeAreaInsets();
   const wide = useWide();
   // The tab bar already keeps clear of its own edge.
@@ -28,8 +28,8 @@ const TabStack: React.FC<{ home: Home }> = ({ home }) => {
     <SafeAreaInsetsContext value={remaining}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen
-          name={home}
-          component={HOMES[home].screen as React.FC<ScreenProps<Home>>}
+          name={tab}
+          component={TAB_ROOTS[tab].screen as React.FC<ScreenProps<TabName>>}
         />
         <Stack.Screen name="Host" component={HostScreen} />
         <Stack.Screen name="Alert" component={AlertScreen} />

@@ -1,12 +1,12 @@
 import {
-  createBottomTabNavigator,
   type BottomTabBarProps,
+  createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import React from 'react';
-import { useWide } from '../hooks/useWide';
+import { useWide } from '../hooks/ui/useWide';
 import type { TabParams } from '../types/routes';
-import { HOME_NAMES } from './homes';
 import TabBar from './TabBar';
+import { TAB_NAMES } from './tabRoots';
 import TabStack from './TabStack';
 import { useSetupOnRejection } from './useSetupOnRejection';
 
@@ -26,9 +26,9 @@ const Tabs: React.FC = () => {
         tabBarPosition: useWide() ? 'left' : 'bottom',
       }}
     >
-      {HOME_NAMES.map(home => (
-        <Tab.Screen key={home} name={`${home}Tab`}>
-          {() => <TabStack home={home} />}
+      {TAB_NAMES.map(tab => (
+        <Tab.Screen key={tab} name={`${tab}Tab`}>
+          {() => <TabStack tab={tab} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

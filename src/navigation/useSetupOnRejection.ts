@@ -1,24 +1,23 @@
 import { useEffect, useRef } from 'react';
-import { useOpen } from '../hooks/useOpen';
-import { useRuntime } from '../hooks/useRuntime';
-import { useStoreState } from '../hooks/useStoreState';
-import { useWhen } from '../hooks/useWhen';
+import { useRuntime, useStoreState } from '../hooks/query/useApp';
+import { useOnBecomeTrue } from '../hooks/ui/useOnBecomeTrue';
+import { useOpen } from '../hooks/ui/useOpen';
 
 /** Opens Connection setup when a login is rejected: once, until the connection is saved again. */
 export function useSetupOnRejection(): void {
-  const { link } = useRuntime();
+  const { clients } = useRuntime();
   const open = useOpen();
   const rejected = useStoreState(({ status }) => status.rejected.length > 0);
   const opened = useRef(false);
 
   useEffect(
     () =>
-      link.onChange(() => {
+      clients.onChange(() => {
         opened.current = false;
       }),
-    [link],
+    [clients],
   );
-  useWhen(rejected, () => {
+  useOnBecomeTrue(rejected, () => {
     if (!opened.current) {
       opened.current = true;
       open.connection();

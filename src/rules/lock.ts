@@ -1,4 +1,4 @@
-import type { Presence, PromptOutcome } from '../types/device';
+import type { BiometricState, Presence, PromptOutcome } from '../types/device';
 
 export const LOCK_AFTER_MS = 60_000;
 
@@ -82,4 +82,67 @@ export function afterPrompt(
     on: lock.on,
     away: lock.away && { ...lock.away, since: now },
   };
+}
+
+const MISSES_BEFORE_PASSCODE = 3;
+
+/** What the device has for telling its owner from anyone else. */
+export interface UnlockMethods {
+  biometrics: BiometricState;
+  hasPasscode: boolean;
+}
+
+interface UnlockOptions {
+  situation: 'usual' | 'missed' | 'lockedOut' | 'removed' | 'noPasscode';
+  biometrics: boolean;
+  passcode: boolean;
+}
+
+/** Which prompts are on offer, after `misses` that did not pass. */
+export function unlockOptions(
+  { biometrics, hasPasscode }: UnlockMethods,
+  misses: PromptOutcome[],
+): UnlockOptions {
+  if (!hasPasscode) {
+    return { situation: 'noPasscode', biometrics: false, passcode: false };
+  }
+  if (biometrics !== 'ready') {
+    const situation = biometrics === 'lockedOut' ? 'lockedOut' : 'removed';
+    return { situation, biometrics: false, passcode: true };
+  }
+  // Android tells of a lockout only through a prompt, and may end it by itself.
+  if (misses.includes('lockedOut')) {
+    return { situation: 'lockedOut', biometrics: true, passcode: true };
+  }
+  return {
+    situation: misses.length > 0 ? 'missed' : 'usual',
+    biometrics: true,
+    passcode: misses.length >= MISSES_BEFORE_PASSCODE,
+  };
+}
+
+interface LockSwitch {
+  note: 'usual' | 'notEnrolled' | 'lockedOut' | 'passcodeOnly' | 'noPasscode';
+  movable: boolean;
+}
+
+/** The lock's switch in Settings. A device that cannot use the lock has none, unless it is already on. */
+export function lockSwitch(
+  on: boolean,
+  { biometrics, hasPasscode }: UnlockMethods,
+): LockSwitch | undefined {
+  if (hasPasscode && biometrics === 'ready') {
+    return { note: 'usual', movable: true };
+  }
+  if (on) {
+    return {
+      note: hasPasscode ? 'passcodeOnly' : 'noPasscode',
+      movable: hasPasscode,
+    };
+  }
+  if (biometrics === 'unsupported') {
+    return undefined;
+  }
+  const note = biometrics === 'lockedOut' ? 'lockedOut' : 'notEnrolled';
+  return { note, movable: false };
 }

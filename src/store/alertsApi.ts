@@ -1,4 +1,4 @@
-import { windowEndingAt } from '../rules/timeRange';
+import { windowEndingAt } from '../rules/time';
 import type {
   AlertDetail,
   AlertPage,
@@ -6,7 +6,7 @@ import type {
   TimeWindow,
 } from '../types/alert';
 import type { ListView } from '../types/savedView';
-import { byCursor, fromIndexer, remoteApi, type PageStart } from './remoteApi';
+import { byCursor, fromIndexer, type PageStart, remoteApi } from './remoteApi';
 
 export interface WindowedPage extends AlertPage {
   window: TimeWindow;

@@ -4,13 +4,12 @@ import {
   type Reducer,
 } from '@reduxjs/toolkit';
 import type { Runtime } from '../services/workflows/runtime';
-import { enforceLock } from './enforceLock';
 import { fleetSlice } from './fleetSlice';
 import { launchSlice, storeCleared } from './launchSlice';
 import { localApi } from './localApi';
-import { lockSlice } from './lockSlice';
+import { enforceLock, lockSlice } from './lockSlice';
 import { remoteApi } from './remoteApi';
-import { statusChanged, statusSlice, type Status } from './statusSlice';
+import { type Status, statusChanged, statusSlice } from './statusSlice';
 
 export type AppStore = ReturnType<typeof createStore>;
 export type AppState = ReturnType<AppStore['getState']>;
@@ -24,7 +23,7 @@ const slices = combineReducers({
   fleet: fleetSlice.reducer,
 });
 
-/** Clearing keeps only the reset's own progress and the mirror of the device. */
+/** Clearing the store keeps only the reset's progress and the device's status. */
 const reducer: Reducer<ReturnType<typeof slices>> = (state, action) =>
   slices(
     state && storeCleared.match(action)
@@ -49,13 +48,13 @@ export function createStore(runtime: Runtime) {
       ),
   });
 
-  const { database, gate, link } = runtime;
+  const { database, requestScope, clients } = runtime;
   const mirror = (change: Partial<Status>) =>
     store.dispatch(statusChanged(change));
 
-  gate.closed.subscribe(paused => mirror({ paused }));
-  link.onRejection(rejected => mirror({ rejected }));
-  link.onChange(connected => {
+  requestScope.closed.subscribe(paused => mirror({ paused }));
+  clients.onRejection(rejected => mirror({ rejected }));
+  clients.onChange(connected => {
     store.dispatch(remoteApi.util.resetApiState());
     mirror({ connected });
   });

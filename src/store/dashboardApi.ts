@@ -1,11 +1,22 @@
-import { tallyAlerts } from '../services/workflows/tallyAlerts';
+import { windowEndingAt } from '../rules/time';
 import type { ManagerAccess } from '../types/access';
 import type { AgentCounts } from '../types/agent';
 import type { TimeRange } from '../types/alert';
 import type { AlertTally } from '../types/dashboard';
 import type { Daemon, IndexerHealth } from '../types/health';
+import type { IndexerClient } from '../types/indexerClient';
 import type { Severity } from '../types/vulnerability';
 import { fromIndexer, fromManager, remoteApi } from './remoteApi';
+
+export async function tallyAlerts(
+  indexer: IndexerClient,
+  range: TimeRange,
+  signal: AbortSignal,
+): Promise<AlertTally> {
+  const period = windowEndingAt(Date.now(), range);
+  const counts = await indexer.alertCounts(period, signal);
+  return { range, window: period, counts };
+}
 
 export const {
   useDaemonsTileQuery,
@@ -14,7 +25,7 @@ export const {
   useAgentsTileQuery,
   useAccessQuery,
   useAlertsTileQuery,
-  useFindingsTileQuery,
+  useVulnerabilitiesTileQuery,
 } = remoteApi.injectEndpoints({
   endpoints: build => ({
     daemonsTile: build.query<Daemon[], void>({
@@ -40,9 +51,9 @@ export const {
     alertsTile: build.query<AlertTally, TimeRange>({
       queryFn: fromIndexer(tallyAlerts),
     }),
-    findingsTile: build.query<Record<Severity, number>, void>({
+    vulnerabilitiesTile: build.query<Record<Severity, number>, void>({
       queryFn: fromIndexer((indexer, _, signal) =>
-        indexer.findingCounts(signal),
+        indexer.vulnerabilityCounts(signal),
       ),
     }),
   }),

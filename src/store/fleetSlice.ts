@@ -14,7 +14,7 @@ export const fleetSlice = createSlice({
   initialState: {} as HeldFleet,
   reducers: {
     fleetGrew(held: HeldFleet, { payload }: PayloadAction<Fleet>): HeldFleet {
-      // Immer walks whatever is not frozen, which here would be every host.
+      // Immer deep-freezes every object that is not frozen, which would mean visiting every host.
       const fleet = Object.freeze(payload);
       return fleet.next
         ? { finished: held.finished, unfinished: fleet }

@@ -17,7 +17,7 @@ export function followDevice(
   const subscriptions = [
     device.network.subscribe(network => dispatch(statusChanged({ network }))),
     device.presence.subscribe(presence => {
-      // The lock hears first, so that no screen takes a return for its cue to reload.
+      // The lock is updated first, so that no screen starts a reload just before it locks.
       dispatch(presenceChanged({ presence, at: device.uptimeMs() }));
       dispatch(statusChanged({ presence }));
     }),

@@ -1,5 +1,7 @@
-import { readLastGroupHistory } from '../services/storage/groupHistory';
-import { readSnapshots } from '../services/storage/snapshots';
+import {
+  readLastGroupHistory,
+  readSnapshots,
+} from '../services/storage/history';
 import type { DailySnapshot, DayKey, GroupHistoryRow } from '../types/history';
 import type { PackageKey } from '../types/vulnerability';
 import { fromDatabase, localApi } from './localApi';

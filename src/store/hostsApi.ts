@@ -1,4 +1,4 @@
-import { readFleet } from '../services/workflows/readFleet';
+import { readFleet } from '../services/workflows/fleet';
 import type { AgentDetail } from '../types/agent';
 import type { Inventory, InventoryKind } from '../types/inventory';
 import { fleetGrew, type HeldFleet } from './fleetSlice';

@@ -1,13 +1,13 @@
-import { readGroupReviews } from '../services/storage/groupReviews';
+import { readGroupReviews } from '../services/storage/inbox/groupReviews';
 import {
   countOpen,
-  readStanding,
-  type Standing,
-} from '../services/storage/inboxItems';
-import { readProgress } from '../services/storage/inboxProgress';
-import { readRows } from '../services/storage/inboxRows';
-import { checkReviews } from '../services/workflows/checkReviews';
-import { refreshInbox } from '../services/workflows/refreshInbox';
+  readReviewStatus,
+  type ReviewStatus,
+} from '../services/storage/inbox/items';
+import { readProgress } from '../services/storage/inbox/progress';
+import { readRows } from '../services/storage/inbox/rows';
+import { checkReviews } from '../services/workflows/inbox/checkReviews';
+import { refreshInbox } from '../services/workflows/inbox/refreshInbox';
 import type {
   InboxListing,
   InboxRef,
@@ -23,7 +23,7 @@ export const {
   useInboxListingQuery,
   useOpenCountQuery,
   useReviewedGroupsQuery,
-  useStandingQuery,
+  useReviewStatusQuery,
 } = localApi.injectEndpoints({
   endpoints: build => ({
     inboxListing: build.query<
@@ -47,8 +47,8 @@ export const {
       ),
       providesTags: ['inbox'],
     }),
-    standing: build.query<Standing, InboxRef>({
-      queryFn: fromDatabase(readStanding),
+    reviewStatus: build.query<ReviewStatus, InboxRef>({
+      queryFn: fromDatabase(readReviewStatus),
       providesTags: ['inbox'],
     }),
   }),

@@ -1,10 +1,10 @@
 import { createAction, createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+import type { Runtime } from '../services/workflows/runtime';
 import {
   resetDefaults,
+  startUp,
   UnfinishedReset,
-} from '../services/workflows/resetDefaults';
-import type { Runtime } from '../services/workflows/runtime';
-import { startUp } from '../services/workflows/startUp';
+} from '../services/workflows/startUp';
 import type { Failure } from '../types/failure';
 import { failureOf } from '../utils/failure';
 import { localApi } from './localApi';

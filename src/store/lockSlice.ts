@@ -1,6 +1,7 @@
 import {
   createAsyncThunk,
   createSlice,
+  type Middleware,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import {
@@ -8,10 +9,13 @@ import {
   afterPresence,
   afterPrompt,
   duringPrompt,
+  isConcealed,
+  type Lock,
   LOCK_AT_LAUNCH,
 } from '../rules/lock';
 import type { Runtime } from '../services/workflows/runtime';
 import type { Biometrics, Presence, PromptOutcome } from '../types/device';
+import { watched } from '../utils/watched';
 import { preferencesApi } from './preferencesApi';
 
 /** Shows the system's prompt. One that passes is the only thing that unlocks the app. */
@@ -49,3 +53,32 @@ export const lockSlice = createSlice({
 });
 
 export const { presenceChanged } = lockSlice.actions;
+
+/**
+ * Keeps the request scope and the app switcher's cover in step with the lock. It is middleware because
+ * subscribers hear of RTK Query's actions only a frame later.
+ */
+export const enforceLock =
+  ({ requestScope, device }: Runtime): Middleware<object, { lock: Lock }> =>
+  ({ getState }) => {
+    const covered = watched(false);
+    const concealed = watched(false);
+    let reopen = () => {};
+
+    covered.subscribe(hidden => device.hideInSwitcher(hidden));
+    concealed.subscribe(hidden => {
+      if (hidden) {
+        reopen = requestScope.close();
+      } else {
+        reopen();
+      }
+    });
+
+    return next => action => {
+      const result = next(action);
+      const { lock } = getState();
+      covered.set(lock.on === true);
+      concealed.set(isConcealed(lock));
+      return result;
+    };
+  };

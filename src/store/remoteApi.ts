@@ -17,15 +17,15 @@ export const remoteApi = createApi({
 export const fromManager = <Arg, T>(
   read: (manager: ManagerClient, arg: Arg, signal: AbortSignal) => Promise<T>,
 ) =>
-  fromWorkflow<Arg, T>(({ link }, arg, signal) =>
-    link.withManager((manager, inner) => read(manager, arg, inner), signal),
+  fromWorkflow<Arg, T>(({ clients }, arg, signal) =>
+    clients.withManager((manager, inner) => read(manager, arg, inner), signal),
   );
 
 export const fromIndexer = <Arg, T>(
   read: (indexer: IndexerClient, arg: Arg, signal: AbortSignal) => Promise<T>,
 ) =>
-  fromWorkflow<Arg, T>(({ link }, arg, signal) =>
-    link.withIndexer((indexer, inner) => read(indexer, arg, inner), signal),
+  fromWorkflow<Arg, T>(({ clients }, arg, signal) =>
+    clients.withIndexer((indexer, inner) => read(indexer, arg, inner), signal),
   );
 
 /** The page parameter of a list that a client pages by cursor. */

@@ -8,7 +8,7 @@ export interface Status {
   presence: Presence;
   /** A whole connection is saved and has its clients. */
   connected: boolean;
-  /** The gate is closed, so no request can start. */
+  /** The request scope is closed, so no request can start. */
   paused: boolean;
   /** The endpoints that have rejected their login since the user last acted. */
   rejected: EndpointName[];

@@ -34,7 +34,7 @@ export interface Connection<Part = EndpointSettings> {
 }
 
 /** A connection with its secrets. It never enters the store. */
-export type Setup = Connection<Endpoint>;
+export type ConnectionWithSecrets = Connection<Endpoint>;
 
 /** What the manager client remembers between launches. */
 export interface ManagerSession {
@@ -62,7 +62,7 @@ export interface Clients {
 }
 
 export type ClientFactory = (
-  setup: Setup,
+  setup: ConnectionWithSecrets,
   session: SessionHolder,
   guardFor: (endpoint: EndpointName) => LoginGuard,
 ) => Clients;

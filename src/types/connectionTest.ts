@@ -2,7 +2,7 @@ import type { Failure } from './failure';
 import type { Trust } from './transport';
 
 /** A step of the connection test that passed, with what it found. */
-export type Finding =
+export type PassedStep =
   | { step: 'reach'; ms: number }
   | { step: 'certificate'; protection: Protection }
   | { step: 'service' | 'signIn' | 'read' }
@@ -10,7 +10,7 @@ export type Finding =
   | { step: 'data'; hosts: number }
   | { step: 'data'; found: ('alerts' | 'vulnerabilities')[] };
 
-export type TestStep = Finding['step'];
+export type TestStep = PassedStep['step'];
 
 /** How an endpoint's identity is checked. `plain` is http, which has no certificate. */
 export type Protection = Trust['mode'] | 'plain';
@@ -22,9 +22,9 @@ export type TestNote =
 
 export interface TestReport {
   /** In the order of the steps. */
-  findings: Finding[];
+  passedSteps: PassedStep[];
   notes: TestNote[];
-  /** Belongs to the step after the last finding. */
+  /** The failure of the step after the last one that passed. */
   failure?: Failure;
   running: boolean;
 }

@@ -3,7 +3,7 @@ import type { Agent, AgentCounts, AgentStatus } from './agent';
 import type { Cursor } from './paging';
 
 /** How much attention a host needs. */
-export type Standing =
+export type AttentionGroup =
   | 'dropped'
   | 'quiet'
   | 'pending'
@@ -15,7 +15,7 @@ export type Standing =
 /** An agent, with everything that searching and sorting need worked out once. */
 export interface Host {
   agent: Agent;
-  standing: Standing;
+  attention: AttentionGroup;
   serial: number;
   system?: string;
   searchText: string;

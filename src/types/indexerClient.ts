@@ -17,7 +17,7 @@ import type {
   Cve,
   CveDetail,
   DetectedCve,
-  GroupStamp,
+  GroupFingerprint,
   PackageGroup,
   PackageKey,
   RatedPackage,
@@ -59,9 +59,9 @@ export interface AlertReads {
 
 export interface VulnerabilityReads {
   /** Findings: one CVE in one installed package on one host. */
-  findingCounts(signal?: AbortSignal): Promise<Record<Severity, number>>;
+  vulnerabilityCounts(signal?: AbortSignal): Promise<Record<Severity, number>>;
   /** The latest detection of any finding, on the manager's clock; undefined when there is none. */
-  newestFindingAt(signal?: AbortSignal): Promise<number | undefined>;
+  newestDetectionAt(signal?: AbortSignal): Promise<number | undefined>;
   /** Up to 50 groups at a time, with exact counts. Only the last page can be empty. */
   searchVulns(
     filter: VulnFilter,
@@ -98,7 +98,10 @@ export interface VulnerabilityReads {
     signal?: AbortSignal,
   ): Promise<RatedPackage[]>;
   /** A stamp for each of any number of keys; groups that are no longer reported are left out. */
-  groupStamps(keys: PackageKey[], signal?: AbortSignal): Promise<GroupStamp[]>;
+  groupFingerprints(
+    keys: PackageKey[],
+    signal?: AbortSignal,
+  ): Promise<GroupFingerprint[]>;
   /** Every CVE of the unfiltered group. */
   groupCves(key: PackageKey, signal?: AbortSignal): Promise<DetectedCve[]>;
 }

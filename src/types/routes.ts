@@ -8,7 +8,7 @@ import type { PackageKey, VulnCriteria } from './vulnerability';
  * The first screen of each tab. A `preset` replaces the list's filters each time that one arrives.
  * `countedAt` is when the count that led there was read.
  */
-export type HomeParams = {
+export type TabRootParams = {
   Dashboard: undefined;
   Hosts: { preset: { status?: AgentStatus }; countedAt?: number } | undefined;
   /** With a `window`, the list shows exactly that period until it is refreshed. */
@@ -30,12 +30,12 @@ export type DetailParams = {
   Cve: { cveId: string };
 };
 
-export type Home = keyof HomeParams;
+export type TabName = keyof TabRootParams;
 
-export type StackParams = HomeParams & DetailParams;
+export type StackParams = TabRootParams & DetailParams;
 
 export type TabParams = {
-  [Name in Home as `${Name}Tab`]:
+  [Name in TabName as `${Name}Tab`]:
     | NavigatorScreenParams<StackParams>
     | undefined;
 };

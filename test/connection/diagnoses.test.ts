@@ -4,7 +4,7 @@ import { describeFailure } from '../../src/localization/describeFailure';
 import { createTranslator } from '../../src/localization/translator';
 import { diagnostics } from '../../src/screens/connection/diagnostics';
 import { describeNote } from '../../src/screens/connection/reportText';
-import { testConnection } from '../../src/services/workflows/testConnection';
+import { testConnection } from '../../src/services/workflows/connection/testConnection';
 import { forThisTest } from '../support/cleanUp';
 import { startConnected, startRuntime } from '../support/harness';
 
@@ -12,7 +12,7 @@ const { t } = createTranslator();
 
 async function bench(options = {}) {
   const servers = await forThisTest(
-    startStandIns({ fleetSize: 30, alerts: 5, findings: 5, ...options }),
+    startStandIns({ fleetSize: 30, alerts: 5, passedSteps: 5, ...options }),
   );
   const { runtime, controls } = await startRuntime();
 
@@ -23,7 +23,7 @@ async function bench(options = {}) {
     ).run(name, () => {});
     return {
       report,
-      passed: report.findings.map(({ step }) => step),
+      passed: report.passedSteps.map(({ step }) => step),
       notes: report.notes.map(note => describeNote(t, note).title),
       ...(report.failure && describeFailure(t, report.failure)),
     };
@@ -50,7 +50,7 @@ test('a sound connection passes every step, and stores nothing', async () => {
     notes: [],
     report: { failure: undefined, running: false },
   });
-  expect((await check('indexer')).report.findings.at(-1)).toEqual({
+  expect((await check('indexer')).report.passedSteps.at(-1)).toEqual({
     step: 'data',
     found: ['alerts', 'vulnerabilities'],
   });
@@ -172,7 +172,7 @@ test('http on a TLS port, and https on a plain one, are told apart', async () =>
     (await check('indexer', { url: indexer.url.replace('http', 'https') }))
       .title,
   ).toBe('This port does not speak https');
-  expect((await check('indexer')).report.findings).toContainEqual({
+  expect((await check('indexer')).report.passedSteps).toContainEqual({
     step: 'certificate',
     protection: 'plain',
   });
@@ -389,16 +389,16 @@ test('a saved token cannot pass a wrong password', async () => {
   const { runtime, setup } = await startConnected({
     fleetSize: 3,
     alerts: 0,
-    findings: 0,
+    passedSteps: 0,
   });
-  await runtime.link.withManager(manager => manager.agentCounts());
+  await runtime.clients.withManager(manager => manager.agentCounts());
   const report = await testConnection(
     runtime,
     setup({ manager: { password: 'wrong' } }),
   ).run('manager', () => {});
   expect(report.failure.kind).toBe('credentialsRejected');
   await expect(
-    runtime.link.withManager(manager => manager.agentCounts()),
+    runtime.clients.withManager(manager => manager.agentCounts()),
   ).resolves.toMatchObject({ total: 3 });
 });
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { windowEndingAt } from '../../src/rules/timeRange';
-import { loadSetup } from '../../src/services/workflows/loadSetup';
-import { FLEET_SIZES, readFleet } from '../../src/services/workflows/readFleet';
-import { refreshInbox } from '../../src/services/workflows/refreshInbox';
+import { windowEndingAt } from '../../src/rules/time';
+import { loadConnection } from '../../src/services/workflows/connection/load';
+import { FLEET_SIZES, readFleet } from '../../src/services/workflows/fleet';
+import { refreshInbox } from '../../src/services/workflows/inbox/refreshInbox';
 import { failureOf } from '../../src/utils/failure';
 import { startConnected } from '../support/harness';
 
@@ -50,7 +50,7 @@ const MANAGER_READS = [
 const INDEXER_READS = [
   (indexer, signal) => indexer.health(signal),
   (indexer, signal) => indexer.alertCounts(period, signal),
-  (indexer, signal) => indexer.findingCounts(signal),
+  (indexer, signal) => indexer.vulnerabilityCounts(signal),
   (indexer, signal) =>
     allPages(from =>
       indexer.searchAlerts(
@@ -70,14 +70,14 @@ const INDEXER_READS = [
     ),
 ];
 
-const readAll = ({ link }) => [
-  ...MANAGER_READS.map(read => link.withManager(read)),
-  ...INDEXER_READS.map(read => link.withIndexer(read)),
+const readAll = ({ clients }) => [
+  ...MANAGER_READS.map(read => clients.withManager(read)),
+  ...INDEXER_READS.map(read => clients.withIndexer(read)),
 ];
 
 test('under seeded faults every read ends in the right answer or a named failure, and nothing stored is lost', async () => {
   const { runtime, relaunch, device, controls, manager, indexer, setup } =
-    await startConnected({ fleetSize: 120, alerts: 120, findings: 150 });
+    await startConnected({ fleetSize: 120, alerts: 120, passedSteps: 150 });
   manager.state.requestsPerMinute = Infinity;
   const truth = await Promise.all(readAll(runtime));
   await refreshInbox(runtime);
@@ -113,7 +113,7 @@ test('under seeded faults every read ends in the right answer or a named failure
     );
     expect(answers).toEqual([...truth, undefined]);
     expect(await inbox()).toEqual(stored);
-    expect(await loadSetup(app)).toEqual(setup());
+    expect(await loadConnection(app)).toEqual(setup());
     outcomes.forEach(({ reason }) =>
       endings.add(reason ? failureOf(reason).kind : 'answered'),
     );

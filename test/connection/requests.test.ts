@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { isAllowed } from '../../src/services/http/allowList';
-import { createHttp } from '../../src/services/http/createHttp';
-import { createRequestBudget } from '../../src/services/manager/requestBudget';
+import { isAllowed } from '../../src/services/wazuh/http/allowList';
+import { createHttp } from '../../src/services/wazuh/http/createHttp';
+import { createRateLimiter } from '../../src/services/wazuh/manager/rateLimiter';
 import { startClients } from '../support/harness';
 
-const small = { fleetSize: 3, alerts: 0, findings: 0 };
+const small = { fleetSize: 3, alerts: 0, passedSteps: 0 };
 const failure = kind => ({ failure: { kind } });
 
 describe('the allow-list', () => {
@@ -145,7 +145,7 @@ describe("the manager's request budget", () => {
       fc.asyncProperty(
         fc.array(fc.tuple(fc.nat(80), fc.nat(70_000)), { maxLength: 5 }),
         async bursts => {
-          const pace = createRequestBudget();
+          const pace = createRateLimiter();
           const times = [];
           for (const [size, gap] of bursts) {
             for (let each = 0; each < size; each++) {
@@ -166,7 +166,7 @@ describe("the manager's request budget", () => {
     ));
 
   test('sends nothing after a 429, for longer each time, until a request succeeds', async () => {
-    const pace = createRequestBudget();
+    const pace = createRateLimiter();
     const attempt = jest.fn(async () => ({ status: 429 }));
     for (const waitSeconds of [15, 30, 60, 60]) {
       await expect(pace(attempt)).rejects.toMatchObject({

@@ -1,13 +1,13 @@
 import { LOGINS } from '../../dev/logins';
 import { startStandIns } from '../../dev/servers/startStandIns';
-import { loadSetup } from '../../src/services/workflows/loadSetup';
-import { saveConnection } from '../../src/services/workflows/saveConnection';
+import { loadConnection } from '../../src/services/workflows/connection/load';
+import { saveConnection } from '../../src/services/workflows/connection/save';
 import { forThisTest } from '../support/cleanUp';
 import { startConnected } from '../support/harness';
 
-const small = { fleetSize: 3, alerts: 0, findings: 0 };
+const small = { fleetSize: 3, alerts: 0, passedSteps: 0 };
 const count = runtime =>
-  runtime.link.withManager((manager, signal) => manager.agentCounts(signal));
+  runtime.clients.withManager((manager, signal) => manager.agentCounts(signal));
 
 test('turning "Allow insecure" off holds from the very next request', async () => {
   const { runtime, setup } = await startConnected({
@@ -64,6 +64,6 @@ test.each([
 
     expect(await controls.keychainItems()).toEqual(before);
     expect(await count(runtime)).toMatchObject({ total: 3 });
-    expect(await loadSetup(await relaunch())).toEqual(setup());
+    expect(await loadConnection(await relaunch())).toEqual(setup());
   },
 );

@@ -1,10 +1,10 @@
 import { startClients, startConnected } from '../support/harness';
 
-const small = { fleetSize: 3, alerts: 0, findings: 0 };
+const small = { fleetSize: 3, alerts: 0, passedSteps: 0 };
 const rejected = { failure: { kind: 'credentialsRejected' } };
 const logins = manager => manager.requests('/authenticate').length;
 const count = runtime =>
-  runtime.link.withManager((manager, signal) => manager.agentCounts(signal));
+  runtime.clients.withManager((manager, signal) => manager.agentCounts(signal));
 
 function moveClock(ms) {
   const time = Date.now() + ms;
@@ -57,11 +57,11 @@ test('a second 401 stops all attempts until the user acts, and erases nothing', 
 
   manager.state.reject = undefined;
   await expect(count(runtime)).rejects.toMatchObject(rejected);
-  await runtime.link.withIndexer(indexer => indexer.holds('alerts'));
+  await runtime.clients.withIndexer(indexer => indexer.holds('alerts'));
   expect(manager.log).toHaveLength(sent);
   expect(Object.keys(await controls.keychainItems())).toHaveLength(3);
 
-  runtime.link.allowLoginAfter({
+  runtime.clients.allowLoginAfter({
     kind: 'credentialsRejected',
     endpoint: 'manager',
   });
@@ -73,16 +73,16 @@ test('a login that the indexer rejects costs one attempt for each retry, and the
   indexer.state.rejectLogins = true;
   for (let attempt = 0; attempt < 3; attempt++) {
     await expect(
-      runtime.link.withIndexer(client => client.health()),
+      runtime.clients.withIndexer(client => client.health()),
     ).rejects.toMatchObject(rejected);
   }
   expect(indexer.log).toHaveLength(1);
 
   const retrySeven = endpoint => {
-    runtime.link.allowLoginAfter({ kind: 'credentialsRejected', endpoint });
+    runtime.clients.allowLoginAfter({ kind: 'credentialsRejected', endpoint });
     return Promise.allSettled(
       Array.from({ length: 7 }, () =>
-        runtime.link.withIndexer(client => client.health()),
+        runtime.clients.withIndexer(client => client.health()),
       ),
     );
   };
@@ -113,7 +113,7 @@ test('an upgrade of the manager is noticed, and the read is made again in its ne
   manager.state.version = '5.0.0';
   moveClock(11 * 60_000);
   expect(await clients.manager.daemonStatus()).toHaveLength(8);
-  await expect(clients.indexer.findingCounts()).rejects.toMatchObject({
+  await expect(clients.indexer.vulnerabilityCounts()).rejects.toMatchObject({
     failure: { kind: 'unsupportedVersion' },
   });
 });
@@ -122,7 +122,7 @@ test('a manager that never answers does not keep the indexer from being read', a
   const { runtime, manager } = await startConnected({ ...small, alerts: 5 });
   manager.faults.always('stall');
   await expect(
-    runtime.link.withIndexer((indexer, signal) =>
+    runtime.clients.withIndexer((indexer, signal) =>
       indexer.holds('alerts', signal),
     ),
   ).resolves.toBe(true);

@@ -1,15 +1,15 @@
 import { execFileSync } from 'node:child_process';
 import fc from 'fast-check';
-import { daysBefore } from '../../src/rules/days';
 import {
   alertFlow,
   clusterVerdict,
   managerHealth,
-} from '../../src/rules/health';
-import { sameCause } from '../../src/rules/sameCause';
-import { axisTop, runsOf, trendDays } from '../../src/rules/trend';
-import { toDaemon } from '../../src/services/manager/daemonRecord';
-import { shortCount } from '../../src/utils/shortCount';
+} from '../../src/rules/dashboard/health';
+import { axisTop, runsOf, trendDays } from '../../src/rules/dashboard/trend';
+import { sameCause } from '../../src/rules/failures';
+import { daysBefore } from '../../src/rules/time';
+import { toDaemon } from '../../src/services/wazuh/manager/daemonRecord';
+import { shortCount } from '../../src/utils/format';
 
 const SEEDED = { seed: 5 };
 
@@ -27,7 +27,7 @@ test.each([
     ),
   );
   expect(health).toMatchObject({ verdict, running: 1 });
-  expect(health.amiss.map(({ name }) => name)).toEqual(named);
+  expect(health.unhealthy.map(({ name }) => name)).toEqual(named);
 });
 
 test('only yellow is excused, and only on one node', () => {
@@ -116,7 +116,7 @@ test('days follow the local calendar in every zone, through clock changes', () =
   ];
   // Jest cannot change its own time zone.
   const script = `
-    const { dayKeyOf, daysBefore } = require('./src/rules/days');
+    const { dayKeyOf, daysBefore } = require('./src/rules/time');
     console.log(JSON.stringify(${JSON.stringify(zones)}.map(zone => {
       process.env.TZ = zone;
       return {

@@ -1,15 +1,17 @@
 import { STATUS_CODE } from '../../dev/environment/agent';
 import { alertDocument } from '../../dev/environment/alerts';
-import { findingDocument } from '../../dev/environment/findings';
-import { dayKeyOf, daysBefore, noonOf } from '../../src/rules/days';
-import { readLastGroupHistory } from '../../src/services/storage/groupHistory';
-import { readSnapshot } from '../../src/services/storage/snapshots';
+import { vulnerabilityDocument } from '../../dev/environment/findings';
+import { dayKeyOf, daysBefore, noonOf } from '../../src/rules/time';
+import {
+  readLastGroupHistory,
+  readSnapshot,
+} from '../../src/services/storage/history';
 import {
   recordAgents,
   recordAlerts,
-  recordFindings,
-} from '../../src/services/workflows/snapshot';
-import { tallyAlerts } from '../../src/services/workflows/tallyAlerts';
+  recordVulnerabilities,
+} from '../../src/services/workflows/history';
+import { tallyAlerts } from '../../src/store/dashboardApi';
 import { startConnected } from '../support/harness';
 
 const MINUTE = 60_000;
@@ -28,22 +30,22 @@ async function start(options = {}) {
     ...options,
   });
   const { runtime } = app;
-  const { link, database } = runtime;
+  const { clients, database } = runtime;
 
   /** Reads as the tiles do, and gives the function that records it. */
   async function read(range = '24h') {
     const [agents, alerts, findings] = await Promise.all([
-      link.withManager(manager => manager.agentCounts()),
-      link.withIndexer((indexer, signal) =>
+      clients.withManager(manager => manager.agentCounts()),
+      clients.withIndexer((indexer, signal) =>
         tallyAlerts(indexer, range, signal),
       ),
-      link.withIndexer(indexer => indexer.findingCounts()),
+      clients.withIndexer(indexer => indexer.vulnerabilityCounts()),
     ]);
     return (at = NOW) =>
       Promise.all([
         recordAgents(runtime, { value: agents, at }),
         recordAlerts(runtime, { value: alerts, at }),
-        recordFindings(runtime, { value: findings, at }),
+        recordVulnerabilities(runtime, { value: findings, at }),
       ]);
   }
 
@@ -72,7 +74,7 @@ test.each(['1h', '24h', '30d'])(
       agents: [{}, {}, { status: 'disconnected' }, { status: 'pending' }],
       alerts: [...recent, ...older],
       findings: ['Critical', 'High', 'High', 'Low', '-'].map((severity, n) =>
-        findingDocument({ severity, cveId: `CVE-2026-${n}` }),
+        vulnerabilityDocument({ severity, cveId: `CVE-2026-${n}` }),
       ),
     });
     await refresh({ range });
@@ -93,7 +95,7 @@ test.each(['1h', '24h', '30d'])(
 );
 
 test.each([
-  ['with findings', [findingDocument()]],
+  ['with findings', [vulnerabilityDocument()]],
   ['with none', []],
 ])(
   'a complete day %s keeps its first values and costs no request',
@@ -121,7 +123,7 @@ test.each([
 test('what could not be read is unknown until a later refresh fills it in', async () => {
   const app = await start({
     alerts: [alertDocument()],
-    findings: [findingDocument({ version: '3' })],
+    findings: [vulnerabilityDocument({ version: '3' })],
   });
   const key = { name: 'openssl', version: '3' };
   const record = await app.read('7d');
@@ -200,7 +202,7 @@ describe('agent counts', () => {
   ])('%s', async (_, agents, state, agentsDisconnected) => {
     const { runtime, manager, snapshot } = await start({ agents });
     Object.assign(manager.state, state);
-    const value = await runtime.link.withManager(client =>
+    const value = await runtime.clients.withManager(client =>
       client.agentCounts(),
     );
     await recordAgents(runtime, { value, at: NOW });
@@ -225,10 +227,12 @@ describe('agent counts', () => {
 test('group history has the 50 most severe groups, with up to ten hosts each', async () => {
   const app = await start({
     findings: [
-      findingDocument({ name: 'aaa', version: '1', severity: 'Low' }),
-      ...times(49, n => findingDocument({ name: `lib${n}`, severity: 'High' })),
+      vulnerabilityDocument({ name: 'aaa', version: '1', severity: 'Low' }),
+      ...times(49, n =>
+        vulnerabilityDocument({ name: `lib${n}`, severity: 'High' }),
+      ),
       ...times(12, n =>
-        findingDocument({
+        vulnerabilityDocument({
           name: 'zz@scope',
           version: '',
           host: host(n),
@@ -248,7 +252,9 @@ test('group history has the 50 most severe groups, with up to ten hosts each', a
 });
 
 test('a group is compared with the latest day before today', async () => {
-  const app = await start({ findings: [findingDocument({ version: '' })] });
+  const app = await start({
+    findings: [vulnerabilityDocument({ version: '' })],
+  });
   for (const age of [5, 2, 0]) {
     await app.refresh({ at: noonOf(daysBefore(TODAY, age)) });
   }
@@ -257,7 +263,7 @@ test('a group is compared with the latest day before today', async () => {
 });
 
 test('both histories are cut at 365 days', async () => {
-  const app = await start({ findings: [findingDocument()] });
+  const app = await start({ findings: [vulnerabilityDocument()] });
   for (const age of [365, 364, 0]) {
     await app.refresh({ at: noonOf(daysBefore(TODAY, age)) });
   }
@@ -270,7 +276,7 @@ test('both histories are cut at 365 days', async () => {
 
 test('a full disk is reported, and the next refresh writes the day', async () => {
   const app = await start();
-  const value = await app.runtime.link.withManager(manager =>
+  const value = await app.runtime.clients.withManager(manager =>
     manager.agentCounts(),
   );
   app.controls.set({ diskFull: true });
@@ -284,14 +290,14 @@ test('a full disk is reported, and the next refresh writes the day', async () =>
   expect(await app.snapshot()).toMatchObject({ agentsActive: 2 });
 });
 
-test('a reply that comes after the gate has closed writes nothing', async () => {
+test('a reply that comes after the request scope has closed writes nothing', async () => {
   const app = await start({
     alerts: [alertDocument()],
-    findings: [findingDocument()],
+    findings: [vulnerabilityDocument()],
   });
   const record = await app.read('7d');
   const release = app.indexer.faults.hold(() => {
-    app.runtime.gate.close();
+    app.runtime.requestScope.close();
     return true;
   });
   await record();

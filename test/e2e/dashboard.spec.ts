@@ -1,5 +1,5 @@
 import { alertDocument } from '../../dev/environment/alerts';
-import { findingDocument } from '../../dev/environment/findings';
+import { vulnerabilityDocument } from '../../dev/environment/findings';
 import { LOGINS } from '../../dev/logins';
 import { expect, test } from '../support/browser';
 
@@ -16,8 +16,8 @@ test.use({
       alertDocument({ level, timestamp: Date.now() - 3.1 * HOUR }),
     ),
     findings: [
-      findingDocument({ name: 'openssl', severity: 'High' }),
-      findingDocument({ name: 'zlib', severity: '-' }),
+      vulnerabilityDocument({ name: 'openssl', severity: 'High' }),
+      vulnerabilityDocument({ name: 'zlib', severity: '-' }),
     ],
   },
 });
@@ -60,7 +60,7 @@ test('the tiles load together, and each count opens what it counts', async ({
   await checkAccessibility();
 
   await test.step('no tile waits for another, and the Inbox is refreshed too', async () => {
-    indexer.state.findings.push(findingDocument({ name: 'sudo' }));
+    indexer.state.findings.push(vulnerabilityDocument({ name: 'sudo' }));
     manager.state.agents[1].status = 'pending';
     manager.log.length = indexer.log.length = 0;
     const answerManager = manager.faults.hold();

@@ -1,5 +1,5 @@
 import { alertDocument } from '../../dev/environment/alerts';
-import { findingDocument } from '../../dev/environment/findings';
+import { vulnerabilityDocument } from '../../dev/environment/findings';
 import { expect, test } from '../support/browser';
 import { listsOn } from '../support/lists';
 
@@ -34,7 +34,10 @@ test('check 6: a saved view brings back its filters and sort', async ({
     ),
     alertDocument({ level: 14, description: 'Disk full' }),
   ];
-  indexer.state.findings = [findingDocument(), findingDocument({ host: DB })];
+  indexer.state.findings = [
+    vulnerabilityDocument(),
+    vulnerabilityDocument({ host: DB }),
+  ];
   await connect();
 
   await openTab('Alerts');

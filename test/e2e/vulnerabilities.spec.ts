@@ -1,5 +1,5 @@
 import { alertDocument } from '../../dev/environment/alerts';
-import { findingDocument } from '../../dev/environment/findings';
+import { vulnerabilityDocument } from '../../dev/environment/findings';
 import { expect, test } from '../support/browser';
 import { listsOn } from '../support/lists';
 
@@ -24,11 +24,16 @@ test('a filtered list leads to the whole group, its CVEs and its hosts', async (
   const { button, radio, rows, tab, text, choose, pickHost } = listsOn(page);
   const ssl = { name: 'openssl', version: '3.0.2' };
   indexer.state.findings = [
-    findingDocument({ ...ssl, cveId: 'CVE-1' }),
-    findingDocument({ ...ssl, cveId: 'CVE-2', severity: 'High' }),
-    findingDocument({ ...ssl, cveId: 'CVE-2', severity: 'High', host: DB }),
-    findingDocument({ ...ssl, cveId: 'CVE-3', severity: '-' }),
-    findingDocument({
+    vulnerabilityDocument({ ...ssl, cveId: 'CVE-1' }),
+    vulnerabilityDocument({ ...ssl, cveId: 'CVE-2', severity: 'High' }),
+    vulnerabilityDocument({
+      ...ssl,
+      cveId: 'CVE-2',
+      severity: 'High',
+      host: DB,
+    }),
+    vulnerabilityDocument({ ...ssl, cveId: 'CVE-3', severity: '-' }),
+    vulnerabilityDocument({
       name: '@scope/kit',
       version: '',
       cveId: 'CVE-3',
@@ -91,7 +96,9 @@ test('a filtered list leads to the whole group, its CVEs and its hosts', async (
   await choose('Reviewed', 'Not reviewed');
   await expect(rows('vuln')).toHaveText([/CVE-3.*2 packages · 1 host/]);
 
-  indexer.state.findings.push(findingDocument({ ...ssl, cveId: 'CVE-4' }));
+  indexer.state.findings.push(
+    vulnerabilityDocument({ ...ssl, cveId: 'CVE-4' }),
+  );
   await button('Refresh').click();
   await expect(rows('vuln')).toHaveCount(4);
 });
@@ -116,7 +123,7 @@ test('reviewing keeps the place in a long list, even for a group that is gone', 
   }
   const seventy = facts =>
     Array.from({ length: 70 }, (_, n) =>
-      findingDocument({ severity: 'Medium', ...facts(100 + n) }),
+      vulnerabilityDocument({ severity: 'Medium', ...facts(100 + n) }),
     );
   indexer.state.findings = [
     ...seventy(n => ({ name: `lib${n}` })),

@@ -1,4 +1,4 @@
-import { prepareHost } from '../../src/rules/prepareHost';
+import { prepareHost } from '../../src/rules/hosts/filter';
 
 export const NOW = Date.UTC(2027, 0, 7, 12);
 export const MINUTE = 60_000;

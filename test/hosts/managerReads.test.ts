@@ -1,5 +1,5 @@
 import { LOGINS } from '../../dev/logins';
-import { standingOf } from '../../src/rules/hostStanding';
+import { attentionGroupOf } from '../../src/rules/hosts/status';
 import { startClients } from '../support/harness';
 import { DAY, MINUTE } from './agents';
 
@@ -76,7 +76,7 @@ describe('agents', () => {
       ]);
       manager.state.clockOffsetMs = offset;
 
-      expect((await list()).map(standingOf)).toEqual([
+      expect((await list()).map(attentionGroupOf)).toEqual([
         'active',
         'quiet',
         'dropped',

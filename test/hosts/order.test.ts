@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { sortHosts, withHeadings } from '../../src/rules/hostOrder';
+import { sortHosts, withHeadings } from '../../src/rules/hosts/order';
 import { DAY, hostsOf, MINUTE, valuesOf } from './agents';
 
 test('by attention, hosts stand under their headings', () => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findOutages } from '../../src/rules/outages';
+import { findOutages } from '../../src/rules/hosts/outages';
 import { hostsOf, MINUTE, NOW } from './agents';
 
 const drops = (minutes, common = {}) =>

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { bareClients } from '../../dev/bareClients';
 import { makeAgent } from '../../dev/environment/agent';
 import { LOGINS } from '../../dev/logins';
-import { findOutages } from '../../src/rules/outages';
-import { FLEET_SIZES, readFleet } from '../../src/services/workflows/readFleet';
+import { findOutages } from '../../src/rules/hosts/outages';
+import { FLEET_SIZES, readFleet } from '../../src/services/workflows/fleet';
 import { startClients } from '../support/harness';
 import { DAY, MINUTE, valuesOf } from './agents';
 

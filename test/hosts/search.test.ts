@@ -3,7 +3,7 @@ import {
   facetChoices,
   filterHosts,
   trueCounts,
-} from '../../src/rules/hostFilter';
+} from '../../src/rules/hosts/filter';
 import { hostsOf, valuesOf } from './agents';
 
 const names = (hosts, filter) =>

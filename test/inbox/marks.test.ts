@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { alertDocument } from '../../dev/environment/alerts';
-import { groupFacts, unreadAlertFacts } from '../../src/rules/inboxFacts';
-import { readGroupReviews } from '../../src/services/storage/groupReviews';
+import { groupFacts, unreadAlertFacts } from '../../src/rules/inbox/facts';
+import { readGroupReviews } from '../../src/services/storage/inbox/groupReviews';
 import { startInbox } from './startInbox';
 import { burst, cves, host, HOUR, OPENSSL } from './support';
 

@@ -1,7 +1,7 @@
 import { alertDocument } from '../../dev/environment/alerts';
-import { meaningOfEmpty } from '../../src/rules/inboxIntake';
+import { meaningOfEmpty } from '../../src/rules/inbox/intake';
 import { writePreferences } from '../../src/services/storage/preferences';
-import { dismissUnchecked } from '../../src/services/workflows/review';
+import { dismissUnchecked } from '../../src/services/workflows/inbox/review';
 import {
   asksForAlerts,
   asksForUnseen,
@@ -117,15 +117,15 @@ test('a refresh fails without an indexer', async () => {
   await expect(refresh()).rejects.toMatchObject(failure('noIndexer'));
 });
 
-test('closing the gate discards the half that has already arrived', async () => {
+test('closing the request scope discards the half that has already arrived', async () => {
   const { refresh, tally, indexer, runtime } = await startInbox(both());
   const { arrived, release } = holdNext(indexer, asksForUnseen);
   const running = refresh();
   await arrived;
-  runtime.gate.close()();
+  runtime.requestScope.close()();
   release();
   await expect(running).rejects.toMatchObject(failure('cancelled'));
-  await runtime.link.withIndexer(client => client.health());
+  await runtime.clients.withIndexer(client => client.health());
   expect(await tally()).toEqual({});
 });
 

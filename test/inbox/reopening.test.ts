@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { groupFacts } from '../../src/rules/inboxFacts';
-import { checkReviews } from '../../src/services/workflows/checkReviews';
-import { moveTo } from '../../src/services/workflows/review';
+import { groupFacts } from '../../src/rules/inbox/facts';
+import { checkReviews } from '../../src/services/workflows/inbox/checkReviews';
+import { setReviewState } from '../../src/services/workflows/inbox/review';
 import { asksForCveIds, holdNext, shiftClock, startInbox } from './startInbox';
 import { cveId, cves, host, HOUR, newCve, OPENSSL } from './support';
 
@@ -161,7 +161,7 @@ test('a review is stored at once, and gives up on ids that are slow to come', as
     doNotFake: ['nextTick', 'setImmediate'],
   });
   try {
-    const { settled } = await moveTo(runtime, GROUP, 'reviewed');
+    const { settled } = await setReviewState(runtime, GROUP, 'reviewed');
     expect(await tally()).toEqual(REVIEWED);
     await arrived;
     jest.advanceTimersByTime(5000);

@@ -1,7 +1,7 @@
-import { readProgress } from '../../src/services/storage/inboxProgress';
-import { readRows } from '../../src/services/storage/inboxRows';
-import { refreshInbox } from '../../src/services/workflows/refreshInbox';
-import { moveTo } from '../../src/services/workflows/review';
+import { readProgress } from '../../src/services/storage/inbox/progress';
+import { readRows } from '../../src/services/storage/inbox/rows';
+import { refreshInbox } from '../../src/services/workflows/inbox/refreshInbox';
+import { setReviewState } from '../../src/services/workflows/inbox/review';
 import { cleanUp } from '../support/cleanUp';
 import { startConnected } from '../support/harness';
 
@@ -30,7 +30,7 @@ export async function startInbox(options = {}) {
         ),
       ),
     async move(target, state) {
-      const move = await moveTo(runtime, target, state);
+      const move = await setReviewState(runtime, target, state);
       await move.settled;
       return move;
     },

@@ -1,7 +1,7 @@
 import { alertDocument } from '../../dev/environment/alerts';
-import { alertFacts } from '../../src/rules/inboxFacts';
-import { meaningOfEmpty } from '../../src/rules/inboxIntake';
-import { addItems } from '../../src/services/storage/inboxItems';
+import { alertFacts } from '../../src/rules/inbox/facts';
+import { meaningOfEmpty } from '../../src/rules/inbox/intake';
+import { addItems } from '../../src/services/storage/inbox/items';
 import { asksForUnseen, holdNext, startInbox } from './startInbox';
 import { burst, cves, host, HOUR } from './support';
 

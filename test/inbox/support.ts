@@ -1,5 +1,5 @@
 import { alertDocument } from '../../dev/environment/alerts';
-import { findingDocument } from '../../dev/environment/findings';
+import { vulnerabilityDocument } from '../../dev/environment/findings';
 
 const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -21,7 +21,12 @@ export const burst = (count, { newestAt = Date.now() - HOUR, ...facts } = {}) =>
 export const cves = (numbers, facts = {}) => {
   const detectedAt = Date.now() - HOUR;
   return numbers.map(number =>
-    findingDocument({ ...OPENSSL, cveId: cveId(number), detectedAt, ...facts }),
+    vulnerabilityDocument({
+      ...OPENSSL,
+      cveId: cveId(number),
+      detectedAt,
+      ...facts,
+    }),
   );
 };
 

@@ -1,7 +1,7 @@
 import { alertDocument } from '../../dev/environment/alerts';
-import { findingDocument } from '../../dev/environment/findings';
+import { vulnerabilityDocument } from '../../dev/environment/findings';
 import { LOGINS } from '../../dev/logins';
-import { windowEndingAt } from '../../src/rules/timeRange';
+import { windowEndingAt } from '../../src/rules/time';
 import { startClients } from '../support/harness';
 import { failureOf } from './indexerUnderTest';
 
@@ -9,7 +9,7 @@ async function start({ login, ...options } = {}) {
   const started = await startClients({
     agents: [],
     alerts: [alertDocument()],
-    findings: [findingDocument()],
+    findings: [vulnerabilityDocument()],
     setup: { indexer: login },
     ...options,
   });
@@ -35,7 +35,7 @@ test('a rejected login is not tried again', async () => {
   const { client, indexer } = await start({ login: { password: 'wrong' } });
   const rejected = { kind: 'credentialsRejected', endpoint };
 
-  expect(await failureOf(client.findingCounts())).toEqual(rejected);
+  expect(await failureOf(client.vulnerabilityCounts())).toEqual(rejected);
   expect(await failureOf(client.health())).toEqual(rejected);
   expect(indexer.log).toHaveLength(1);
 });
@@ -50,7 +50,7 @@ test('a refusal names what may not be read', async () => {
   expect(await failureOf(roleless.holds('alerts'))).toEqual(
     forbidden('alerts'),
   );
-  expect(await failureOf(roleless.findingCounts())).toEqual(
+  expect(await failureOf(roleless.vulnerabilityCounts())).toEqual(
     forbidden('vulnerabilities'),
   );
 });
@@ -64,7 +64,7 @@ test('health has the colour and the number of data nodes', async () => {
 test('a search that ran out of time is a failure', async () => {
   const { client, indexer } = await start();
   indexer.state.timedOut = true;
-  expect(await failureOf(client.findingCounts())).toEqual({
+  expect(await failureOf(client.vulnerabilityCounts())).toEqual({
     kind: 'partialResult',
     endpoint,
   });
@@ -109,7 +109,7 @@ test('no odd reply passes for a result', async () => {
     ],
   ]) {
     indexer.faults.once({ status, body });
-    expect(await failureOf(client.findingCounts())).toMatchObject({
+    expect(await failureOf(client.vulnerabilityCounts())).toMatchObject({
       ...expected,
       endpoint,
     });
@@ -148,7 +148,7 @@ describe('the version of Wazuh', () => {
     indexer.state.missingIndex.vulnerabilities = true;
 
     expect(await client.holds('alerts')).toBe(true);
-    expect(await failureOf(client.findingCounts())).toEqual(
+    expect(await failureOf(client.vulnerabilityCounts())).toEqual(
       unsupported('vulnerabilities', '4.7.5'),
     );
   });
@@ -160,7 +160,7 @@ describe('the version of Wazuh', () => {
     expect(await failureOf(client.newestAlertAt())).toEqual(
       unsupported('alerts', '5.0.0'),
     );
-    expect(await failureOf(client.findingCounts())).toEqual(
+    expect(await failureOf(client.vulnerabilityCounts())).toEqual(
       unsupported('vulnerabilities', '5.0.0'),
     );
   });

@@ -1,8 +1,11 @@
-import { findingDocument, seedFindings } from '../../dev/environment/findings';
+import {
+  seedVulnerabilities,
+  vulnerabilityDocument,
+} from '../../dev/environment/findings';
 import { HOSTS, NOW } from './indexerUnderTest';
 
 export const finding = facts =>
-  findingDocument({ detectedAt: NOW - 5000, ...facts });
+  vulnerabilityDocument({ detectedAt: NOW - 5000, ...facts });
 
 function withoutRating(document) {
   delete document._source.vulnerability.severity;
@@ -15,7 +18,7 @@ export const RESCORED = { name: 'rescored', version: '2' };
 
 /** A seeded fleet, and the odd cases that a seed may not hold. */
 export const FINDINGS = [
-  ...seedFindings({ seed: 8, count: 2400, now: NOW, hosts: HOSTS }),
+  ...seedVulnerabilities({ seed: 8, count: 2400, now: NOW, hosts: HOSTS }),
 
   ...HOSTS.map(host => finding({ ...WIDESPREAD, cveId: 'CVE-2020-1', host })),
   finding({

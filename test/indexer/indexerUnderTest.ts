@@ -1,8 +1,8 @@
 import { createNodeDevice } from '../../dev/device/nodeDevice';
 import { setupFor } from '../../dev/servers/startStandIns';
-import { createHttp } from '../../src/services/http/createHttp';
-import { createIndexerClient } from '../../src/services/indexer/createIndexerClient';
-import { createLoginGuards } from '../../src/services/workflows/loginGuards';
+import { createHttp } from '../../src/services/wazuh/http/createHttp';
+import { createIndexerClient } from '../../src/services/wazuh/indexer/createIndexerClient';
+import { createLoginGuards } from '../../src/services/wazuh/logins';
 import { openSearchTarget, standInTarget } from './targets';
 
 export const REAL_URL = process.env.INDEXER_SUITE_URL;

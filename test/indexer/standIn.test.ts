@@ -1,8 +1,8 @@
 import { seedAlerts } from '../../dev/environment/alerts';
-import { seedFindings } from '../../dev/environment/findings';
+import { seedVulnerabilities } from '../../dev/environment/findings';
 import { LOGINS } from '../../dev/logins';
 import { createIndexerStandIn } from '../../dev/servers/indexer';
-import { basicAuth } from '../../src/services/http/basicAuth';
+import { basicAuth } from '../../src/services/wazuh/http/basicAuth';
 
 const statusOf = (body, changes) =>
   createIndexerStandIn().handle({
@@ -42,7 +42,7 @@ test.each([
 
 test.each([
   ['alerts', seedAlerts],
-  ['findings', seedFindings],
+  ['findings', seedVulnerabilities],
 ])('a seed always gives the same %s, each with its own id', (_name, seed) => {
   const options = {
     seed: 3,

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import {
+  eventFields,
   parseAlertText,
   parseRuleId,
   spansRange,
-} from '../../src/rules/alertFilters';
-import { eventFields } from '../../src/rules/eventFields';
-import { admitsRows, allAmong } from '../../src/rules/reviewedRows';
-import { excerpt } from '../../src/utils/excerpt';
+} from '../../src/rules/alerts';
+import { admitsRows, allAmong } from '../../src/rules/vulnerabilities';
+import { excerpt } from '../../src/utils/text';
 
 const SEEDED = { seed: 5 };
 

@@ -41,7 +41,7 @@ describe('the Android project', () => {
       .filter(n => n?.[0] === '.');
 
     expect(classes).toHaveLength(2);
-    for (const type of classes.map(dotted => dotted.slice(1))) {
+    for (const type of classes.map(joinFacts => joinFacts.slice(1))) {
       expect(read(`${CODE}/${type}.kt`)).toContain(`class ${type} `);
     }
   });

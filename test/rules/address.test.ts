@@ -4,7 +4,7 @@ import {
   readAddress,
   sameOrigin,
   withUsualPort,
-} from '../../src/rules/address';
+} from '../../src/rules/connection/address';
 
 const seeded = { seed: 20, numRuns: 300 };
 

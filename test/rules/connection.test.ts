@@ -1,12 +1,18 @@
 import fc from 'fast-check';
-import { doubtsAbout, fingerprintCommand } from '../../src/rules/certificate';
-import { passwordProblem, usernameProblem } from '../../src/rules/credentials';
+import {
+  certificateProblems,
+  fingerprintCommand,
+} from '../../src/rules/connection/certificate';
+import {
+  passwordProblem,
+  refreshTime,
+  usernameProblem,
+} from '../../src/rules/connection/credentials';
 import {
   headerNameProblem,
   headerValueProblem,
-} from '../../src/rules/extraHeaders';
-import { blockingSave } from '../../src/rules/saving';
-import { refreshTime } from '../../src/rules/tokenLife';
+} from '../../src/rules/connection/extraHeaders';
+import { blockingSave } from '../../src/rules/connection/saving';
 
 test('only the manager is limited to Latin-1', () => {
   expect(passwordProblem(' Wächter: ', 'manager')).toBeUndefined();
@@ -74,7 +80,9 @@ describe('doubts about a certificate', () => {
       ['selfSigned', 'wrongName', 'expired'],
     ],
   ])('%j for %s at %d', (change, host, now, doubts) => {
-    expect(doubtsAbout({ ...sound, ...change }, host, now)).toEqual(doubts);
+    expect(certificateProblems({ ...sound, ...change }, host, now)).toEqual(
+      doubts,
+    );
   });
 });
 

@@ -6,8 +6,9 @@ import {
   duringPrompt,
   isConcealed,
   LOCK_AT_LAUNCH,
+  lockSwitch,
+  unlockOptions,
 } from '../../src/rules/lock';
-import { lockSwitch, waysIn } from '../../src/rules/waysIn';
 
 const PRESENCES = ['active', 'inactive', 'background'];
 const OUTCOMES = ['passed', 'failed', 'lockedOut'];
@@ -102,7 +103,7 @@ test.each([
 ])(
   'biometrics %s, passcode %s, after %j is "%s"',
   (state, hasPasscode, misses, situation, biometrics, passcode) => {
-    expect(waysIn({ biometrics: state, hasPasscode }, misses)).toEqual({
+    expect(unlockOptions({ biometrics: state, hasPasscode }, misses)).toEqual({
       situation,
       biometrics,
       passcode,

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { Polyline } from 'react-native-svg';
-import { dayKeyOf, daysBefore } from '../../src/rules/days';
+import { dayKeyOf, daysBefore } from '../../src/rules/time';
 import { createFakeClients } from '../support/fakeClients';
 import { renderApp } from '../support/renderApp';
 

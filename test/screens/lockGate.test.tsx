@@ -12,7 +12,7 @@ import {
 } from 'react-native';
 import { Provider } from 'react-redux';
 import { useSnack } from '../../src/contexts/SnackContext';
-import { RuntimeContext } from '../../src/hooks/useRuntime';
+import { RuntimeContext } from '../../src/hooks/query/useApp';
 import { createTranslator } from '../../src/localization/translator';
 import LaunchGate from '../../src/navigation/LaunchGate';
 import { createStore } from '../../src/store/createStore';

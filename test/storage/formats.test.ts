@@ -1,17 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import { createDatabase } from '../../src/services/storage/database';
 import { readConnection } from '../../src/services/storage/endpoints';
-import { readLastGroupHistory } from '../../src/services/storage/groupHistory';
+import {
+  readLastGroupHistory,
+  readSnapshots,
+} from '../../src/services/storage/history';
 import {
   readGroupReviews,
   readReviewedIds,
-} from '../../src/services/storage/groupReviews';
-import { readProgress } from '../../src/services/storage/inboxProgress';
-import { readRows } from '../../src/services/storage/inboxRows';
+} from '../../src/services/storage/inbox/groupReviews';
+import { readProgress } from '../../src/services/storage/inbox/progress';
+import { readRows } from '../../src/services/storage/inbox/rows';
 import { MIGRATIONS } from '../../src/services/storage/migrations';
 import { readPreferences } from '../../src/services/storage/preferences';
 import { readSavedViews } from '../../src/services/storage/savedViews';
-import { readSnapshots } from '../../src/services/storage/snapshots';
 import { startRuntime, testDevice } from '../support/harness';
 
 const TIME = Date.parse('2027-01-05T09:00:00Z');

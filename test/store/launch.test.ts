@@ -1,6 +1,6 @@
 import { createStore } from '../../src/store/createStore';
-import { followDevice } from '../../src/store/followDevice';
 import { fleetGrew } from '../../src/store/fleetSlice';
+import { followDevice } from '../../src/store/followDevice';
 import { launch } from '../../src/store/launchSlice';
 import { localApi } from '../../src/store/localApi';
 import { promptOwner } from '../../src/store/lockSlice';
@@ -30,9 +30,9 @@ async function launchLocked() {
   return { ...app, store, initial };
 }
 
-test('the gate is closed as soon as the preferences are known, and whenever the app is away', async () => {
+test('the request scope is closed as soon as the preferences are known, and whenever the app is away', async () => {
   const { runtime, controls, device, store } = await launchLocked();
-  const closed = runtime.gate.closed.current;
+  const closed = runtime.requestScope.closed.current;
   expect(closed()).toBe(true);
 
   jest.spyOn(device.biometrics, 'prompt').mockRejectedValueOnce(new Error());
@@ -42,7 +42,7 @@ test('the gate is closed as soon as the preferences are known, and whenever the 
   expect(closed()).toBe(false);
 
   const changes = [];
-  runtime.gate.closed.subscribe(now => changes.push(now));
+  runtime.requestScope.closed.subscribe(now => changes.push(now));
   controls.leaveFor(1000);
   controls.leaveFor(60_000);
   expect(changes).toEqual([true, false, true]);

@@ -16,7 +16,7 @@
  *   connect({ manager: LOGINS.manager.oneGroup, indexer: false })
  *   connect({ beforeLaunch: () => device.sql('INSERT INTO …') })
  */
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { servePreview } from '../../dev/preview/built';
 import {
   deviceOf,
@@ -31,7 +31,7 @@ import {
   type StandIns,
   startStandIns,
 } from '../../dev/servers/startStandIns';
-import type { Home } from '../../src/types/routes';
+import type { TabName } from '../../src/types/routes';
 import { checkAccessibility } from './accessibility';
 
 interface Fixtures {
@@ -40,7 +40,7 @@ interface Fixtures {
   device: RemoteDevice;
   launch(): Promise<void>;
   connect(changes?: SetupChanges & LaunchOptions): Promise<void>;
-  openTab(tab: Home): Promise<void>;
+  openTab(tab: TabName): Promise<void>;
   checkAccessibility(): Promise<void>;
   /** `all` is everything printed. A test that expects a problem takes it out of `problems`. */
   pageConsole: { all: string[]; problems: string[] };

@@ -1,5 +1,5 @@
-import { packageRefKey } from '../../src/rules/packageKey';
 import { ALERT_BANDS, bandOf, SEVERITIES } from '../../src/rules/severity';
+import { packageRefKey } from '../../src/rules/vulnerabilities';
 import type { AlertDetail } from '../../src/types/alert';
 import type { IndexerClient } from '../../src/types/indexerClient';
 import type { Cve, PackageGroup } from '../../src/types/vulnerability';
@@ -85,12 +85,12 @@ export const cannedIndexer = (): IndexerClient => ({
   unseenAlerts: async (filter, { knownIds }) =>
     alertsFrom(filter).filter(({ docId }) => !knownIds.includes(docId)),
 
-  findingCounts: async () =>
+  vulnerabilityCounts: async () =>
     tally(
       SEVERITIES,
       CANNED_CVES.map(({ severity }) => severity),
     ),
-  newestFindingAt: async () => undefined,
+  newestDetectionAt: async () => undefined,
   searchVulns: async ({ by }) => ({
     items: by === 'cve' ? CVE_GROUPS : [CANNED_GROUP],
   }),
@@ -100,7 +100,7 @@ export const cannedIndexer = (): IndexerClient => ({
   affectedHosts: async () => ({ items: [HOST] }),
   hostNames: async keys => keys.map(() => [HOST.name]),
   severeGroups: async () => [CANNED_GROUP],
-  groupStamps: async keys =>
+  groupFingerprints: async keys =>
     keys.filter(isCanned).map(key => ({ key, findings: CANNED_CVES.length })),
   groupCves: async () => CANNED_CVES,
 });

@@ -1,4 +1,4 @@
-import { AGENT_STATUSES } from '../../src/rules/hostStanding';
+import { AGENT_STATUSES } from '../../src/rules/hosts/status';
 import type { Agent } from '../../src/types/agent';
 import type { ManagerClient } from '../../src/types/managerClient';
 import { tally } from './fakeIndexer';

@@ -18,9 +18,9 @@ import {
   type StandInOptions,
   startStandIns,
 } from '../../dev/servers/startStandIns';
-import { createClientFactory } from '../../src/services/workflows/clientFactory';
+import { createClientFactory } from '../../src/services/wazuh/clientFactory';
+import { saveConnection } from '../../src/services/workflows/connection/save';
 import { createRuntime } from '../../src/services/workflows/runtime';
-import { saveConnection } from '../../src/services/workflows/saveConnection';
 import { startUp } from '../../src/services/workflows/startUp';
 import type { ClientFactory } from '../../src/types/connection';
 import { cleanUp, forThisTest } from './cleanUp';
@@ -34,7 +34,7 @@ export async function testDevice() {
   return { device, controls };
 }
 
-/** The real clients, with no database or gate, against fresh stand-ins. */
+/** The real clients, with no database or request scope, against fresh stand-ins. */
 export async function startClients(options: Options = {}) {
   const standIns = await forThisTest(startStandIns(options));
   const { device, controls } = await testDevice();
@@ -52,7 +52,7 @@ export async function startRuntime(createClients?: ClientFactory) {
       device,
       createClients ?? createClientFactory(device),
     );
-    cleanUp(runtime.gate.close);
+    cleanUp(runtime.requestScope.close);
     await startUp(runtime);
     return runtime;
   }

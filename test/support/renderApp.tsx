@@ -16,8 +16,8 @@ import {
 } from '@testing-library/react-native';
 import App from '../../App';
 import { setupFor } from '../../dev/servers/startStandIns';
-import { saveConnection } from '../../src/services/workflows/saveConnection';
-import type { Home } from '../../src/types/routes';
+import { saveConnection } from '../../src/services/workflows/connection/save';
+import type { TabName } from '../../src/types/routes';
 import { createFakeClients } from './fakeClients';
 import { startRuntime } from './harness';
 
@@ -36,5 +36,5 @@ export async function renderApp({ createClients } = createFakeClients()) {
   return { controls };
 }
 
-export const openTab = async (tab: Home) =>
+export const openTab = async (tab: TabName) =>
   userEvent.press(await screen.findByTestId(`tab-${tab}`));

@@ -1,9 +1,9 @@
 import { writePreferences } from '../../src/services/storage/preferences';
 import {
   resetDefaults,
+  startUp,
   UnfinishedReset,
-} from '../../src/services/workflows/resetDefaults';
-import { startUp } from '../../src/services/workflows/startUp';
+} from '../../src/services/workflows/startUp';
 import { startConnected, startRuntime } from '../support/harness';
 
 let app;
@@ -25,7 +25,7 @@ async function expectFreshInstall() {
 }
 
 test('a reset leaves a fresh install, drops the connections and sends nothing', async () => {
-  await app.runtime.link.withManager(manager => manager.version());
+  await app.runtime.clients.withManager(manager => manager.version());
   const dropConnections = jest.spyOn(app.device.transport, 'reset');
   const request = jest.spyOn(app.device.transport, 'request');
 
@@ -34,7 +34,7 @@ test('a reset leaves a fresh install, drops the connections and sends nothing', 
 
   await expectFreshInstall();
   await expect(
-    app.runtime.link.withManager(manager => manager.version()),
+    app.runtime.clients.withManager(manager => manager.version()),
   ).rejects.toMatchObject({ failure: { kind: 'cancelled' } });
   expect(dropConnections).toHaveBeenCalled();
   expect(request).not.toHaveBeenCalled();
@@ -59,9 +59,9 @@ test.each([
         return reply;
       };
     });
-    const { link, database } = app.runtime;
+    const { clients, database } = app.runtime;
     let writing;
-    const outcome = link
+    const outcome = clients
       .withManager((manager, signal) => {
         writing = manager
           .version(signal)

@@ -22,7 +22,7 @@ function keep(value: unknown, paths: string[][]): unknown {
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
-/** Keeps only the dotted paths. As on OpenSearch, a parent that is left empty goes too. */
+/** Keeps only the joinFacts paths. As on OpenSearch, a parent that is left empty goes too. */
 export const filterPaths = (value: unknown, paths: string[]): unknown =>
   keep(
     value,

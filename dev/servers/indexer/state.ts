@@ -1,12 +1,12 @@
 import type { IndexerHealth } from '../../../src/types/health';
 import type { AlertDocument } from '../../environment/alerts';
-import type { FindingDocument } from '../../environment/findings';
+import type { VulnerabilityDocument } from '../../environment/findings';
 import type { IndexSubject } from '../../opensearch/mapping';
 
 /** Every request reads this afresh, so a change shows in the next reply. */
 export interface IndexerState {
   alerts: AlertDocument[];
-  findings: FindingDocument[];
+  findings: VulnerabilityDocument[];
   missingIndex: Record<IndexSubject, boolean>;
   status: IndexerHealth['status'];
   dataNodes: number;
@@ -23,7 +23,7 @@ export interface IndexerState {
 
 export interface IndexerContents {
   alerts?: Iterable<AlertDocument>;
-  findings?: Iterable<FindingDocument>;
+  findings?: Iterable<VulnerabilityDocument>;
 }
 
 export const healthyIndexer = ({

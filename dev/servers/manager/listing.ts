@@ -67,7 +67,7 @@ function sorted<Row>(rows: Row[], table: Table<Row>, sort: string): Row[] {
   );
 }
 
-/** Nests dotted fields, and leaves out those without a value. */
+/** Nests joinFacts fields, and leaves out those without a value. */
 function presenter<Row>(table: Table<Row>, fields: string[]) {
   const paths = fields.map(field => [field, ...field.split('.')]);
   return (row: Row) => {

@@ -1,12 +1,12 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ListControl } from '../../hooks/useListView';
-import { spansRange } from '../../rules/alertFilters';
-import { TIME_RANGES } from '../../rules/timeRange';
+import { spansRange } from '../../rules/alerts';
+import { TIME_RANGES } from '../../rules/time';
 import Chip from '../ui/Chip';
 import FilterBar from '../views/FilterBar';
 import FilterChip from '../views/FilterChip';
 import HostChip from '../views/HostChip';
+import type { ListControl } from '../views/useListView';
 import AlertSearch from './AlertSearch';
 import LevelSheet from './LevelSheet';
 import RuleDialog from './RuleDialog';

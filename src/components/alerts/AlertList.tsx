@@ -1,15 +1,15 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAlertPages } from '../../hooks/useAlertPages';
-import { useListView, type ListOptions } from '../../hooks/useListView';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences } from '../../hooks/query/usePreferences';
 import type { Alert } from '../../types/alert';
 import { emptyPanel } from '../views/emptyPanel';
 import SortButton from '../views/SortButton';
+import { type ListOptions, useListView } from '../views/useListView';
 import ViewList, { type Placement } from '../views/ViewList';
 import AlertControls from './AlertControls';
 import AlertNotices from './AlertNotices';
 import AlertRow from './AlertRow';
+import { useAlertPages } from './useAlertPages';
 
 const SORTS = [
   { field: 'time', dir: 'desc' },

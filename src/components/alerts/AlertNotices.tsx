@@ -1,6 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { spansRange } from '../../rules/alertFilters';
+import { spansRange } from '../../rules/alerts';
 import type { WindowedPage } from '../../store/alertsApi';
 import type { AlertFilters } from '../../types/savedView';
 import { formatMoment } from '../../utils/format';
@@ -11,7 +11,7 @@ interface AlertNoticesProps {
   firstPage?: WindowedPage;
 }
 
-/** What the chips do not tell about the rows. */
+/** Notices about the period and the search that the rows come from. */
 const AlertNotices: React.FC<AlertNoticesProps> = ({ filters, firstPage }) => {
   const { t } = useTranslation();
   const period = firstPage?.window ?? filters.window;

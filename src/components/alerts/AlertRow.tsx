@@ -1,14 +1,14 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOpen } from '../../hooks/useOpen';
-import { useRedrawEachDay } from '../../hooks/useRedrawEachDay';
+import { useOpen } from '../../hooks/ui/useOpen';
+import { useRedrawEachDay } from '../../hooks/ui/useRedrawEachDay';
 import { hostLabel } from '../../localization/describeView';
 import { bandOf } from '../../rules/severity';
 import { space } from '../../styles/tokens';
 import type { Alert } from '../../types/alert';
-import { excerpt } from '../../utils/excerpt';
-import { dotted, formatMoment } from '../../utils/format';
+import { formatMoment, joinFacts } from '../../utils/format';
+import { excerpt } from '../../utils/text';
 import SeverityPill from '../SeverityPill';
 import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
@@ -36,7 +36,7 @@ const AlertRow: React.FC<{ alert: Alert }> = ({ alert }) => {
             {hostLabel(t, alert)}
           </AppText>
           <AppText kind="detail" tone="muted">
-            {dotted(
+            {joinFacts(
               formatMoment(timestamp),
               ruleId && t('alerts.rule.named', { id: ruleId }),
             )}

@@ -1,7 +1,7 @@
 import React, { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LONGEST_ALERT_TEXT, parseAlertText } from '../../rules/alertFilters';
+import { LONGEST_ALERT_TEXT, parseAlertText } from '../../rules/alerts';
 import { GUTTER, space } from '../../styles/tokens';
 import AppText from '../ui/AppText';
 import SearchField from '../ui/SearchField';

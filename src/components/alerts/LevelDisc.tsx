@@ -2,13 +2,13 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { bandOf } from '../../rules/severity';
-import { SEVERITY_MARKS } from '../SeverityPill';
+import { SEVERITY_STYLES } from '../SeverityPill';
 import AppText from '../ui/AppText';
 import RoundGlyph from '../ui/RoundGlyph';
 
 const LevelDisc: React.FC<{ level: number }> = ({ level }) => {
   const { t } = useTranslation();
-  const { tone } = SEVERITY_MARKS[bandOf(level)];
+  const { tone } = SEVERITY_STYLES[bandOf(level)];
 
   return (
     <View accessible role="img" aria-label={t('alerts.level.exact', { level })}>

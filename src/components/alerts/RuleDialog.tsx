@@ -1,6 +1,6 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { parseRuleId } from '../../rules/alertFilters';
+import { parseRuleId } from '../../rules/alerts';
 import Dialog from '../ui/Dialog';
 import TextField from '../ui/TextField';
 

@@ -2,17 +2,17 @@ import type { FlashListRef } from '@shopify/flash-list';
 import React, { useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { HostList } from '../../hooks/useHostList';
 import type { HostRef } from '../../types/agent';
-import type { Host, Standing } from '../../types/fleet';
-import LiveList from '../LiveList';
+import type { AttentionGroup, Host } from '../../types/fleet';
+import QueryList from '../query/QueryList';
 import SectionHeading from '../ui/SectionHeading';
-import FleetCaveats from './FleetCaveats';
 import FleetProgress from './FleetProgress';
+import FleetWarnings from './FleetWarnings';
 import HostRow from './HostRow';
 import NoHosts from './NoHosts';
+import type { HostList } from './useHostList';
 
-type Row = Host | Standing;
+type Row = Host | AttentionGroup;
 
 interface FleetListProps {
   list: HostList;
@@ -34,18 +34,18 @@ const FleetList: React.FC<FleetListProps> = ({
   onClear,
 }) => {
   const { t } = useTranslation();
-  const { live, fleet, rows, view, touch } = list;
+  const { result, fleet, rows, view, touch } = list;
   const scroller = useRef<FlashListRef<Row>>(null);
 
   useLayoutEffect(() => {
     scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }, [view]);
 
-  // When rows change, FlashList holds the key of the top visible one still. These keys keep it from
-  // following a host away from the top of the list, to another heading, or into another view.
+  // FlashList keeps the top visible row in place by its key. Including the heading and the view in the key
+  // stops it from scrolling after a host that moves.
   const keyOf = useCallback(
     (row: Row, place: number) => {
-      const own = typeof row === 'string' ? row : row.standing + row.agent.id;
+      const own = typeof row === 'string' ? row : row.attention + row.agent.id;
       return place === 0 ? view : own + view;
     },
     [view],
@@ -54,7 +54,7 @@ const FleetList: React.FC<FleetListProps> = ({
   const renderRow = useCallback(
     ({ item }: { item: Row }) =>
       typeof item === 'string' ? (
-        <SectionHeading title={t(`hosts.standing.${item}`)} />
+        <SectionHeading title={t(`hosts.attention.${item}`)} />
       ) : (
         <HostRow
           host={item}
@@ -67,31 +67,31 @@ const FleetList: React.FC<FleetListProps> = ({
 
   return (
     <View style={styles.list} {...touch}>
-      <LiveList<Row>
+      <QueryList<Row>
         ref={scroller}
         testID="host-list"
-        live={
+        result={
           fleet
-            ? { ...live, data: rows, failure: undefined }
-            : { ...live, data: undefined }
+            ? { ...result, data: rows, failure: undefined }
+            : { ...result, data: undefined }
         }
         empty={{ title: t('common.loading') }}
         header={
           <>
-            {fleet && <FleetCaveats fleet={fleet} live={live} />}
+            {fleet && <FleetWarnings fleet={fleet} result={result} />}
             {header}
           </>
         }
         {...(fleet && {
           ListEmptyComponent: (
-            <NoHosts fleet={fleet} live={live} onClear={onClear} />
+            <NoHosts fleet={fleet} result={result} onClear={onClear} />
           ),
         })}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
       />
-      {fleet?.next && !live.failure && (
+      {fleet?.next && !result.failure && (
         <FleetProgress read={fleet.next.read} total={fleet.total} />
       )}
     </View>

@@ -3,18 +3,18 @@ import type { TFunction } from 'i18next';
 import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { formatAge } from '../../localization/formatAge';
-import { silenceOf } from '../../rules/hostStanding';
-import { systemLabel } from '../../rules/hostSystem';
+import { formatAge } from '../../localization/format';
+import { silenceOf } from '../../rules/hosts/status';
+import { systemLabel } from '../../rules/hosts/system';
 import type { Tone } from '../../styles/palettes';
 import type { Agent, HostRef } from '../../types/agent';
 import type { Host } from '../../types/fleet';
-import { dotted } from '../../utils/format';
-import AgentStatusPill from '../AgentStatusPill';
+import { joinFacts } from '../../utils/format';
 import AppText from '../ui/AppText';
 import type { GlyphName } from '../ui/Glyph';
 import ListRow from '../ui/ListRow';
 import RoundGlyph from '../ui/RoundGlyph';
+import AgentStatusPill from './AgentStatusPill';
 
 const PLATFORM_GLYPHS = new Map<string | undefined, GlyphName>([
   ['windows', 'microsoft-windows'],
@@ -32,11 +32,11 @@ const glyphOf = ({ osPlatform, osName }: Agent): GlyphName =>
   PLATFORM_GLYPHS.get(osPlatform) ??
   (/linux|suse|sles/i.test(osName ?? '') ? 'linux' : 'server');
 
-function lastSeen(t: TFunction, { agent, standing }: Host): string {
+function lastSeen(t: TFunction, { agent, attention }: Host): string {
   const silence = silenceOf(agent);
   if (silence === undefined) {
     return t(
-      standing === 'never_connected'
+      attention === 'never_connected'
         ? 'hosts.row.neverSeen'
         : 'hosts.row.seenUnknown',
     );
@@ -44,16 +44,16 @@ function lastSeen(t: TFunction, { agent, standing }: Host): string {
   if (silence < millisecondsInMinute) {
     return t('hosts.row.justSeen');
   }
-  return t(standing === 'quiet' ? 'hosts.row.quiet' : 'hosts.row.lastSeen', {
+  return t(attention === 'quiet' ? 'hosts.row.quiet' : 'hosts.row.lastSeen', {
     age: formatAge(t, silence),
   });
 }
 
-function toneOf({ agent, standing }: Host): Tone {
-  if (standing === 'dropped' && agent.reason !== 'stopped') {
+function toneOf({ agent, attention }: Host): Tone {
+  if (attention === 'dropped' && agent.reason !== 'stopped') {
     return 'danger';
   }
-  return standing === 'quiet' ? 'caution' : 'muted';
+  return attention === 'quiet' ? 'caution' : 'muted';
 }
 
 /** On a narrower screen the name needs the whole line that the badge leaves. */
@@ -80,7 +80,7 @@ const HostRow: React.FC<HostRowProps> = ({ host, selected, onPick }) => {
       titleLines={3}
       tag={cramped ? undefined : id}
       badge={<AgentStatusPill status={status} />}
-      detail={dotted(
+      detail={joinFacts(
         cramped && id,
         ip ?? t('hosts.row.noAddress'),
         systemLabel(host.agent),
@@ -89,7 +89,7 @@ const HostRow: React.FC<HostRowProps> = ({ host, selected, onPick }) => {
       )}
     >
       <AppText kind="detail" tone={toneOf(host)}>
-        {dotted(lastSeen(t, host), reason && t(`hosts.reason.${reason}`))}
+        {joinFacts(lastSeen(t, host), reason && t(`hosts.reason.${reason}`))}
       </AppText>
     </ListRow>
   );

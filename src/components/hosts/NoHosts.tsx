@@ -1,20 +1,20 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Live } from '../../hooks/useLive';
+import type { QueryResult } from '../../hooks/query/useScreenQuery';
 import type { Fleet } from '../../types/fleet';
 import StatePanel from '../ui/StatePanel';
 
 interface NoHostsProps {
   fleet: Fleet;
-  live: Live<Fleet>;
+  result: QueryResult<Fleet>;
   onClear(): void;
 }
 
 /** Why there are no rows. Only a whole fleet can be said to have no match. */
-const NoHosts: React.FC<NoHostsProps> = ({ fleet, live, onClear }) => {
+const NoHosts: React.FC<NoHostsProps> = ({ fleet, result, onClear }) => {
   const { t } = useTranslation();
 
-  if (fleet.next && !live.failure) {
+  if (fleet.next && !result.failure) {
     return <StatePanel title={t('hosts.stillLooking')} />;
   }
   if (fleet.hosts.length === 0) {

@@ -1,6 +1,6 @@
 import React from 'react';
-import { alertFacts, unreadAlertFacts } from '../../rules/inboxFacts';
-import { useStandingQuery } from '../../store/inboxApi';
+import { alertFacts, unreadAlertFacts } from '../../rules/inbox/facts';
+import { useReviewStatusQuery } from '../../store/inboxApi';
 import type { Alert, AlertRef } from '../../types/alert';
 import AppText from '../ui/AppText';
 import ReviewActions from './ReviewActions';
@@ -16,7 +16,7 @@ const AlertReviewActions: React.FC<AlertReviewActionsProps> = ({
   alertRef,
   alert,
 }) => {
-  const { currentData: kept } = useStandingQuery({
+  const { currentData: kept } = useReviewStatusQuery({
     kind: 'alert',
     refKey: alertRef.docId,
   });

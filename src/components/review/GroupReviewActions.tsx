@@ -1,5 +1,5 @@
 import React from 'react';
-import { groupFacts } from '../../rules/inboxFacts';
+import { groupFacts } from '../../rules/inbox/facts';
 import type { PackageGroup, PackageKey } from '../../types/vulnerability';
 import ReviewActions from './ReviewActions';
 

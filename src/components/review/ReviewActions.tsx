@@ -1,32 +1,32 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMove } from '../../hooks/useMove';
+import { useSetReviewState } from '../../hooks/ui/useSetReviewState';
 import { queryFailure } from '../../store/fromWorkflow';
-import { useStandingQuery } from '../../store/inboxApi';
+import { useReviewStatusQuery } from '../../store/inboxApi';
 import { TOUCH_TARGET } from '../../styles/tokens';
 import type { InboxFacts, InboxState } from '../../types/inbox';
-import FailureNotice from '../FailureNotice';
+import FailureNotice from '../query/FailureNotice';
 import Button from '../ui/Button';
 import ButtonRow from '../ui/ButtonRow';
-import StandingPill from './StandingPill';
+import ReviewStatusPill from './ReviewStatusPill';
 
 interface ReviewActionsProps {
   factsAt(now: number): InboxFacts;
   cvesShown?: number;
 }
 
-/** Where an alert or a group stands in the Inbox, and the ways to change that. */
+/** The Inbox status of an alert or a package, and the buttons that change it. */
 const ReviewActions: React.FC<ReviewActionsProps> = ({
   factsAt,
   cvesShown,
 }) => {
   const { t } = useTranslation();
-  const move = useMove();
+  const move = useSetReviewState();
   const { kind, refKey } = factsAt(0);
-  const query = useStandingQuery({ kind, refKey });
-  const standing = query.currentData;
-  const moveTo = (state: InboxState) => () =>
+  const query = useReviewStatusQuery({ kind, refKey });
+  const reviewStatus = query.currentData;
+  const setReviewState = (state: InboxState) => () =>
     move(factsAt(Date.now()), state, cvesShown);
 
   if (query.error) {
@@ -37,30 +37,30 @@ const ReviewActions: React.FC<ReviewActionsProps> = ({
       />
     );
   }
-  if (standing === undefined) {
+  if (reviewStatus === undefined) {
     return <View style={styles.reserved} />;
   }
   return (
     <ButtonRow>
-      {standing ? (
-        <View style={styles.standing}>
-          <StandingPill {...standing} />
+      {reviewStatus ? (
+        <View style={styles.reviewStatus}>
+          <ReviewStatusPill {...reviewStatus} />
         </View>
       ) : (
         <Button
           label={t('inbox.add')}
-          onPress={moveTo('open')}
+          onPress={setReviewState('open')}
           style={styles.shared}
         />
       )}
-      {standing?.state === 'reviewed' ? (
-        <Button label={t('inbox.unmark')} onPress={moveTo('open')} />
+      {reviewStatus?.state === 'reviewed' ? (
+        <Button label={t('inbox.unmark')} onPress={setReviewState('open')} />
       ) : (
         <Button
           look="filled"
           label={t(kind === 'alert' ? 'inbox.mark' : 'inbox.markGroup')}
-          onPress={moveTo('reviewed')}
-          style={!standing && styles.shared}
+          onPress={setReviewState('reviewed')}
+          style={!reviewStatus && styles.shared}
         />
       )}
     </ButtonRow>
@@ -69,7 +69,7 @@ const ReviewActions: React.FC<ReviewActionsProps> = ({
 
 const styles = StyleSheet.create({
   reserved: { height: TOUCH_TARGET },
-  standing: { flexGrow: 1, alignItems: 'flex-start' },
+  reviewStatus: { flexGrow: 1, alignItems: 'flex-start' },
   shared: { flexGrow: 1 },
 });
 

@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePaletteStyles } from '../../contexts/PaletteContext';
-import { useCopy } from '../../hooks/useCopy';
+import { useCopy } from '../../hooks/ui/useCopy';
 import type { Palette } from '../../styles/palettes';
 import { GUTTER, HAIRLINE, space, TOUCH_TARGET } from '../../styles/tokens';
 import AppText from './AppText';

@@ -5,7 +5,7 @@ import Tappable from './Tappable';
 
 interface ListRowProps extends RowBodyProps {
   onPress(): void;
-  /** Marks the row whose detail stands beside the list. */
+  /** Highlights the row whose detail is open beside the list. */
   selected?: boolean;
   testID?: string;
 }

@@ -51,7 +51,7 @@ const MessagePage: React.FC<MessagePageProps> = ({
   );
 };
 
-// The least heights keep the title still while the words and buttons under it change.
+// Minimum heights keep the title in place when the text and buttons under it change.
 const styles = StyleSheet.create({
   column: {
     flexGrow: 1,

@@ -6,10 +6,10 @@ import ActionButtons from './ActionButtons';
 import AppText from './AppText';
 import type { Action } from './Button';
 import Glyph from './Glyph';
-import type { Mark } from './Pill';
+import type { StatusStyle } from './Pill';
 import Tappable from './Tappable';
 
-interface NoticeProps extends Mark {
+interface NoticeProps extends StatusStyle {
   title: string;
   body?: string;
   /** Buttons under the text. Not for use together with `onPress`. */

@@ -7,12 +7,12 @@ import AppText from './AppText';
 import Glyph, { type GlyphName } from './Glyph';
 
 /** How a status looks. It always has a word as well. */
-export interface Mark {
+export interface StatusStyle {
   tone: Tone;
   glyph: GlyphName;
 }
 
-const Pill: React.FC<Mark & { label: string; testID?: string }> = ({
+const Pill: React.FC<StatusStyle & { label: string; testID?: string }> = ({
   tone,
   glyph,
   label,

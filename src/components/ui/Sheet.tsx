@@ -1,7 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useWide } from '../../hooks/useWide';
+import { useWide } from '../../hooks/ui/useWide';
 import { GUTTER, space } from '../../styles/tokens';
 import AppText from './AppText';
 import Divider from './Divider';

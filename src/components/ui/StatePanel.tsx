@@ -18,7 +18,7 @@ export interface StatePanelProps {
   actions?: Action[];
 }
 
-/** Stands where content would: loading, empty or failed. */
+/** A placeholder for content that is loading, empty or failed. */
 const StatePanel: React.FC<StatePanelProps> = ({
   glyph,
   tone,

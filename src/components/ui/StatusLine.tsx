@@ -3,21 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../styles/tokens';
 import AppText from './AppText';
 import Glyph from './Glyph';
-import type { Mark } from './Pill';
+import type { StatusStyle } from './Pill';
 import Spinner from './Spinner';
 
-export const STATUS_MARKS = {
+export const STATUS_STYLES = {
   good: { tone: 'good', glyph: 'check-circle' },
   harmless: { tone: 'caution', glyph: 'check-circle' },
   doubtful: { tone: 'caution', glyph: 'alert' },
   bad: { tone: 'danger', glyph: 'close-circle' },
   unknown: { tone: 'muted', glyph: 'help-circle-outline' },
   notYet: { tone: 'muted', glyph: 'circle-outline' },
-} as const satisfies Record<string, Mark>;
+} as const satisfies Record<string, StatusStyle>;
 
 interface StatusLineProps {
   /** Without one, a spinner shows. */
-  mark?: Mark;
+  mark?: StatusStyle;
   title: string;
   /** One line of a checklist, rather than a verdict: lighter, with no room kept for details. */
   minor?: boolean;
@@ -25,7 +25,7 @@ interface StatusLineProps {
   children?: React.ReactNode;
 }
 
-/** A line in a card that says how something stands. */
+/** A status line in a card: an icon, a title and optional details. */
 const StatusLine: React.FC<StatusLineProps> = ({
   mark,
   title,
@@ -44,7 +44,7 @@ const StatusLine: React.FC<StatusLineProps> = ({
       <AppText
         weight={minor ? undefined : 'bold'}
         tone={
-          mark?.tone === 'danger' || mark === STATUS_MARKS.notYet
+          mark?.tone === 'danger' || mark === STATUS_STYLES.notYet
             ? mark.tone
             : 'ink'
         }

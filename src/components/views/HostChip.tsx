@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { hostLabel } from '../../localization/describeView';
 import type { HostChoice } from '../../types/savedView';
-import HostPicker from '../HostPicker';
+import HostPicker from '../hosts/HostPicker';
 import FilterChip from './FilterChip';
 
 interface HostChipProps {

@@ -1,11 +1,11 @@
 import React from 'react';
 import { queryFailure } from '../../store/fromWorkflow';
 import { useSavedViewsQuery } from '../../store/savedViewsApi';
-import FailureNotice from '../FailureNotice';
+import FailureNotice from '../query/FailureNotice';
 import AppText from '../ui/AppText';
 import Spinner from '../ui/Spinner';
 
-/** Stands where saved views would. It says that there are none only once that is known. */
+/** The placeholder for an empty list of saved views. It shows a spinner until they have been read. */
 const NoSavedViews: React.FC<{ advice: string }> = ({ advice }) => {
   const { data, error, refetch } = useSavedViewsQuery();
 

@@ -1,7 +1,6 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnack } from '../../contexts/SnackContext';
-import type { ListControl } from '../../hooks/useListView';
 import { describeView } from '../../localization/describeView';
 import { saveView } from '../../services/workflows/savedViews';
 import type { ViewScreen } from '../../types/savedView';
@@ -11,6 +10,7 @@ import OptionRow from '../ui/OptionRow';
 import Sheet from '../ui/Sheet';
 import TextField from '../ui/TextField';
 import NoSavedViews from './NoSavedViews';
+import type { ListControl } from './useListView';
 import { useViewName } from './useViewName';
 
 /** Opens a list's saved views, where the present one can be saved too. */

@@ -2,20 +2,20 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import React, { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ListControl } from '../../hooks/useListView';
-import type { Paged } from '../../hooks/usePaged';
+import type { PagedResult } from '../../hooks/query/usePagedQuery';
 import { GUTTER, space } from '../../styles/tokens';
 import type { ViewScreen } from '../../types/savedView';
-import { excerpt } from '../../utils/excerpt';
-import { dotted, formatMoment } from '../../utils/format';
-import LiveList from '../LiveList';
-import RefreshButton from '../RefreshButton';
+import { formatMoment, joinFacts } from '../../utils/format';
+import { excerpt } from '../../utils/text';
+import QueryList from '../query/QueryList';
+import RefreshButton from '../query/RefreshButton';
 import AppText from '../ui/AppText';
 import Page from '../ui/Page';
 import type { StatePanelProps } from '../ui/StatePanel';
 import SavedViewsButton from './SavedViewsButton';
+import type { ListControl } from './useListView';
 
-/** Where a list stands: on a screen of its own, or inside another. */
+/** Whether a list has its own screen or is part of another. */
 export interface Placement {
   /** Gives the list its own title bar. */
   title?: string;
@@ -35,7 +35,7 @@ interface ViewListProps<Screen extends ViewScreen, Item>
   extends Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor'> {
   placement: Placement;
   control: ListControl<Screen>;
-  rows: Paged<Item>;
+  rows: PagedResult<Item>;
   /** How many rows there are, in words. */
   count?: string;
   empty: StatePanelProps;
@@ -46,7 +46,7 @@ interface ViewListProps<Screen extends ViewScreen, Item>
 
 const LONGEST_NAME_SHOWN = 20;
 
-/** Holding the rows still would put those that a refresh adds out of sight, above them. */
+/** With scroll anchoring on, rows that a refresh adds would appear above the visible area. */
 const NOT_HELD = { disabled: true };
 
 /** A list that has saved views. Its count and buttons go in the title bar, if it has one. */
@@ -69,7 +69,7 @@ function ViewList<Screen extends ViewScreen, Item>({
   }, [title]);
   useEffect(showStart, [showStart, control.revision]);
 
-  const live = {
+  const result = {
     ...rows,
     refresh() {
       showStart();
@@ -77,7 +77,7 @@ function ViewList<Screen extends ViewScreen, Item>({
       onRefresh?.();
     },
   };
-  const summary = dotted(
+  const summary = joinFacts(
     control.current && excerpt(control.current.name, LONGEST_NAME_SHOWN),
     count ?? (rows.fetching && t('common.loading')),
     rows.fetchedAt !== undefined &&
@@ -87,14 +87,14 @@ function ViewList<Screen extends ViewScreen, Item>({
     <>
       <SavedViewsButton control={control} />
       {sortButton}
-      <RefreshButton live={live} />
+      <RefreshButton result={result} />
     </>
   );
   const list = (
-    <LiveList
+    <QueryList
       {...listProps}
       ref={scroller}
-      live={live}
+      result={result}
       maintainVisibleContentPosition={NOT_HELD}
       header={
         <>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWorkflow } from '../../hooks/useWorkflow';
+import { useWorkflow } from '../../hooks/ui/useWorkflow';
 import { LONGEST_VIEW_NAME } from '../../rules/savedViews';
 import type { Runtime } from '../../services/workflows/runtime';
 import type { Naming } from '../../services/workflows/savedViews';

@@ -1,6 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpen } from '../../hooks/useOpen';
+import { useOpen } from '../../hooks/ui/useOpen';
 import type { AffectedHost } from '../../types/vulnerability';
 import Glyph from '../ui/Glyph';
 import ListRow from '../ui/ListRow';

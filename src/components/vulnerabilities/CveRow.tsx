@@ -1,9 +1,9 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpen } from '../../hooks/useOpen';
-import { formatScore } from '../../localization/formatScore';
+import { useOpen } from '../../hooks/ui/useOpen';
+import { formatScore } from '../../localization/format';
 import type { Cve, CveGroup } from '../../types/vulnerability';
-import { dotted } from '../../utils/format';
+import { joinFacts } from '../../utils/format';
 import SeverityPill from '../SeverityPill';
 import ReviewableRow from './ReviewableRow';
 
@@ -23,7 +23,7 @@ const CveRow: React.FC<{ cve: Cve | CveGroup; reviewed?: boolean }> = ({
       detail={formatScore(t, score)}
       counts={
         'packages' in cve
-          ? dotted(
+          ? joinFacts(
               t('vulnerabilities.count.package', {
                 count: cve.packages.length,
               }),

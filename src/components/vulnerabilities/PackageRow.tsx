@@ -1,8 +1,8 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpen } from '../../hooks/useOpen';
+import { useOpen } from '../../hooks/ui/useOpen';
 import type { PackageGroup, PackageKey } from '../../types/vulnerability';
-import { dotted } from '../../utils/format';
+import { joinFacts } from '../../utils/format';
 import SeverityPill from '../SeverityPill';
 import ReviewableRow from './ReviewableRow';
 
@@ -25,7 +25,7 @@ const PackageRow: React.FC<PackageRowProps> = ({ group, tally, reviewed }) => {
       detail={group.version || t('vulnerabilities.noVersion')}
       counts={
         tally &&
-        dotted(
+        joinFacts(
           t('vulnerabilities.count.cve', { count: tally.cveCount }),
           t('vulnerabilities.count.host', { count: tally.hostCount }),
         )

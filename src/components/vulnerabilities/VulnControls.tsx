@@ -1,13 +1,13 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ListControl } from '../../hooks/useListView';
 import { SEVERITIES } from '../../rules/severity';
 import { GUTTER, space } from '../../styles/tokens';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import FilterBar from '../views/FilterBar';
 import HostChip from '../views/HostChip';
+import type { ListControl } from '../views/useListView';
 import OptionChip from './OptionChip';
 
 const MODES = ['package', 'cve'] as const;

@@ -1,8 +1,11 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Live } from '../../hooks/useLive';
-import { usePaged, type Paged } from '../../hooks/usePaged';
-import { useReviewed } from '../../hooks/useReviewed';
+import { useReviewed } from '../../hooks/query/useInbox';
+import {
+  type PagedResult,
+  usePagedQuery,
+} from '../../hooks/query/usePagedQuery';
+import type { QueryResult } from '../../hooks/query/useScreenQuery';
 import { useAffectedHostsInfiniteQuery } from '../../store/vulnerabilitiesApi';
 import type {
   AffectedHost,
@@ -22,9 +25,9 @@ interface VulnDetailProps {
   title: string;
   subject: { key: PackageKey } | { cveId: string };
   /** Its data is null when the subject is no longer reported. */
-  summary: Live<VulnGroup | null>;
+  summary: QueryResult<VulnGroup | null>;
   /** A package's CVEs, or a CVE's packages. */
-  members: Paged<Member>;
+  members: PagedResult<Member>;
   header: React.ReactNode;
 }
 
@@ -40,16 +43,16 @@ const VulnDetail: React.FC<VulnDetailProps> = ({
 }) => {
   const { t } = useTranslation();
   const isReviewed = useReviewed();
-  const hosts = usePaged(useAffectedHostsInfiniteQuery(subject));
+  const hosts = usePagedQuery(useAffectedHostsInfiniteQuery(subject));
   const [tab, setTab] = useState<'members' | 'hosts'>('members');
   const kind = 'key' in subject ? 'group' : 'cve';
   const whole = summary.data;
 
   // Rows wait for the summary, whose counts head them.
-  const rows: Paged<Member> = whole
+  const rows: PagedResult<Member> = whole
     ? { members, hosts }[tab]
     : { ...summary, data: whole === null ? NO_MEMBERS : undefined };
-  const live = {
+  const result = {
     ...rows,
     failure: rows.failure ?? summary.failure,
     fetching: rows.fetching || summary.fetching,
@@ -86,7 +89,7 @@ const VulnDetail: React.FC<VulnDetailProps> = ({
   return (
     <DetailPage
       title={title}
-      live={live}
+      result={result}
       renderItem={rowOf}
       empty={{
         glyph: 'shield-check-outline',

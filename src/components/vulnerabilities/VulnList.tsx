@@ -1,19 +1,17 @@
 import React, { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCatchUp } from '../../hooks/useCatchUp';
-import { useListView, type ListOptions } from '../../hooks/useListView';
-import { useReviewCheck } from '../../hooks/useReviewCheck';
-import { useReviewed } from '../../hooks/useReviewed';
-import { useVulnPages } from '../../hooks/useVulnPages';
-import { packageRefKey } from '../../rules/packageKey';
-import { packagesIn } from '../../rules/reviewedRows';
+import { useCatchUp } from '../../hooks/query/useCatchUp';
+import { useReviewCheck, useReviewed } from '../../hooks/query/useInbox';
+import { packageRefKey, packagesIn } from '../../rules/vulnerabilities';
 import type { VulnGroup } from '../../types/vulnerability';
 import Notice from '../ui/Notice';
 import { emptyPanel } from '../views/emptyPanel';
 import SortButton from '../views/SortButton';
+import { type ListOptions, useListView } from '../views/useListView';
 import ViewList, { type Placement } from '../views/ViewList';
 import CveRow from './CveRow';
 import PackageRow from './PackageRow';
+import { useVulnPages } from './useVulnPages';
 import VulnControls from './VulnControls';
 
 const SORTS = [

@@ -1,9 +1,9 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import FactRow from '../../components/ui/FactRow';
-import { useOpen } from '../../hooks/useOpen';
+import { useOpen } from '../../hooks/ui/useOpen';
 import type { AlertDetail } from '../../types/alert';
-import { dotted, formatExact } from '../../utils/format';
+import { formatExact, joinFacts } from '../../utils/format';
 
 const AlertFacts: React.FC<{ alert: AlertDetail }> = ({ alert }) => {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ const AlertFacts: React.FC<{ alert: AlertDetail }> = ({ alert }) => {
       <FactRow label={t('alerts.detail.time')} value={formatExact(timestamp)} />
       <FactRow
         label={t('alerts.detail.agent')}
-        value={dotted(agentName, agentId)}
+        value={joinFacts(agentName, agentId)}
         onOpen={
           agentId
             ? () => open.detail('Host', { id: agentId, name: agentName })

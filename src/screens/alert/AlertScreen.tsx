@@ -7,12 +7,12 @@ import SeverityPill from '../../components/SeverityPill';
 import AppText from '../../components/ui/AppText';
 import ButtonRow from '../../components/ui/ButtonRow';
 import SectionHeading from '../../components/ui/SectionHeading';
-import { useLive } from '../../hooks/useLive';
-import { eventFields, type EventField } from '../../rules/eventFields';
+import { useScreenQuery } from '../../hooks/query/useScreenQuery';
+import { type EventField, eventFields } from '../../rules/alerts';
 import { bandOf } from '../../rules/severity';
 import { useAlertDetailQuery } from '../../store/alertsApi';
 import type { ScreenProps } from '../../types/routes';
-import { excerpt } from '../../utils/excerpt';
+import { excerpt } from '../../utils/text';
 import AlertFacts from './AlertFacts';
 import EventFieldRow from './EventFieldRow';
 
@@ -23,10 +23,10 @@ const rowOf = ({ item }: { item: EventField }) => <EventFieldRow {...item} />;
 const AlertScreen: React.FC<ScreenProps<'Alert'>> = ({ route }) => {
   const { t } = useTranslation();
   // An alert never changes once it is written.
-  const live = useLive(useAlertDetailQuery(route.params), {
+  const result = useScreenQuery(useAlertDetailQuery(route.params), {
     staleAfterMs: Infinity,
   });
-  const alert = live.data;
+  const alert = result.data;
   const fields = useMemo(
     () => (alert === undefined ? undefined : eventFields(alert?.full ?? {})),
     [alert],
@@ -35,7 +35,7 @@ const AlertScreen: React.FC<ScreenProps<'Alert'>> = ({ route }) => {
   return (
     <DetailPage
       title={t('alerts.detail.title')}
-      live={{ ...live, data: fields }}
+      result={{ ...result, data: fields }}
       renderItem={rowOf}
       empty={{
         glyph: 'archive-clock-outline',
@@ -57,7 +57,7 @@ const AlertScreen: React.FC<ScreenProps<'Alert'>> = ({ route }) => {
               </ButtonRow>
             </DetailBlock>
           )}
-          {(fields || live.failure) && (
+          {(fields || result.failure) && (
             <DetailBlock>
               <AlertReviewActions
                 alertRef={route.params}

@@ -5,10 +5,10 @@ import AppText from '../../components/ui/AppText';
 import Divider from '../../components/ui/Divider';
 import Glyph from '../../components/ui/Glyph';
 import Tappable from '../../components/ui/Tappable';
-import { useCopy } from '../../hooks/useCopy';
-import type { EventField } from '../../rules/eventFields';
+import { useCopy } from '../../hooks/ui/useCopy';
+import type { EventField } from '../../rules/alerts';
 import { GUTTER, space } from '../../styles/tokens';
-import { excerpt } from '../../utils/excerpt';
+import { excerpt } from '../../utils/text';
 
 const LONGEST_PATH = 200;
 const LONGEST_VALUE = 1000;

@@ -1,7 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import AlertList from '../../components/alerts/AlertList';
-import { usePreset } from '../../hooks/usePreset';
+import { usePreset } from '../../hooks/ui/usePreset';
 import type { ScreenProps } from '../../types/routes';
 
 const AlertsScreen: React.FC<ScreenProps<'Alerts'>> = ({ route }) => {

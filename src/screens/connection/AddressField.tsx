@@ -9,8 +9,8 @@ import {
   sameOrigin,
   USUAL_PORT,
   withUsualPort,
-} from '../../rules/address';
-import type { SavedEndpoint } from '../../services/workflows/loadSetup';
+} from '../../rules/connection/address';
+import type { SavedEndpoint } from '../../services/workflows/connection/load';
 import type { EndpointName } from '../../types/transport';
 import type { Draft } from './draft';
 import DraftField from './DraftField';

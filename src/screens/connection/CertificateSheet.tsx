@@ -7,10 +7,13 @@ import ButtonRow from '../../components/ui/ButtonRow';
 import Card from '../../components/ui/Card';
 import FactRow from '../../components/ui/FactRow';
 import Sheet from '../../components/ui/Sheet';
-import { useCopy } from '../../hooks/useCopy';
-import { describeDoubts } from '../../localization/describeFailure';
-import { addressOf } from '../../rules/address';
-import { fingerprintCommand, formatFingerprint } from '../../rules/certificate';
+import { useCopy } from '../../hooks/ui/useCopy';
+import { describeCertificateProblems } from '../../localization/describeFailure';
+import { addressOf } from '../../rules/connection/address';
+import {
+  fingerprintCommand,
+  formatFingerprint,
+} from '../../rules/connection/certificate';
 import { space } from '../../styles/tokens';
 import type { EndpointSettings } from '../../types/connection';
 import type { Certificate } from '../../types/transport';
@@ -88,7 +91,7 @@ const CertificateSheet: React.FC<CertificateSheetProps> = ({
         <AppText>
           {changed
             ? t('connection.certificate.changed')
-            : describeDoubts(t, host, certificate)}
+            : describeCertificateProblems(t, host, certificate)}
         </AppText>
         <Fingerprint
           title={t(

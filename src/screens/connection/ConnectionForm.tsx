@@ -6,12 +6,12 @@ import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
 import Dialog from '../../components/ui/Dialog';
-import { useCopy } from '../../hooks/useCopy';
-import { useWhen } from '../../hooks/useWhen';
-import { useWorkflow } from '../../hooks/useWorkflow';
-import { blockingSave } from '../../rules/saving';
-import { saveConnection } from '../../services/workflows/saveConnection';
-import { ENDPOINTS } from '../../utils/connection';
+import { useCopy } from '../../hooks/ui/useCopy';
+import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
+import { useWorkflow } from '../../hooks/ui/useWorkflow';
+import { ENDPOINTS } from '../../rules/connection/endpoint';
+import { blockingSave } from '../../rules/connection/saving';
+import { saveConnection } from '../../services/workflows/connection/save';
 import { diagnostics } from './diagnostics';
 import DiscardGuard from './DiscardGuard';
 import type { Saved } from './draft';
@@ -21,7 +21,7 @@ import IndexerSkip from './IndexerSkip';
 import SetupReason from './SetupReason';
 import TestSteps from './TestSteps';
 import { useConnectionForm } from './useConnectionForm';
-import { useReveal } from './useReveal';
+import { useScrollToResults } from './useScrollToResults';
 
 interface ConnectionFormProps {
   saved: Saved;
@@ -43,14 +43,14 @@ const ConnectionForm: React.FC<ConnectionFormProps> = ({
     addIndexer,
   );
   const [stage, setStage] = useState<'editing' | 'saving' | 'saved'>('editing');
-  useWhen(stage === 'saved', () => onSaved?.());
+  useOnBecomeTrue(stage === 'saved', () => onSaved?.());
 
   const tested = tests.whose(() => true).length > 0;
   const testing = tests.whose(({ running }) => running).length > 0;
   const [blocker] = blockingSave(setup, saved, tests.passed);
   const { isDirty } = form.formState;
 
-  const reveal = useReveal(tests.reports, addIndexer);
+  const reveal = useScrollToResults(tests.reports, addIndexer);
 
   async function save() {
     setStage('saving');

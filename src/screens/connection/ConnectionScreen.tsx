@@ -1,12 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import FailurePanel from '../../components/FailurePanel';
+import FailurePanel from '../../components/query/FailurePanel';
 import Page from '../../components/ui/Page';
 import { useSnack } from '../../contexts/SnackContext';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useWhen } from '../../hooks/useWhen';
-import { loadSetup } from '../../services/workflows/loadSetup';
+import { useRuntime } from '../../hooks/query/useApp';
+import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
+import { loadConnection } from '../../services/workflows/connection/load';
 import type { Failure } from '../../types/failure';
 import type { RootParams } from '../../types/routes';
 import { failureOf } from '../../utils/failure';
@@ -24,8 +24,8 @@ const ConnectionScreen: React.FC<
 
   // Read here and not through the store, because it holds secrets.
   const [loaded, setLoaded] = useState<{ saved?: Saved; failure?: Failure }>();
-  useWhen(!loaded, () =>
-    loadSetup(runtime).then(
+  useOnBecomeTrue(!loaded, () =>
+    loadConnection(runtime).then(
       saved => setLoaded({ saved }),
       error => setLoaded({ failure: failureOf(error) }),
     ),

@@ -1,14 +1,14 @@
 import React from 'react';
 import {
+  type FieldPathByValue,
   useController,
   useFormContext,
-  type FieldPathByValue,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import TextField, { type TextFieldProps } from '../../components/ui/TextField';
-import type { AddressProblem } from '../../rules/address';
-import type { CredentialProblem } from '../../rules/credentials';
-import type { HeaderProblem } from '../../rules/extraHeaders';
+import type { AddressProblem } from '../../rules/connection/address';
+import type { CredentialProblem } from '../../rules/connection/credentials';
+import type { HeaderProblem } from '../../rules/connection/extraHeaders';
 import type { Draft } from './draft';
 
 type TextPath = FieldPathByValue<Draft, string>;

@@ -3,12 +3,15 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ToggleRow from '../../components/ui/ToggleRow';
-import { addressOf, sameOrigin } from '../../rules/address';
-import { passwordProblem, usernameProblem } from '../../rules/credentials';
-import type { SavedEndpoint } from '../../services/workflows/loadSetup';
+import { addressOf, sameOrigin } from '../../rules/connection/address';
+import {
+  passwordProblem,
+  usernameProblem,
+} from '../../rules/connection/credentials';
+import type { SavedEndpoint } from '../../services/workflows/connection/load';
 import type { EndpointName } from '../../types/transport';
 import AddressField from './AddressField';
-import { keptPassword, type Draft } from './draft';
+import { type Draft, keptPassword } from './draft';
 import DraftField from './DraftField';
 import HeaderFields from './HeaderFields';
 import PinRows from './PinRows';

@@ -7,12 +7,12 @@ import Button from '../../components/ui/Button';
 import ButtonRow from '../../components/ui/ButtonRow';
 import Glyph from '../../components/ui/Glyph';
 import Tappable from '../../components/ui/Tappable';
-import { useWhen } from '../../hooks/useWhen';
+import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
 import {
   headerNameProblem,
   headerValueProblem,
   MAX_EXTRA_HEADERS,
-} from '../../rules/extraHeaders';
+} from '../../rules/connection/extraHeaders';
 import { space } from '../../styles/tokens';
 import type { EndpointName } from '../../types/transport';
 import type { Draft } from './draft';
@@ -28,7 +28,9 @@ const HeaderFields: React.FC<{ name: EndpointName }> = ({ name }) => {
   });
   const { errors } = useFormState({ control, name: `${name}.headers` });
   const [open, setOpen] = useState(false);
-  useWhen(!open && errors[name]?.headers !== undefined, () => setOpen(true));
+  useOnBecomeTrue(!open && errors[name]?.headers !== undefined, () =>
+    setOpen(true),
+  );
 
   return (
     <>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Glyph from '../../components/ui/Glyph';
-import { shortFingerprint } from '../../rules/certificate';
+import { shortFingerprint } from '../../rules/connection/certificate';
 import { space } from '../../styles/tokens';
 
 /** The certificates that the user has trusted for an endpoint. */

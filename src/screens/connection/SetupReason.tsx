@@ -1,8 +1,8 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/ui/Notice';
-import { useStoreState } from '../../hooks/useStoreState';
-import { isComplete } from '../../services/workflows/loadSetup';
+import { useStoreState } from '../../hooks/query/useApp';
+import { isComplete } from '../../services/workflows/connection/load';
 import type { Saved } from './draft';
 
 /** Says why the app opened setup by itself, when it did. */

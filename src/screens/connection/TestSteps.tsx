@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import Button, { type Action } from '../../components/ui/Button';
 import Divider from '../../components/ui/Divider';
 import Notice from '../../components/ui/Notice';
-import StatusLine, { STATUS_MARKS } from '../../components/ui/StatusLine';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useRuntime } from '../../hooks/useRuntime';
+import StatusLine, { STATUS_STYLES } from '../../components/ui/StatusLine';
+import { useRuntime } from '../../hooks/query/useApp';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { describeFailure } from '../../localization/describeFailure';
-import { isVerified } from '../../rules/trust';
+import { isVerified } from '../../rules/connection/endpoint';
 import { space } from '../../styles/tokens';
 import type { EndpointSettings } from '../../types/connection';
 import type { TestReport } from '../../types/connectionTest';
 import type { EndpointName } from '../../types/transport';
-import { dotted } from '../../utils/format';
+import { joinFacts } from '../../utils/format';
 import CertificateSheet from './CertificateSheet';
-import { describeFinding, describeNote, stepsLeft } from './reportText';
+import { describeNote, describePassedStep, stepsLeft } from './reportText';
 
 interface TestStepsProps {
   name: EndpointName;
@@ -34,7 +34,7 @@ const TestSteps: React.FC<TestStepsProps> = ({
   const { t } = useTranslation();
   const { device } = useRuntime();
   const [reviewing, setReviewing] = useState(false);
-  const { findings, failure, notes, running } = report;
+  const { passedSteps, failure, notes, running } = report;
   const words = failure && describeFailure(t, failure);
   const certificate =
     failure && 'certificate' in failure ? failure.certificate : undefined;
@@ -42,7 +42,7 @@ const TestSteps: React.FC<TestStepsProps> = ({
   useAnnouncement(
     running
       ? undefined
-      : dotted(
+      : joinFacts(
           t(`connection.${name}.title`),
           words?.title ?? t('connection.ok'),
         ),
@@ -55,21 +55,22 @@ const TestSteps: React.FC<TestStepsProps> = ({
   return (
     <View testID={`${name}-test`} aria-live="polite" style={styles.steps}>
       <Divider />
-      {findings.map(finding => (
+      {passedSteps.map(passedStep => (
         <StatusLine
-          key={finding.step}
+          key={passedStep.step}
           minor
           mark={
-            finding.step === 'certificate' && !isVerified(finding.protection)
-              ? STATUS_MARKS.doubtful
-              : STATUS_MARKS.good
+            passedStep.step === 'certificate' &&
+            !isVerified(passedStep.protection)
+              ? STATUS_STYLES.doubtful
+              : STATUS_STYLES.good
           }
-          title={describeFinding(t, name, finding)}
+          title={describePassedStep(t, name, passedStep)}
         />
       ))}
       {words && (
         <StatusLine
-          mark={STATUS_MARKS.bad}
+          mark={STATUS_STYLES.bad}
           title={words.title}
           details={[words.body]}
         >
@@ -89,12 +90,12 @@ const TestSteps: React.FC<TestStepsProps> = ({
         <StatusLine
           key={step}
           minor
-          mark={running && place === 0 ? undefined : STATUS_MARKS.notYet}
+          mark={running && place === 0 ? undefined : STATUS_STYLES.notYet}
           title={t(`connection.step.${step}`)}
         />
       ))}
       {!running && !failure && (
-        <Notice {...STATUS_MARKS.good} title={t('connection.ok')} />
+        <Notice {...STATUS_STYLES.good} title={t('connection.ok')} />
       )}
       {notes
         .map(note => describeNote(t, note))

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { version } from '../../../package.json';
 import { describeFailure } from '../../localization/describeFailure';
+import { partsOf } from '../../rules/connection/endpoint';
 import type { Connection } from '../../types/connection';
 import type { TestReport } from '../../types/connectionTest';
-import { partsOf } from '../../utils/connection';
-import { describeFinding, describeNote, stepsLeft } from './reportText';
+import { describeNote, describePassedStep, stepsLeft } from './reportText';
 
 /** The test's steps as text for a colleague. Of the connection it reads only the addresses. */
 export function diagnostics(
@@ -16,9 +16,9 @@ export function diagnostics(
   const sections = partsOf(reports).map(([name, report]) =>
     [
       `${t(`connection.${name}.title`)}: ${connection[name]?.url}`,
-      ...report.findings.map(finding =>
+      ...report.passedSteps.map(passedStep =>
         t('connection.diagnostics.passed', {
-          text: describeFinding(t, name, finding),
+          text: describePassedStep(t, name, passedStep),
         }),
       ),
       ...(report.failure

@@ -1,14 +1,14 @@
-import { addressOf, sameOrigin } from '../../rules/address';
-import type { SavedEndpoint } from '../../services/workflows/loadSetup';
+import { addressOf, sameOrigin } from '../../rules/connection/address';
+import type { SavedEndpoint } from '../../services/workflows/connection/load';
 import type {
   Connection,
+  ConnectionWithSecrets,
   Endpoint,
   ExtraHeader,
   Login,
-  Setup,
 } from '../../types/connection';
 
-/** Its saved value is `kept` out of the field, and serves while nothing is typed there. */
+/** `kept` is the saved value. It is never shown, and is used while the field is empty. */
 type HeaderDraft = ExtraHeader & { kept?: string };
 
 /** What belongs to one server, and must not follow the address to another. */
@@ -20,7 +20,10 @@ interface ServerOptions {
 /** An endpoint as it stands in the form. */
 export interface EndpointDraft extends Login, ServerOptions {
   url: string;
-  /** Those of the saved server while the address names another, and the other way round. */
+  /**
+   * The options of the server that the address does not name now, so that typing its address again
+   * restores them.
+   */
   aside: ServerOptions;
   /** Each pin stays with the server that it was accepted for, wherever the address goes. */
   pins: { origin: string; sha256: string }[];
@@ -88,7 +91,10 @@ function endpointOf(draft: EndpointDraft, saved?: SavedEndpoint): Endpoint {
 }
 
 /** What the form's values mean. An endpoint may be used only once its fields are valid. */
-export const setupOf = (draft: Draft, saved: Saved): Setup => ({
+export const connectionOf = (
+  draft: Draft,
+  saved: Saved,
+): ConnectionWithSecrets => ({
   manager: endpointOf(draft.manager, saved?.manager),
   indexer: draft.skipIndexer
     ? undefined

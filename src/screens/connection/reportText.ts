@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { describeFailure } from '../../localization/describeFailure';
 import type {
-  Finding,
+  PassedStep,
   TestNote,
   TestReport,
   TestStep,
@@ -24,33 +24,35 @@ const STEPS: Record<EndpointName, TestStep[]> = {
 /** The steps that have neither passed nor failed. */
 export const stepsLeft = (
   name: EndpointName,
-  { findings, failure }: TestReport,
-): TestStep[] => STEPS[name].slice(findings.length + (failure ? 1 : 0));
+  { passedSteps, failure }: TestReport,
+): TestStep[] => STEPS[name].slice(passedSteps.length + (failure ? 1 : 0));
 
-export function describeFinding(
+export function describePassedStep(
   t: TFunction,
   name: EndpointName,
-  finding: Finding,
+  passedStep: PassedStep,
 ): string {
-  switch (finding.step) {
+  switch (passedStep.step) {
     case 'reach':
-      return t('connection.passed.reach', { ms: finding.ms });
+      return t('connection.passed.reach', { ms: passedStep.ms });
     case 'certificate':
-      return t(`connection.protection.${finding.protection}`);
+      return t(`connection.protection.${passedStep.protection}`);
     case 'signIn':
       return t('connection.passed.signIn');
     case 'version':
-      return t('connection.passed.version', { version: finding.version });
+      return t('connection.passed.version', { version: passedStep.version });
     case 'data':
-      return 'hosts' in finding
-        ? t('connection.passed.hosts', { count: finding.hosts })
+      return 'hosts' in passedStep
+        ? t('connection.passed.hosts', { count: passedStep.hosts })
         : t(
             `connection.passed.found.${
-              finding.found.length > 1 ? 'both' : finding.found[0] ?? 'none'
+              passedStep.found.length > 1
+                ? 'both'
+                : passedStep.found[0] ?? 'none'
             }`,
           );
     default:
-      return t(`connection.passed.${finding.step}.${name}`);
+      return t(`connection.passed.${passedStep.step}.${name}`);
   }
 }
 

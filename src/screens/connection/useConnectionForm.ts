@@ -1,18 +1,24 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { useStoreState } from '../../hooks/useStoreState';
-import { useWhen } from '../../hooks/useWhen';
-import { addressOf, sameOrigin } from '../../rules/address';
+import { useStoreState } from '../../hooks/query/useApp';
+import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
+import { addressOf, sameOrigin } from '../../rules/connection/address';
+import { ENDPOINTS, partsOf } from '../../rules/connection/endpoint';
 import type { EndpointName } from '../../types/transport';
-import { ENDPOINTS, partsOf } from '../../utils/connection';
-import { draftOf, pinsFor, setupOf, type Draft, type Saved } from './draft';
+import {
+  connectionOf,
+  type Draft,
+  draftOf,
+  pinsFor,
+  type Saved,
+} from './draft';
 import { useConnectionTest } from './useConnectionTest';
 
 /** The form's values and the way from them to a test: valid fields first, then the http warning. */
 export function useConnectionForm(saved: Saved, addIndexer: boolean) {
   const form = useForm<Draft>({ defaultValues: draftOf(saved, addIndexer) });
-  const setup = setupOf(form.watch(), saved);
+  const setup = connectionOf(form.watch(), saved);
   const tests = useConnectionTest(setup);
   const [warnedOf] = useState(
     () => new Set(partsOf(saved).map(([, { url }]) => addressOf(url)?.origin)),
@@ -24,7 +30,7 @@ export function useConnectionForm(saved: Saved, addIndexer: boolean) {
 
   async function test(names: readonly EndpointName[] = ENDPOINTS) {
     Keyboard.dismiss();
-    const values = setupOf(form.getValues(), saved);
+    const values = connectionOf(form.getValues(), saved);
     const valid: EndpointName[] = [];
     for (const name of names) {
       // An indexer not filled in yet must not pull the user away from the manager's result.
@@ -54,14 +60,14 @@ export function useConnectionForm(saved: Saved, addIndexer: boolean) {
     });
   }
 
-  // Both of these are put right outside the app.
+  // The user fixes both of these failures outside the app, so the test runs again on return.
   const back = useStoreState(
     ({ status }) =>
       status.presence === 'active' &&
       !status.paused &&
       status.network !== 'none',
   );
-  useWhen(back, () => {
+  useOnBecomeTrue(back, () => {
     const waiting = tests.whose(
       ({ failure }) =>
         failure?.kind === 'localNetworkDenied' || failure?.kind === 'offline',

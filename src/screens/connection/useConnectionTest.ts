@@ -1,17 +1,17 @@
 import { useEffect, useState } from 'react';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useWhen } from '../../hooks/useWhen';
-import { changeBetween } from '../../rules/saving';
-import { testConnection } from '../../services/workflows/testConnection';
+import { useRuntime } from '../../hooks/query/useApp';
+import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
+import { partsOf } from '../../rules/connection/endpoint';
+import { changeBetween } from '../../rules/connection/saving';
+import { testConnection } from '../../services/workflows/connection/testConnection';
 import type {
   Connection,
+  ConnectionWithSecrets,
   Endpoint,
   ManagerSession,
-  Setup,
 } from '../../types/connection';
 import type { TestReport } from '../../types/connectionTest';
 import type { EndpointName } from '../../types/transport';
-import { partsOf } from '../../utils/connection';
 
 interface Run {
   tested: Endpoint;
@@ -20,13 +20,13 @@ interface Run {
 }
 
 /** Runs tests, and gives the reports of those that were made with the values now in `setup`. */
-export function useConnectionTest(setup: Setup) {
+export function useConnectionTest(setup: ConnectionWithSecrets) {
   const runtime = useRuntime();
   const [runs, setRuns] = useState<Partial<Connection<Run>>>({});
   const [stops] = useState(() => new Map<EndpointName, AbortController>());
   useEffect(() => () => stops.forEach(stop => stop.abort()), [stops]);
 
-  function start(values: Setup, names: EndpointName[]) {
+  function start(values: ConnectionWithSecrets, names: EndpointName[]) {
     const { run, session } = testConnection(
       runtime,
       values,
@@ -59,7 +59,7 @@ export function useConnectionTest(setup: Setup) {
     }
   }
   // A test must not go on to send a login under values that the user has taken back.
-  useWhen(outdated.length > 0, () =>
+  useOnBecomeTrue(outdated.length > 0, () =>
     outdated.forEach(name => {
       stops.get(name)?.abort();
       setRuns(all => ({ ...all, [name]: undefined }));

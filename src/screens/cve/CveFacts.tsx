@@ -6,10 +6,10 @@ import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import ButtonRow from '../../components/ui/ButtonRow';
 import Pill from '../../components/ui/Pill';
-import { useReviewed } from '../../hooks/useReviewed';
-import { formatScore } from '../../localization/formatScore';
+import { useReviewed } from '../../hooks/query/useInbox';
+import { formatScore } from '../../localization/format';
 import type { CveDetail } from '../../types/vulnerability';
-import { excerpt } from '../../utils/excerpt';
+import { excerpt } from '../../utils/text';
 
 /** A kernel CVE's description can hold a whole stack trace. */
 const OPENING_LENGTH = 400;

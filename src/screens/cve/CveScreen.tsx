@@ -1,13 +1,13 @@
 import React from 'react';
 import VulnDetail from '../../components/vulnerabilities/VulnDetail';
-import { useLive } from '../../hooks/useLive';
+import { useScreenQuery } from '../../hooks/query/useScreenQuery';
 import { useCveDetailQuery } from '../../store/vulnerabilitiesApi';
 import type { ScreenProps } from '../../types/routes';
 import CveFacts from './CveFacts';
 
 const CveScreen: React.FC<ScreenProps<'Cve'>> = ({ route }) => {
   const { cveId } = route.params;
-  const summary = useLive(useCveDetailQuery(cveId));
+  const summary = useScreenQuery(useCveDetailQuery(cveId));
 
   return (
     <VulnDetail

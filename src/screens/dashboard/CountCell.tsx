@@ -6,7 +6,7 @@ import Tappable from '../../components/ui/Tappable';
 import { usePaletteStyles } from '../../contexts/PaletteContext';
 import type { Palette, Tone } from '../../styles/palettes';
 import { corner, space, textStyles } from '../../styles/tokens';
-import { shortCount } from '../../utils/shortCount';
+import { shortCount } from '../../utils/format';
 
 /** From this width, large numbers fit in equal columns. Below it each takes what it needs. */
 const ROOMY_FROM = 384;

@@ -1,7 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import FailureNotice from '../../components/FailureNotice';
+import FailureNotice from '../../components/query/FailureNotice';
 import AppText from '../../components/ui/AppText';
 import { space } from '../../styles/tokens';
 import { formatMoment } from '../../utils/format';
@@ -22,7 +22,7 @@ interface CountTileProps {
 
 /** A card of counts, each of which opens what it counts. */
 const CountTile: React.FC<CountTileProps> = ({
-  tile: { data, failure, untold, oldSince },
+  tile: { data, failure, unexplained, oldSince },
   counts,
   caveat,
   onRetry,
@@ -50,7 +50,7 @@ const CountTile: React.FC<CountTileProps> = ({
       {oldSince !== undefined && (
         <TimeNote text={t('dashboard.old', { time: formatMoment(oldSince) })} />
       )}
-      {untold && <FailureNotice failure={untold} onRetry={onRetry} />}
+      {unexplained && <FailureNotice failure={unexplained} onRetry={onRetry} />}
     </TileCard>
   );
 };

@@ -1,15 +1,15 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import FailureNotice from '../../components/FailureNotice';
-import RefreshButton from '../../components/RefreshButton';
+import FailureNotice from '../../components/query/FailureNotice';
+import RefreshButton from '../../components/query/RefreshButton';
+import { usePullToRefresh } from '../../components/query/usePullToRefresh';
 import Page from '../../components/ui/Page';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
-import { useInboxRefresh } from '../../hooks/useInboxRefresh';
-import { useLive } from '../../hooks/useLive';
-import { usePreferences } from '../../hooks/usePreferences';
+import { useInboxRefresh } from '../../hooks/query/useInbox';
+import { usePreferences } from '../../hooks/query/usePreferences';
+import { useScreenQuery } from '../../hooks/query/useScreenQuery';
+import { dayKeyOf } from '../../rules/time';
 import { useAccessQuery } from '../../store/dashboardApi';
-import { dayKeyOf } from '../../rules/days';
 import { GUTTER, space } from '../../styles/tokens';
 import { formatMoment } from '../../utils/format';
 import CountTile from './CountTile';
@@ -28,13 +28,13 @@ const DashboardScreen: React.FC = () => {
   const tiles = useTiles(range);
   const all = Object.values(tiles);
   const counts = useCounts(tiles, range);
-  const access = useLive(useAccessQuery());
+  const access = useScreenQuery(useAccessQuery());
   const inbox = useInboxRefresh();
   const notSaved = useHistoryWriter(tiles);
   const updatedAt = useLastUpdate(all);
 
   const refresh = () => [...all, access, inbox].forEach(one => one.refresh());
-  const live = { refresh, fetching: all.some(({ fetching }) => fetching) };
+  const result = { refresh, fetching: all.some(({ fetching }) => fetching) };
   const { failure } = tiles.daemons;
   const offline = failure?.kind === 'offline' ? failure : undefined;
   const updated =
@@ -59,10 +59,10 @@ const DashboardScreen: React.FC = () => {
     <Page
       title={t('common.tabs.Dashboard')}
       subtitle={updated ?? t('dashboard.neverUpdated')}
-      actions={<RefreshButton live={live} />}
+      actions={<RefreshButton result={result} />}
     >
       <ScrollView
-        refreshControl={usePullToRefresh(live)}
+        refreshControl={usePullToRefresh(result)}
         contentContainerStyle={styles.cards}
       >
         {offline && <FailureNotice failure={offline} onRetry={refresh} />}

@@ -1,34 +1,35 @@
 import type { TFunction } from 'i18next';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { STATUS_MARKS } from '../../components/ui/StatusLine';
+import { STATUS_STYLES } from '../../components/ui/StatusLine';
 import { describeDaemon } from '../../localization/describeFailure';
-import { clusterVerdict, managerHealth } from '../../rules/health';
+import { clusterVerdict, managerHealth } from '../../rules/dashboard/health';
 import type { Daemon, IndexerHealth } from '../../types/health';
 import NewestAlert from './NewestAlert';
 import ServerStatus, { type Verdict } from './ServerStatus';
 import { TileCard } from './TileRow';
 import type { Tiles } from './useTiles';
 
-const MARKS = {
-  healthy: STATUS_MARKS.good,
-  starting: STATUS_MARKS.doubtful,
-  faulty: STATUS_MARKS.bad,
-  green: STATUS_MARKS.good,
-  yellowAlone: STATUS_MARKS.harmless,
-  yellow: STATUS_MARKS.doubtful,
-  red: STATUS_MARKS.bad,
+const STYLES = {
+  healthy: STATUS_STYLES.good,
+  starting: STATUS_STYLES.doubtful,
+  faulty: STATUS_STYLES.bad,
+  green: STATUS_STYLES.good,
+  yellowAlone: STATUS_STYLES.harmless,
+  yellow: STATUS_STYLES.doubtful,
+  red: STATUS_STYLES.bad,
 };
 
 function ofManager(t: TFunction, daemons: Daemon[]): Verdict {
-  const { verdict, running, optionalStopped, amiss } = managerHealth(daemons);
+  const { verdict, running, optionalStopped, unhealthy } =
+    managerHealth(daemons);
   const counts = t('dashboard.manager.counts', {
     running: t('dashboard.manager.running', { count: running }),
     count: optionalStopped,
   });
-  const named = amiss.map(daemon => describeDaemon(t, daemon));
+  const named = unhealthy.map(daemon => describeDaemon(t, daemon));
   return {
-    mark: MARKS[verdict],
+    mark: STYLES[verdict],
     title: t(`dashboard.manager.${verdict}`),
     details: [...named, counts],
     gist: named.join('') || counts,
@@ -39,7 +40,7 @@ function ofIndexer(t: TFunction, health: IndexerHealth): Verdict {
   const verdict = clusterVerdict(health);
   const title = t(`dashboard.indexer.${health.status}`);
   return {
-    mark: MARKS[verdict],
+    mark: STYLES[verdict],
     title,
     details: verdict === 'green' ? [] : [t(`dashboard.indexer.why.${verdict}`)],
     gist: title,
@@ -52,7 +53,7 @@ const HealthCard: React.FC<{ tiles: Tiles; onRetry(): void }> = ({
 }) => {
   const { t } = useTranslation();
   const explained =
-    cluster.untold && newestAlert.failure && !newestAlert.untold;
+    cluster.unexplained && newestAlert.failure && !newestAlert.unexplained;
 
   return (
     <TileCard testID="health-tile">

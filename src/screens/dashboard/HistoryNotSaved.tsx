@@ -1,7 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFailureView } from '../../components/query/useFailureView';
 import Notice from '../../components/ui/Notice';
-import { useFailureView } from '../../components/useFailureView';
 import type { Failure } from '../../types/failure';
 
 const HistoryNotSaved: React.FC<{ failure: Failure; onRetry(): void }> = ({

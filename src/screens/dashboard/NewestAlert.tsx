@@ -3,19 +3,19 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/ui/AppText';
 import { describeFailure } from '../../localization/describeFailure';
-import { formatAge } from '../../localization/formatAge';
-import { alertFlow } from '../../rules/health';
-import { dotted, formatMoment } from '../../utils/format';
+import { formatAge } from '../../localization/format';
+import { alertFlow } from '../../rules/dashboard/health';
+import { formatMoment, joinFacts } from '../../utils/format';
 import type { Tiles } from './useTiles';
 
 function wordsFor(
   t: TFunction,
-  { data, failure, fetchedAt, oldSince, untold }: Tiles['newestAlert'],
+  { data, failure, fetchedAt, oldSince, unexplained }: Tiles['newestAlert'],
 ): { text: string; worrying: boolean } | undefined {
-  if (untold) {
-    const why = describeFailure(t, untold).title;
+  if (unexplained) {
+    const why = describeFailure(t, unexplained).title;
     return {
-      text: dotted(t('dashboard.newestAlert.unknown'), why),
+      text: joinFacts(t('dashboard.newestAlert.unknown'), why),
       worrying: true,
     };
   }
@@ -39,7 +39,7 @@ function wordsFor(
   };
 }
 
-/** Tells a stalled pipeline from a quiet day. */
+/** The age of the newest alert, which shows whether alerts are still arriving. */
 const NewestAlert: React.FC<{ tile: Tiles['newestAlert'] }> = ({ tile }) => {
   const { t } = useTranslation();
   const words = wordsFor(t, tile);

@@ -1,9 +1,9 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFailureView } from '../../components/query/useFailureView';
 import ActionButtons from '../../components/ui/ActionButtons';
-import type { Mark } from '../../components/ui/Pill';
-import StatusLine, { STATUS_MARKS } from '../../components/ui/StatusLine';
-import { useFailureView } from '../../components/useFailureView';
+import type { StatusStyle } from '../../components/ui/Pill';
+import StatusLine, { STATUS_STYLES } from '../../components/ui/StatusLine';
 import type { Failure } from '../../types/failure';
 import type { EndpointName } from '../../types/transport';
 import { formatMoment } from '../../utils/format';
@@ -12,10 +12,10 @@ import type { Tile } from './useTiles';
 
 /** A server's health in words. */
 export interface Verdict {
-  mark: Mark;
+  mark: StatusStyle;
   title: string;
   details: string[];
-  /** What stays on the screen once it is out of date. */
+  /** A short form, shown once the verdict is out of date. */
   gist: string;
 }
 
@@ -37,7 +37,7 @@ const Failed: React.FC<
   if (failure.kind === 'forbidden') {
     return (
       <StatusLine
-        mark={STATUS_MARKS.unknown}
+        mark={STATUS_STYLES.unknown}
         title={t(`dashboard.${server}.unknown`)}
         details={[t(`dashboard.${server}.forbidden`)]}
       >
@@ -64,7 +64,7 @@ const Failed: React.FC<
 /** One server's part of the health card. An old verdict is never shown as the present one. */
 const ServerStatus: React.FC<ServerStatusProps> = ({
   server,
-  tile: { failure, untold, oldSince },
+  tile: { failure, unexplained, oldSince },
   verdict,
   onRetry,
   children,
@@ -87,13 +87,13 @@ const ServerStatus: React.FC<ServerStatusProps> = ({
       )}
     </>
   );
-  return untold ? (
-    <Failed server={server} failure={untold} onRetry={onRetry}>
+  return unexplained ? (
+    <Failed server={server} failure={unexplained} onRetry={onRetry}>
       {notes}
     </Failed>
   ) : (
     <StatusLine
-      mark={failure && STATUS_MARKS.unknown}
+      mark={failure && STATUS_STYLES.unknown}
       title={t(`dashboard.${server}.${failure ? 'unknown' : 'checking'}`)}
     >
       {notes}

@@ -1,15 +1,15 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import FailureNotice from '../../components/FailureNotice';
+import FailureNotice from '../../components/query/FailureNotice';
 import AppText from '../../components/ui/AppText';
 import ButtonRow from '../../components/ui/ButtonRow';
 import Card from '../../components/ui/Card';
 import Chip from '../../components/ui/Chip';
 import Glyph from '../../components/ui/Glyph';
 import GlyphButton from '../../components/ui/GlyphButton';
-import { daysBefore } from '../../rules/days';
-import { daysWith, TREND_DAYS, trendDays } from '../../rules/trend';
+import { daysWith, TREND_DAYS, trendDays } from '../../rules/dashboard/trend';
+import { daysBefore } from '../../rules/time';
 import { queryFailure } from '../../store/fromWorkflow';
 import { useSnapshotsQuery } from '../../store/historyApi';
 import { space } from '../../styles/tokens';

@@ -2,10 +2,15 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/ui/AppText';
-import { useWide } from '../../hooks/useWide';
-import { axisTop, daysWith, runsOf, type TrendDay } from '../../rules/trend';
+import { useWide } from '../../hooks/ui/useWide';
+import {
+  axisTop,
+  daysWith,
+  runsOf,
+  type TrendDay,
+} from '../../rules/dashboard/trend';
 import { space } from '../../styles/tokens';
-import { shortCount } from '../../utils/shortCount';
+import { shortCount } from '../../utils/format';
 import TrendPlot from './TrendPlot';
 import { dayLabel, SERIES, type TrendSubject } from './trendSeries';
 

@@ -1,7 +1,7 @@
 import React from 'react';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { usePalette } from '../../contexts/PaletteContext';
-import { TREND_DAYS, type TrendPoint } from '../../rules/trend';
+import { TREND_DAYS, type TrendPoint } from '../../rules/dashboard/trend';
 import { textStyles } from '../../styles/tokens';
 import type { SnapshotCount } from '../../types/history';
 import { strokeOf } from './trendSeries';

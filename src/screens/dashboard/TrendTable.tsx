@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/ui/AppText';
 import Sheet from '../../components/ui/Sheet';
 import { usePaletteStyles } from '../../contexts/PaletteContext';
-import { daysWith, type TrendDay } from '../../rules/trend';
+import { daysWith, type TrendDay } from '../../rules/dashboard/trend';
 import type { Palette } from '../../styles/palettes';
 import { HAIRLINE, space } from '../../styles/tokens';
 import type { SnapshotCount } from '../../types/history';

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { noonOf } from '../../rules/days';
+import { noonOf } from '../../rules/time';
 import type { Palette, Tone } from '../../styles/palettes';
 import type { DayKey, SnapshotCount } from '../../types/history';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { AGENT_MARKS } from '../../components/AgentStatusPill';
-import { SEVERITY_MARKS } from '../../components/SeverityPill';
-import type { Mark } from '../../components/ui/Pill';
-import { useOpen } from '../../hooks/useOpen';
-import { alertFlow } from '../../rules/health';
+import { AGENT_STYLES } from '../../components/hosts/AgentStatusPill';
+import { SEVERITY_STYLES } from '../../components/SeverityPill';
+import type { StatusStyle } from '../../components/ui/Pill';
+import { useOpen } from '../../hooks/ui/useOpen';
+import { alertFlow } from '../../rules/dashboard/health';
 import { ALERT_BANDS, BAND_LEVELS, SEVERITIES } from '../../rules/severity';
 import type { AgentStatus } from '../../types/agent';
 import type { TimeRange, TimeWindow } from '../../types/alert';
@@ -19,7 +19,7 @@ const STATUSES: AgentStatus[] = [
 ];
 
 /** Grey is kept for numbers that are zero, unknown or old. */
-const toneOf = ({ tone }: Mark) => (tone === 'muted' ? 'ink' : tone);
+const toneOf = ({ tone }: StatusStyle) => (tone === 'muted' ? 'ink' : tone);
 
 /**
  * The tile's period, closed at the newest alert so that a list leaves out those that came after
@@ -48,7 +48,7 @@ export function useCounts(
     return {
       label,
       spoken: t(`dashboard.${of}.spoken`, { severity: label }),
-      tone: toneOf(SEVERITY_MARKS[severity]),
+      tone: toneOf(SEVERITY_STYLES[severity]),
     };
   }
 
@@ -56,7 +56,7 @@ export function useCounts(
     agents: STATUSES.map(status => ({
       label: t(`dashboard.agents.label.${status}`),
       spoken: t(`dashboard.agents.spoken.${status}`),
-      tone: toneOf(AGENT_MARKS[status]),
+      tone: toneOf(AGENT_STYLES[status]),
       amount: agents.data?.[status],
       onPress: () =>
         open.tab('Hosts', { preset: { status }, countedAt: agents.fetchedAt }),

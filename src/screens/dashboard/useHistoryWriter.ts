@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/query/useApp';
 import {
   recordAgents,
   recordAlerts,
-  recordFindings,
   type Recorder,
-} from '../../services/workflows/snapshot';
+  recordVulnerabilities,
+} from '../../services/workflows/history';
 import type { Failure } from '../../types/failure';
 import { failureOf } from '../../utils/failure';
 import type { Tile, Tiles } from './useTiles';
@@ -36,6 +36,6 @@ export function useHistoryWriter(tiles: Tiles): Failure | undefined {
   return [
     useRecorder(recordAgents, tiles.agents),
     useRecorder(recordAlerts, tiles.alerts),
-    useRecorder(recordFindings, tiles.findings),
+    useRecorder(recordVulnerabilities, tiles.findings),
   ].find(Boolean);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { usePreferences } from '../../hooks/usePreferences';
-import { useRuntime } from '../../hooks/useRuntime';
-import { noteRefresh } from '../../services/workflows/snapshot';
+import { useRuntime } from '../../hooks/query/useApp';
+import { usePreferences } from '../../hooks/query/usePreferences';
+import { noteRefresh } from '../../services/workflows/history';
 import type { Tile } from './useTiles';
 
 /** The time of the last refresh that read anything, in this launch or an earlier one. */

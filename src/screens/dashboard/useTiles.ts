@@ -1,28 +1,32 @@
-import { useLive, type Live, type RemoteQuery } from '../../hooks/useLive';
-import { sameCause } from '../../rules/sameCause';
+import {
+  type QueryResult,
+  type RemoteQuery,
+  useScreenQuery,
+} from '../../hooks/query/useScreenQuery';
+import { sameCause } from '../../rules/failures';
 import {
   useAgentsTileQuery,
   useAlertsTileQuery,
   useClusterTileQuery,
   useDaemonsTileQuery,
-  useFindingsTileQuery,
   useNewestAlertTileQuery,
+  useVulnerabilitiesTileQuery,
 } from '../../store/dashboardApi';
 import type { TimeRange } from '../../types/alert';
 import type { Failure } from '../../types/failure';
 
-export interface Tile<T> extends Live<T> {
+export interface Tile<T> extends QueryResult<T> {
   /** When the data was read, if it has since failed to refresh. */
   oldSince?: number;
-  /** Its failure, unless something higher on the screen already tells of it. */
-  untold?: Failure;
+  /** Its failure, unless a tile above it already shows the same one. */
+  unexplained?: Failure;
 }
 
 export type Tiles = ReturnType<typeof useTiles>;
 
 function useTile<T>(query: RemoteQuery<T>, above: Tile<unknown>[]): Tile<T> {
-  const live = useLive(query);
-  const { data, failure, fetchedAt } = live;
+  const result = useScreenQuery(query);
+  const { data, failure, fetchedAt } = result;
   // The query keeps its error during a retry, so old numbers do not pass for new meanwhile.
   const old = data !== undefined && (failure ?? query.error) !== undefined;
   const told =
@@ -31,9 +35,9 @@ function useTile<T>(query: RemoteQuery<T>, above: Tile<unknown>[]): Tile<T> {
       above.some(tile => tile.failure && sameCause(tile.failure, failure)));
 
   return {
-    ...live,
+    ...result,
     oldSince: old ? fetchedAt : undefined,
-    untold: told ? undefined : failure,
+    unexplained: told ? undefined : failure,
   };
 }
 
@@ -43,7 +47,11 @@ export function useTiles(range: TimeRange) {
   const cluster = useTile(useClusterTileQuery(), [daemons]);
   const agents = useTile(useAgentsTileQuery(), [daemons]);
   const alerts = useTile(useAlertsTileQuery(range), [daemons, cluster]);
-  const findings = useTile(useFindingsTileQuery(), [daemons, cluster, alerts]);
+  const findings = useTile(useVulnerabilitiesTileQuery(), [
+    daemons,
+    cluster,
+    alerts,
+  ]);
   const newestAlert = useTile(useNewestAlertTileQuery(), [cluster, alerts]);
 
   return { daemons, cluster, agents, alerts, findings, newestAlert };

@@ -1,8 +1,8 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AgentStatusPill from '../../components/AgentStatusPill';
 import HostAlerts from '../../components/alerts/HostAlerts';
+import AgentStatusPill from '../../components/hosts/AgentStatusPill';
 import Page from '../../components/ui/Page';
 import UnderlineTabs from '../../components/ui/UnderlineTabs';
 import HostVulnerabilities from '../../components/vulnerabilities/HostVulnerabilities';
@@ -19,18 +19,22 @@ type HostDetailProps = DetailParams['Host'] & { onBack?(): void };
 /** A host's summary over its three tabs. The summary scrolls away with whichever list is showing. */
 const HostDetail: React.FC<HostDetailProps> = ({ id, name, onBack }) => {
   const { t } = useTranslation();
-  const live = useAgent(id);
+  const result = useAgent(id);
   const [tab, setTab] = useState<(typeof TABS)[number]>('inventory');
   const [expanded, setExpanded] = useState(false);
-  const agent = live.data;
+  const agent = result.data;
 
   const shared = {
     agentId: id,
     agentName: agent?.name ?? name,
-    onRefresh: live.refresh,
+    onRefresh: result.refresh,
     header: (
       <>
-        <HostSummary live={live} expanded={expanded} onExpand={setExpanded} />
+        <HostSummary
+          result={result}
+          expanded={expanded}
+          onExpand={setExpanded}
+        />
         <UnderlineTabs
           tabs={TABS.map(key => ({ key, label: t(`host.tabs.${key}`) }))}
           selected={tab}

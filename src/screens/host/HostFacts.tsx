@@ -5,7 +5,7 @@ import AppText from '../../components/ui/AppText';
 import FactRow from '../../components/ui/FactRow';
 import Glyph from '../../components/ui/Glyph';
 import Tappable from '../../components/ui/Tappable';
-import { systemInFull } from '../../rules/hostSystem';
+import { systemInFull } from '../../rules/hosts/system';
 import { GUTTER, space } from '../../styles/tokens';
 import type { AgentDetail } from '../../types/agent';
 import { formatDay, formatExact } from '../../utils/format';

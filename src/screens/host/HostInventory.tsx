@@ -2,16 +2,16 @@ import type { FlashListRef } from '@shopify/flash-list';
 import React, { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import LiveList from '../../components/LiveList';
+import QueryList from '../../components/query/QueryList';
 import AppText from '../../components/ui/AppText';
 import FactRow from '../../components/ui/FactRow';
 import RowBody from '../../components/ui/RowBody';
 import type { StatePanelProps } from '../../components/ui/StatePanel';
-import { useLive } from '../../hooks/useLive';
-import { useWhen } from '../../hooks/useWhen';
-import { needleOf } from '../../rules/literalSearch';
+import { useScreenQuery } from '../../hooks/query/useScreenQuery';
+import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
 import { useInventoryQuery } from '../../store/hostsApi';
 import type { InventoryKind } from '../../types/inventory';
+import { searchTermOf } from '../../utils/text';
 import InventoryControls, { isList } from './InventoryControls';
 import { inventoryLines, type Line } from './inventoryLines';
 
@@ -53,18 +53,18 @@ const HostInventory: React.FC<HostInventoryProps> = ({
   const { t } = useTranslation();
   const [kind, setKind] = useState<InventoryKind>('os');
   const [text, setText] = useState('');
-  const needle = needleOf(text);
+  const term = searchTermOf(text);
 
-  const scan = useLive(useInventoryQuery({ id: agentId, kind }));
+  const scan = useScreenQuery(useInventoryQuery({ id: agentId, kind }));
   const lines = useMemo(
     () => scan.data && inventoryLines(t, scan.data),
     [scan.data, t],
   );
   const found = useMemo(
-    () => lines?.filter(line => line.searchText.includes(needle)),
-    [lines, needle],
+    () => lines?.filter(line => line.searchText.includes(term)),
+    [lines, term],
   );
-  const live = {
+  const result = {
     ...scan,
     refresh() {
       scan.refresh();
@@ -76,7 +76,7 @@ const HostInventory: React.FC<HostInventoryProps> = ({
   const scroller = useRef<FlashListRef<Line>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [listHeight, setListHeight] = useState(0);
-  useWhen(needle !== '', () =>
+  useOnBecomeTrue(term !== '', () =>
     scroller.current?.scrollToOffset({ offset: headerHeight, animated: true }),
   );
 
@@ -95,14 +95,14 @@ const HostInventory: React.FC<HostInventoryProps> = ({
       : {
           glyph: 'package-variant',
           ...t('host.noInventory', { returnObjects: true }),
-          actions: [{ label: t('common.refresh'), onPress: live.refresh }],
+          actions: [{ label: t('common.refresh'), onPress: result.refresh }],
         };
   }
 
   return (
-    <LiveList<Line>
+    <QueryList<Line>
       ref={scroller}
-      live={{ ...live, data: found }}
+      result={{ ...result, data: found }}
       empty={whyEmpty()}
       renderItem={isList(kind) ? renderEntry : renderFact}
       onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
@@ -119,7 +119,7 @@ const HostInventory: React.FC<HostInventoryProps> = ({
             {header}
           </View>
           <InventoryControls
-            live={live}
+            result={result}
             kind={kind}
             text={text}
             onText={setText}

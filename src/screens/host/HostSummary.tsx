@@ -1,20 +1,20 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import FailureNotice from '../../components/FailureNotice';
+import FailureNotice from '../../components/query/FailureNotice';
 import Notice from '../../components/ui/Notice';
 import StatePanel from '../../components/ui/StatePanel';
-import type { Live } from '../../hooks/useLive';
+import type { QueryResult } from '../../hooks/query/useScreenQuery';
 import type { AgentDetail } from '../../types/agent';
 import HostFacts, { type Expansion } from './HostFacts';
-import StandingNotice from './StandingNotice';
+import HostStatusNotice from './HostStatusNotice';
 
 interface HostSummaryProps extends Expansion {
-  live: Live<AgentDetail | null>;
+  result: QueryResult<AgentDetail | null>;
 }
 
-const HostSummary: React.FC<HostSummaryProps> = ({ live, ...expansion }) => {
+const HostSummary: React.FC<HostSummaryProps> = ({ result, ...expansion }) => {
   const { t } = useTranslation();
-  const { data: agent, failure } = live;
+  const { data: agent, failure } = result;
 
   return (
     <>
@@ -22,8 +22,8 @@ const HostSummary: React.FC<HostSummaryProps> = ({ live, ...expansion }) => {
         <FailureNotice
           inset
           failure={failure}
-          onRetry={live.refresh}
-          shownFrom={live.fetchedAt}
+          onRetry={result.refresh}
+          shownFrom={result.fetchedAt}
         />
       )}
       {agent === undefined && !failure && (
@@ -40,7 +40,7 @@ const HostSummary: React.FC<HostSummaryProps> = ({ live, ...expansion }) => {
       )}
       {agent && (
         <>
-          <StandingNotice agent={agent} />
+          <HostStatusNotice agent={agent} />
           <HostFacts agent={agent} {...expansion} />
         </>
       )}

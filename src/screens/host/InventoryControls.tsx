@@ -1,12 +1,12 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import RefreshButton from '../../components/RefreshButton';
+import RefreshButton from '../../components/query/RefreshButton';
 import AppText from '../../components/ui/AppText';
 import Chip from '../../components/ui/Chip';
 import ChipRow from '../../components/ui/ChipRow';
 import SearchField from '../../components/ui/SearchField';
-import type { Live } from '../../hooks/useLive';
+import type { QueryResult } from '../../hooks/query/useScreenQuery';
 import { GUTTER, space } from '../../styles/tokens';
 import type { Inventory, InventoryKind } from '../../types/inventory';
 import { formatMoment } from '../../utils/format';
@@ -23,7 +23,7 @@ export const isList = (kind: InventoryKind) =>
   kind !== 'os' && kind !== 'hardware';
 
 interface InventoryControlsProps {
-  live: Live<Inventory>;
+  result: QueryResult<Inventory>;
   kind: InventoryKind;
   text: string;
   onKind(kind: InventoryKind): void;
@@ -31,14 +31,14 @@ interface InventoryControlsProps {
 }
 
 const InventoryControls: React.FC<InventoryControlsProps> = ({
-  live,
+  result,
   kind,
   text,
   onKind,
   onText,
 }) => {
   const { t } = useTranslation();
-  const { items = [], scannedAt } = live.data ?? {};
+  const { items = [], scannedAt } = result.data ?? {};
   const prompt =
     isList(kind) && t(`host.search.${kind}`, { count: items.length });
 
@@ -75,7 +75,7 @@ const InventoryControls: React.FC<InventoryControlsProps> = ({
                 ? t('host.scanned', { time: formatMoment(scannedAt) })
                 : t('host.scanTimeUnknown')}
             </AppText>
-            <RefreshButton live={live} />
+            <RefreshButton result={result} />
           </View>
         </>
       )}

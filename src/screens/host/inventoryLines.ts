@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
-import { shortAddress } from '../../rules/ipKeys';
-import { searchTextOf } from '../../rules/literalSearch';
-import { naturalKey, orderBy } from '../../rules/naturalOrder';
+import { shortAddress } from '../../rules/hosts/ipKeys';
 import type {
   Inventory,
   InventoryItems,
   InventoryKind,
   SocketAddress,
 } from '../../types/inventory';
-import { dotted } from '../../utils/format';
+import { joinFacts } from '../../utils/format';
+import { naturalKey, orderBy } from '../../utils/naturalOrder';
+import { searchTextOf } from '../../utils/text';
 
 const KIB_PER_GIB = 1024 ** 2;
 
@@ -32,7 +32,7 @@ const LINES: {
     t: TFunction,
   ) => Line[];
 } = {
-  // Which of these a system reports depends on its family, so a missing one is no news.
+  // The fields depend on the OS family, so missing ones are left out instead of shown as unknown.
   os: (items, t) =>
     items.flatMap(system =>
       (
@@ -76,11 +76,11 @@ const LINES: {
   packages: (items, t) =>
     byName(items).map(item => ({
       title: item.name ?? t('common.unknown'),
-      detail: dotted(item.version, item.architecture, item.format),
+      detail: joinFacts(item.version, item.architecture, item.format),
       note: item.location,
     })),
 
-  // What the host is open to comes before what it is talking to.
+  // Listening ports are listed before established connections.
   ports: (items, t) =>
     orderBy(
       orderBy(items, ({ local }) => local.port),
@@ -88,7 +88,7 @@ const LINES: {
     ).map(({ local, remote, protocol, state, process, pid }) => ({
       title: socket(local),
       tag: protocol,
-      detail: dotted(
+      detail: joinFacts(
         process,
         pid !== undefined && t('host.ports.pid', { pid }),
         state,

@@ -5,7 +5,7 @@ import type { FilterControl } from '../../components/hosts/HostSearch';
 import Button from '../../components/ui/Button';
 import ButtonRow from '../../components/ui/ButtonRow';
 import Chip from '../../components/ui/Chip';
-import { HOST_FACETS } from '../../rules/hostFilter';
+import { HOST_FACETS } from '../../rules/hosts/filter';
 import { GUTTER, space } from '../../styles/tokens';
 import { formatMoment } from '../../utils/format';
 

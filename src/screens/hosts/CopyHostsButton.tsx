@@ -2,10 +2,10 @@ import { formatISO } from 'date-fns/formatISO';
 import type { TFunction } from 'i18next';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import type { HostList } from '../../components/hosts/useHostList';
 import GlyphButton from '../../components/ui/GlyphButton';
-import { useCopy } from '../../hooks/useCopy';
-import type { HostList } from '../../hooks/useHostList';
-import { systemLabel } from '../../rules/hostSystem';
+import { useCopy } from '../../hooks/ui/useCopy';
+import { systemLabel } from '../../rules/hosts/system';
 import type { Agent } from '../../types/agent';
 
 const lineFor = (t: TFunction, agent: Agent) =>

@@ -4,9 +4,9 @@ import ButtonRow from '../../components/ui/ButtonRow';
 import Chip from '../../components/ui/Chip';
 import SearchField from '../../components/ui/SearchField';
 import SectionHeading from '../../components/ui/SectionHeading';
-import { facetChoices } from '../../rules/hostFilter';
-import { needleOf, searchTextOf } from '../../rules/literalSearch';
+import { facetChoices } from '../../rules/hosts/filter';
 import type { Fleet, HostFacet } from '../../types/fleet';
+import { searchTermOf, searchTextOf } from '../../utils/text';
 
 /** With more values than this, a search field finds the rest. */
 const MOST_CHIPS = 16;
@@ -37,7 +37,7 @@ const FacetChoices: React.FC<FacetChoicesProps> = ({
   const title = t(`hosts.filter.${facet}`);
   const prompt = t(`hosts.filter.find.${facet}`, { amount: choices.length });
   const offered = choices
-    .filter(([value]) => searchTextOf(value).includes(needleOf(text)))
+    .filter(([value]) => searchTextOf(value).includes(searchTermOf(text)))
     .filter(([value], place) => place < MOST_CHIPS || value === chosen);
 
   return (

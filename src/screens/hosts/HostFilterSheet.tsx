@@ -1,13 +1,13 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FilterControl } from '../../components/hosts/HostSearch';
+import type { HostList } from '../../components/hosts/useHostList';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import ButtonRow from '../../components/ui/ButtonRow';
 import Sheet from '../../components/ui/Sheet';
 import ToggleRow from '../../components/ui/ToggleRow';
-import type { HostList } from '../../hooks/useHostList';
-import { HOST_FACETS } from '../../rules/hostFilter';
+import { HOST_FACETS } from '../../rules/hosts/filter';
 import FacetChoices from './FacetChoices';
 
 interface HostFilterSheetProps extends FilterControl {

@@ -4,7 +4,7 @@ import SortSheet from '../../components/SortSheet';
 import {
   useChangePreferences,
   usePreferences,
-} from '../../hooks/usePreferences';
+} from '../../hooks/query/usePreferences';
 import type { HostSort } from '../../types/preferences';
 
 const SORTS = [

@@ -3,17 +3,17 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FleetList from '../../components/hosts/FleetList';
 import HostSearch from '../../components/hosts/HostSearch';
-import RefreshButton from '../../components/RefreshButton';
+import { type HostList, useHostList } from '../../components/hosts/useHostList';
+import RefreshButton from '../../components/query/RefreshButton';
 import GlyphButton from '../../components/ui/GlyphButton';
 import Page from '../../components/ui/Page';
-import { useCatchUp } from '../../hooks/useCatchUp';
-import { useHostList, type HostList } from '../../hooks/useHostList';
-import { usePreferences } from '../../hooks/usePreferences';
-import { HOST_FACETS } from '../../rules/hostFilter';
+import { useCatchUp } from '../../hooks/query/useCatchUp';
+import { usePreferences } from '../../hooks/query/usePreferences';
+import { HOST_FACETS } from '../../rules/hosts/filter';
 import type { HostRef } from '../../types/agent';
 import type { HostFilter } from '../../types/fleet';
-import type { HomeParams } from '../../types/routes';
-import { dotted, formatMoment } from '../../utils/format';
+import type { TabRootParams } from '../../types/routes';
+import { formatMoment, joinFacts } from '../../utils/format';
 import AppliedFilters from './AppliedFilters';
 import CopyHostsButton from './CopyHostsButton';
 import HostFilterSheet from './HostFilterSheet';
@@ -22,26 +22,26 @@ import OutageNotices from './OutageNotices';
 import StatusChips from './StatusChips';
 
 interface HostsPaneProps {
-  params: HomeParams['Hosts'];
+  params: TabRootParams['Hosts'];
   selectedId?: string;
   onPick(host: HostRef): void;
 }
 
-function subtitleOf(t: TFunction, { fleet, live }: HostList) {
+function subtitleOf(t: TFunction, { fleet, result }: HostList) {
   if (!fleet) {
     return undefined;
   }
   const { total, next, fetchedAt } = fleet;
   if (next) {
-    return t(live.failure ? 'hosts.partial' : 'hosts.progress', {
+    return t(result.failure ? 'hosts.partial' : 'hosts.progress', {
       read: next.read,
       total,
     });
   }
   const time = formatMoment(fetchedAt);
-  return live.failure
+  return result.failure
     ? t('hosts.old', { time })
-    : dotted(t('hosts.count', { count: total }), t('hosts.asOf', { time }));
+    : joinFacts(t('hosts.count', { count: total }), t('hosts.asOf', { time }));
 }
 
 const HostsPane: React.FC<HostsPaneProps> = ({
@@ -53,7 +53,7 @@ const HostsPane: React.FC<HostsPaneProps> = ({
   const [sheet, setSheet] = useState<'filter' | 'sort'>();
   const [filter, setFilter] = useState<HostFilter>({ ...params?.preset });
   const list = useHostList(filter, usePreferences().hostSort);
-  useCatchUp(list.live, params?.countedAt);
+  useCatchUp(list.result, params?.countedAt);
 
   // Each arrival brings a new object, even when it asks for the same preset as the last.
   const [arrived, setArrived] = useState(params);
@@ -86,7 +86,7 @@ const HostsPane: React.FC<HostsPaneProps> = ({
             disabled={!hasHosts}
             onPress={() => setSheet('sort')}
           />
-          <RefreshButton live={list.live} />
+          <RefreshButton result={list.result} />
         </>
       }
     >

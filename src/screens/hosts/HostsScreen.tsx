@@ -7,7 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import StatePanel from '../../components/ui/StatePanel';
 import { usePaletteStyles } from '../../contexts/PaletteContext';
-import { useWide } from '../../hooks/useWide';
+import { useWide } from '../../hooks/ui/useWide';
 import type { Palette } from '../../styles/palettes';
 import { HAIRLINE, space } from '../../styles/tokens';
 import type { ScreenProps } from '../../types/routes';

@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import React, { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FilterControl } from '../../components/hosts/HostSearch';
+import type { HostList } from '../../components/hosts/useHostList';
 import Button from '../../components/ui/Button';
 import Notice from '../../components/ui/Notice';
-import type { HostList } from '../../hooks/useHostList';
-import { findOutages } from '../../rules/outages';
+import { findOutages } from '../../rules/hosts/outages';
 import type { Outage } from '../../types/fleet';
 import { formatMoment } from '../../utils/format';
 

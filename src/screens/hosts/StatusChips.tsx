@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 import type { FilterControl } from '../../components/hosts/HostSearch';
 import Chip from '../../components/ui/Chip';
 import ChipRow from '../../components/ui/ChipRow';
-import { AGENT_STATUSES } from '../../rules/hostStanding';
+import { AGENT_STATUSES } from '../../rules/hosts/status';
 import type { AgentCounts } from '../../types/agent';
 
 const StatusChips: React.FC<FilterControl & { counts?: AgentCounts }> = ({

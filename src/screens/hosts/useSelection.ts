@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { useWhen } from '../../hooks/useWhen';
+import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
 import type { DetailParams, ScreenProps } from '../../types/routes';
 
 type Selection = DetailParams['Host'];
@@ -15,14 +15,14 @@ export function useSelection(
   const [selected, setSelected] = useState<Selection>();
   const onTop = () => navigation.getState().routes.slice(1);
 
-  useWhen(wide, () => {
+  useOnBecomeTrue(wide, () => {
     const [detail, further] = onTop();
     if (detail?.name === 'Host' && !further) {
       setSelected(detail.params as Selection);
       navigation.popToTop();
     }
   });
-  useWhen(!wide, () => {
+  useOnBecomeTrue(!wide, () => {
     if (selected && onTop().length === 0) {
       setSelected(undefined);
       navigation.push('Host', selected);

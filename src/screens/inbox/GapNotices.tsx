@@ -1,10 +1,10 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/ui/Notice';
-import { useOpen } from '../../hooks/useOpen';
-import { useWorkflow } from '../../hooks/useWorkflow';
-import { INTAKE_LIMIT } from '../../rules/inboxIntake';
-import { dismissUnchecked } from '../../services/workflows/review';
+import { useOpen } from '../../hooks/ui/useOpen';
+import { useWorkflow } from '../../hooks/ui/useWorkflow';
+import { INTAKE_LIMIT } from '../../rules/inbox/intake';
+import { dismissUnchecked } from '../../services/workflows/inbox/review';
 import type { TimeWindow } from '../../types/alert';
 import type { InboxProgress } from '../../types/inbox';
 import { formatMoment } from '../../utils/format';

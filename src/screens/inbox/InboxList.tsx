@@ -1,12 +1,12 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import React, { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import FailurePanel from '../../components/FailurePanel';
+import FailurePanel from '../../components/query/FailurePanel';
+import { usePullToRefresh } from '../../components/query/usePullToRefresh';
 import SectionHeading from '../../components/ui/SectionHeading';
 import StatePanel from '../../components/ui/StatePanel';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
-import type { Live } from '../../hooks/useLive';
-import { meaningOfEmpty } from '../../rules/inboxIntake';
+import type { QueryResult } from '../../hooks/query/useScreenQuery';
+import { meaningOfEmpty } from '../../rules/inbox/intake';
 import type { InboxListing, InboxRefresh, InboxRow } from '../../types/inbox';
 import GapNotices from './GapNotices';
 import ItemRow from './ItemRow';
@@ -15,20 +15,20 @@ import RefreshNotice from './RefreshNotice';
 interface InboxListProps {
   listing: InboxListing;
   reloading: boolean;
-  live: Live<InboxRefresh>;
+  result: QueryResult<InboxRefresh>;
   onEndReached(): void;
 }
 
 /** A string is a heading. */
 type Entry = InboxRow | string;
 
-const EMPTY_MARKS = {
+const EMPTY_STYLES = {
   clear: { glyph: 'check', tone: 'good' },
   incomplete: { glyph: 'inbox-outline' },
   noReviews: { glyph: 'check-all' },
 } as const;
 
-/** Holding the first row in place would put new and restored rows above it, out of sight. */
+/** With scroll anchoring on, new and restored rows would appear above the visible area. */
 const UNANCHORED = { disabled: true };
 
 const keyOf = (entry: Entry) =>
@@ -47,7 +47,7 @@ const renderEntry = ({ item }: ListRenderItemInfo<Entry>) =>
 const InboxList: React.FC<InboxListProps> = ({
   listing: { state, rows, progress },
   reloading,
-  live,
+  result,
   onEndReached,
 }) => {
   const { t } = useTranslation();
@@ -61,19 +61,19 @@ const InboxList: React.FC<InboxListProps> = ({
       ),
     [isOpen, rows, t],
   );
-  const failsInPlace = isOpen && rows.length === 0 && live.failure;
+  const failsInPlace = isOpen && rows.length === 0 && result.failure;
 
   function standIn() {
     if (failsInPlace) {
-      return <FailurePanel failure={failsInPlace} onRetry={live.refresh} />;
+      return <FailurePanel failure={failsInPlace} onRetry={result.refresh} />;
     }
-    const settled = !live.fetching && !reloading && live.data;
+    const settled = !result.fetching && !reloading && result.data;
     const meaning = isOpen
       ? settled && meaningOfEmpty(settled, progress)
       : 'noReviews';
     return meaning && meaning !== 'outdated' ? (
       <StatePanel
-        {...EMPTY_MARKS[meaning]}
+        {...EMPTY_STYLES[meaning]}
         title={t(`inbox.${meaning}.title`)}
         body={t(`inbox.${meaning}.body`)}
       />
@@ -89,12 +89,12 @@ const InboxList: React.FC<InboxListProps> = ({
       getItemType={typeOf}
       renderItem={renderEntry}
       maintainVisibleContentPosition={UNANCHORED}
-      refreshControl={usePullToRefresh(live)}
+      refreshControl={usePullToRefresh(result)}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       ListHeaderComponent={
         <>
-          {!failsInPlace && <RefreshNotice live={live} />}
+          {!failsInPlace && <RefreshNotice result={result} />}
           {isOpen && <GapNotices progress={progress} />}
         </>
       }

@@ -1,11 +1,11 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import FailurePanel from '../../components/FailurePanel';
-import RefreshButton from '../../components/RefreshButton';
+import FailurePanel from '../../components/query/FailurePanel';
+import RefreshButton from '../../components/query/RefreshButton';
 import Page from '../../components/ui/Page';
 import StatePanel from '../../components/ui/StatePanel';
 import UnderlineTabs from '../../components/ui/UnderlineTabs';
-import { useInboxRefresh } from '../../hooks/useInboxRefresh';
+import { useInboxRefresh } from '../../hooks/query/useInbox';
 import { queryFailure } from '../../store/fromWorkflow';
 import { useInboxListingQuery } from '../../store/inboxApi';
 import type { InboxState } from '../../types/inbox';
@@ -18,7 +18,7 @@ const startOf = (state: InboxState) => ({ state, limit: 50 });
 
 const InboxScreen: React.FC = () => {
   const { t } = useTranslation();
-  const live = useInboxRefresh();
+  const result = useInboxRefresh();
   const [wanted, setWanted] = useState(startOf('open'));
   const { data, error, isFetching, refetch } = useInboxListingQuery(wanted);
   const checkedAt = data?.progress.alertsCheckedAt;
@@ -39,7 +39,7 @@ const InboxScreen: React.FC = () => {
         key={data.state}
         listing={data}
         reloading={isFetching}
-        live={live}
+        result={result}
         onEndReached={readMore}
       />
     ) : (
@@ -55,7 +55,7 @@ const InboxScreen: React.FC = () => {
           ? t('inbox.lastChecked', { time: formatMoment(checkedAt) })
           : data && t('inbox.neverChecked')
       }
-      actions={<RefreshButton live={live} />}
+      actions={<RefreshButton result={result} />}
     >
       <UnderlineTabs
         tabs={SEGMENTS.map(key => ({ key, label: t(`inbox.segment.${key}`) }))}

@@ -6,15 +6,15 @@ import AppText from '../../components/ui/AppText';
 import Pill from '../../components/ui/Pill';
 import RoundGlyph from '../../components/ui/RoundGlyph';
 import RowBody from '../../components/ui/RowBody';
-import { useMove } from '../../hooks/useMove';
-import { useOpen } from '../../hooks/useOpen';
-import { useRedrawEachDay } from '../../hooks/useRedrawEachDay';
+import { useOpen } from '../../hooks/ui/useOpen';
+import { useRedrawEachDay } from '../../hooks/ui/useRedrawEachDay';
+import { useSetReviewState } from '../../hooks/ui/useSetReviewState';
 import { space } from '../../styles/tokens';
 import type { InboxRow } from '../../types/inbox';
 import { rowWords } from './rowWords';
 import SwipeRow from './SwipeRow';
 
-/** The way out of each state. */
+/** The action that a row offers in each state. */
 const MOVES = {
   open: { to: 'reviewed', words: 'inbox.mark', tone: 'good', glyph: 'check' },
   reviewed: {
@@ -33,7 +33,7 @@ const GLYPHS = {
 const ItemRow: React.FC<{ row: InboxRow }> = ({ row }) => {
   const { t } = useTranslation();
   const open = useOpen();
-  const move = useMove();
+  const move = useSetReviewState();
   useRedrawEachDay();
   const { subject, severity, count } = row;
   const { title, detail, when } = rowWords(t, row);

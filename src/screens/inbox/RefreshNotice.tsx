@@ -1,9 +1,9 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import FailureNotice from '../../components/FailureNotice';
+import FailureNotice from '../../components/query/FailureNotice';
+import { useFailureView } from '../../components/query/useFailureView';
 import Notice from '../../components/ui/Notice';
-import { useFailureView } from '../../components/useFailureView';
-import type { Live } from '../../hooks/useLive';
+import type { QueryResult } from '../../hooks/query/useScreenQuery';
 import type { InboxRefresh } from '../../types/inbox';
 
 const SkippedNotice: React.FC<
@@ -23,8 +23,10 @@ const SkippedNotice: React.FC<
 };
 
 /** Says why the last refresh failed, in whole or in half. */
-const RefreshNotice: React.FC<{ live: Live<InboxRefresh> }> = ({ live }) => {
-  const { failure, data, refresh } = live;
+const RefreshNotice: React.FC<{ result: QueryResult<InboxRefresh> }> = ({
+  result,
+}) => {
+  const { failure, data, refresh } = result;
 
   if (failure) {
     return <FailureNotice inset failure={failure} onRetry={refresh} />;

@@ -6,12 +6,12 @@ import Swipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import AppText from '../../components/ui/AppText';
 import Glyph from '../../components/ui/Glyph';
-import type { Mark } from '../../components/ui/Pill';
+import type { StatusStyle } from '../../components/ui/Pill';
 import { usePalette, usePaletteStyles } from '../../contexts/PaletteContext';
 import type { Palette } from '../../styles/palettes';
 import { corner, GUTTER, HAIRLINE, space } from '../../styles/tokens';
 
-export interface RowAction extends Mark {
+export interface RowAction extends StatusStyle {
   label: string;
   /** Names the row too, for a screen reader. */
   spokenLabel: string;

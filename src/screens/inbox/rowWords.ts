@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { InboxRow } from '../../types/inbox';
-import { dotted, formatMoment } from '../../utils/format';
+import { formatMoment, joinFacts } from '../../utils/format';
 
 function whenOf(t: TFunction, row: InboxRow): string {
   const at = (iso: string) => ({ time: formatMoment(Date.parse(iso)) });
@@ -26,7 +26,7 @@ export function rowWords(t: TFunction, row: InboxRow) {
     detail:
       'group' in subject
         ? subject.group.version || t('inbox.row.noVersion')
-        : dotted(
+        : joinFacts(
             subject.host,
             subject.ruleId && t('inbox.row.rule', { id: subject.ruleId }),
             subject.level !== undefined &&

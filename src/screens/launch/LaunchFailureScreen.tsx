@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import ResetDefaultsButton from '../../components/ResetDefaultsButton';
 import Button from '../../components/ui/Button';
 import MessagePage from '../../components/ui/MessagePage';
-import type { Mark } from '../../components/ui/Pill';
-import { useStoreDispatch } from '../../hooks/useStoreState';
+import type { StatusStyle } from '../../components/ui/Pill';
+import { useStoreDispatch } from '../../hooks/query/useApp';
 import { launch } from '../../store/launchSlice';
 import type { Failure } from '../../types/failure';
 
-const MARKS = {
+const STYLES = {
   storage: { tone: 'danger', glyph: 'database-alert-outline' },
   storageTooNew: { tone: 'caution', glyph: 'update' },
   storageFull: { tone: 'caution', glyph: 'harddisk' },
   keychain: { tone: 'caution', glyph: 'key-alert-outline' },
-} satisfies Partial<Record<Failure['kind'], Mark>>;
+} satisfies Partial<Record<Failure['kind'], StatusStyle>>;
 
-const isForeseen = (kind: string): kind is keyof typeof MARKS => kind in MARKS;
+const isForeseen = (kind: string): kind is keyof typeof STYLES =>
+  kind in STYLES;
 
 /** What is stored could not be opened. It stays as it is unless the user resets. */
 const LaunchFailureScreen: React.FC<{ failure: Failure }> = ({ failure }) => {
@@ -25,7 +26,7 @@ const LaunchFailureScreen: React.FC<{ failure: Failure }> = ({ failure }) => {
 
   return (
     <MessagePage
-      {...MARKS[cause]}
+      {...STYLES[cause]}
       title={t(`settings.launch.${cause}.title`)}
       body={t(`settings.launch.${cause}.body`)}
     >

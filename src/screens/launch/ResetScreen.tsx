@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/ui/Button';
 import MessagePage from '../../components/ui/MessagePage';
-import { useStoreDispatch } from '../../hooks/useStoreState';
+import { useStoreDispatch } from '../../hooks/query/useApp';
 import { launch } from '../../store/launchSlice';
 import type { Failure } from '../../types/failure';
 

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import ResetDefaultsButton from '../../components/ResetDefaultsButton';
 import Button from '../../components/ui/Button';
 import MessagePage from '../../components/ui/MessagePage';
-import { useOwnerPrompt } from '../../hooks/useOwnerPrompt';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useStoreState } from '../../hooks/useStoreState';
-import { useWhen } from '../../hooks/useWhen';
+import { useRuntime, useStoreState } from '../../hooks/query/useApp';
+import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
+import { useOwnerPrompt } from '../../hooks/ui/useOwnerPrompt';
 
 const LockScreen: React.FC = () => {
   const { t } = useTranslation();
@@ -19,7 +18,7 @@ const LockScreen: React.FC = () => {
   const unlock = (allowPasscode: boolean) =>
     prompt(t('lock.prompt.unlock'), allowPasscode);
 
-  useWhen(promptDue && ways !== undefined && !shutOut, () =>
+  useOnBecomeTrue(promptDue && ways !== undefined && !shutOut, () =>
     unlock(ways?.passcode === true),
   );
 

@@ -2,17 +2,17 @@ import { isToday } from 'date-fns/isToday';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/ui/Notice';
-import type { Mark } from '../../components/ui/Pill';
-import { noonOf } from '../../rules/days';
+import type { StatusStyle } from '../../components/ui/Pill';
+import { noonOf } from '../../rules/time';
 import { useLastGroupHistoryQuery } from '../../store/historyApi';
 import type { PackageGroup } from '../../types/vulnerability';
 import { formatDay } from '../../utils/format';
 
-const MARKS = {
+const STYLES = {
   more: { tone: 'caution', glyph: 'trending-up' },
   fewer: { tone: 'good', glyph: 'trending-down' },
   same: { tone: 'muted', glyph: 'trending-neutral' },
-} satisfies Record<string, Mark>;
+} satisfies Record<string, StatusStyle>;
 
 /** How the group's CVE count differs from its last history row, if it has one. */
 const GroupChange: React.FC<{ group: PackageGroup }> = ({ group }) => {
@@ -32,13 +32,13 @@ const GroupChange: React.FC<{ group: PackageGroup }> = ({ group }) => {
   return gained === 0 ? (
     <Notice
       inset
-      {...MARKS.same}
+      {...STYLES.same}
       title={t('vulnerabilities.change.same', { when })}
     />
   ) : (
     <Notice
       inset
-      {...MARKS[direction]}
+      {...STYLES[direction]}
       title={t(`vulnerabilities.change.${direction}`, {
         count: Math.abs(gained),
         when,

@@ -7,8 +7,8 @@ import SeverityPill from '../../components/SeverityPill';
 import AppText from '../../components/ui/AppText';
 import ButtonRow from '../../components/ui/ButtonRow';
 import VulnDetail from '../../components/vulnerabilities/VulnDetail';
-import { useLive } from '../../hooks/useLive';
-import { usePaged } from '../../hooks/usePaged';
+import { usePagedQuery } from '../../hooks/query/usePagedQuery';
+import { useScreenQuery } from '../../hooks/query/useScreenQuery';
 import {
   usePackageCvesInfiniteQuery,
   usePackageGroupQuery,
@@ -22,8 +22,8 @@ const PackageGroupScreen: React.FC<ScreenProps<'PackageGroup'>> = ({
 }) => {
   const { t } = useTranslation();
   const key = route.params.group;
-  const summary = useLive(usePackageGroupQuery(key));
-  const cves = usePaged(usePackageCvesInfiniteQuery(key));
+  const summary = useScreenQuery(usePackageGroupQuery(key));
+  const cves = usePagedQuery(usePackageCvesInfiniteQuery(key));
   const group = summary.data;
 
   return (

@@ -4,7 +4,7 @@ import Card from '../../components/ui/Card';
 import {
   useChangePreferences,
   usePreferences,
-} from '../../hooks/usePreferences';
+} from '../../hooks/query/usePreferences';
 import Segments from './Segments';
 
 const APPEARANCES = [

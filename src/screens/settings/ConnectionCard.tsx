@@ -2,14 +2,14 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
-import { useLive } from '../../hooks/useLive';
-import { useOpen } from '../../hooks/useOpen';
-import { useConnectionQuery } from '../../store/connectionApi';
+import { useScreenQuery } from '../../hooks/query/useScreenQuery';
+import { useOpen } from '../../hooks/ui/useOpen';
+import { ENDPOINTS } from '../../rules/connection/endpoint';
 import {
+  useConnectionQuery,
   useIndexerStateQuery,
   useManagerStateQuery,
-} from '../../store/endpointStateApi';
-import { ENDPOINTS } from '../../utils/connection';
+} from '../../store/connectionApi';
 import EndpointSummary from './EndpointSummary';
 
 const ConnectionCard: React.FC = () => {
@@ -17,8 +17,8 @@ const ConnectionCard: React.FC = () => {
   const open = useOpen();
   const { data: connection } = useConnectionQuery();
   const states = {
-    manager: useLive(useManagerStateQuery()),
-    indexer: useLive(useIndexerStateQuery()),
+    manager: useScreenQuery(useManagerStateQuery()),
+    indexer: useScreenQuery(useIndexerStateQuery()),
   };
 
   return (

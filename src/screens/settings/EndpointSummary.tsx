@@ -1,20 +1,20 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/ui/AppText';
-import StatusLine, { STATUS_MARKS } from '../../components/ui/StatusLine';
-import type { Live } from '../../hooks/useLive';
+import StatusLine, { STATUS_STYLES } from '../../components/ui/StatusLine';
+import type { QueryResult } from '../../hooks/query/useScreenQuery';
 import { describeFailure } from '../../localization/describeFailure';
-import { shortFingerprint } from '../../rules/certificate';
-import { isVerified, protectionOf } from '../../rules/trust';
-import type { EndpointState } from '../../store/endpointStateApi';
+import { shortFingerprint } from '../../rules/connection/certificate';
+import { isVerified, protectionOf } from '../../rules/connection/endpoint';
+import type { EndpointState } from '../../store/connectionApi';
 import type { EndpointSettings } from '../../types/connection';
 import type { EndpointName } from '../../types/transport';
-import { dotted } from '../../utils/format';
+import { joinFacts } from '../../utils/format';
 
 interface EndpointSummaryProps {
   name: EndpointName;
   settings?: EndpointSettings;
-  state: Live<EndpointState>;
+  state: QueryResult<EndpointState>;
 }
 
 /** A saved endpoint: whether it answers, where it is, and how it is trusted. */
@@ -29,8 +29,8 @@ const EndpointSummary: React.FC<EndpointSummaryProps> = ({
   if (!settings) {
     return (
       <StatusLine
-        mark={STATUS_MARKS.notYet}
-        title={dotted(title, t('connection.card.notSetUp'))}
+        mark={STATUS_STYLES.notYet}
+        title={joinFacts(title, t('connection.card.notSetUp'))}
       />
     );
   }
@@ -38,12 +38,12 @@ const EndpointSummary: React.FC<EndpointSummaryProps> = ({
   function verdict() {
     if (failure) {
       return {
-        mark: STATUS_MARKS.bad,
+        mark: STATUS_STYLES.bad,
         words: describeFailure(t, failure).title,
       };
     }
     return data
-      ? { mark: STATUS_MARKS.good, words: t('connection.card.connected') }
+      ? { mark: STATUS_STYLES.good, words: t('connection.card.connected') }
       : { words: t('connection.card.checking') };
   }
   const { mark, words } = verdict();
@@ -52,9 +52,9 @@ const EndpointSummary: React.FC<EndpointSummaryProps> = ({
   return (
     <StatusLine
       mark={mark}
-      title={dotted(title, words)}
+      title={joinFacts(title, words)}
       details={[
-        dotted(
+        joinFacts(
           settings.url,
           data?.version &&
             t('connection.passed.version', { version: data.version }),

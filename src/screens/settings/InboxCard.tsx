@@ -6,7 +6,7 @@ import Card from '../../components/ui/Card';
 import {
   useChangePreferences,
   usePreferences,
-} from '../../hooks/usePreferences';
+} from '../../hooks/query/usePreferences';
 import { space } from '../../styles/tokens';
 import LevelField from './LevelField';
 import Note from './Note';

@@ -1,9 +1,9 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/ui/Notice';
-import { useOpen } from '../../hooks/useOpen';
+import { useOpen } from '../../hooks/ui/useOpen';
+import { ENDPOINTS } from '../../rules/connection/endpoint';
 import { useConnectionQuery } from '../../store/connectionApi';
-import { ENDPOINTS } from '../../utils/connection';
 
 /** Shows for as long as either "Allow insecure" is on. It cannot be dismissed. */
 const InsecureBanner: React.FC = () => {

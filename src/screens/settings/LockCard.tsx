@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../components/ui/Card';
 import ToggleRow from '../../components/ui/ToggleRow';
 import { useSnack } from '../../contexts/SnackContext';
-import { useOwnerPrompt } from '../../hooks/useOwnerPrompt';
 import {
   useChangePreferences,
   usePreferences,
-} from '../../hooks/usePreferences';
-import { LOCK_AFTER_MS } from '../../rules/lock';
-import { lockSwitch } from '../../rules/waysIn';
+} from '../../hooks/query/usePreferences';
+import { useOwnerPrompt } from '../../hooks/ui/useOwnerPrompt';
+import { LOCK_AFTER_MS, lockSwitch } from '../../rules/lock';
 
 const LockCard: React.FC = () => {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/ui/AppText';
 import Dialog from '../../components/ui/Dialog';
 import GlyphButton from '../../components/ui/GlyphButton';
-import { useWorkflow } from '../../hooks/useWorkflow';
+import { useWorkflow } from '../../hooks/ui/useWorkflow';
 import { describeView } from '../../localization/describeView';
 import { deleteView } from '../../services/workflows/savedViews';
 import { space } from '../../styles/tokens';

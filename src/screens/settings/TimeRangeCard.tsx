@@ -4,8 +4,8 @@ import Card from '../../components/ui/Card';
 import {
   useChangePreferences,
   usePreferences,
-} from '../../hooks/usePreferences';
-import { TIME_RANGES } from '../../rules/timeRange';
+} from '../../hooks/query/usePreferences';
+import { TIME_RANGES } from '../../rules/time';
 import Note from './Note';
 import Segments from './Segments';
 

@@ -1,7 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import VulnList from '../../components/vulnerabilities/VulnList';
-import { usePreset } from '../../hooks/usePreset';
+import { usePreset } from '../../hooks/ui/usePreset';
 import type { ScreenProps } from '../../types/routes';
 
 const VulnerabilitiesScreen: React.FC<ScreenProps<'Vulnerabilities'>> = ({

@@ -1,6 +1,6 @@
+import { partsOf } from '../../rules/connection/endpoint';
 import type { Connection } from '../../types/connection';
 import type { EndpointName } from '../../types/transport';
-import { partsOf } from '../../utils/connection';
 import type { Db } from './database';
 import { endpoints } from './schema';
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import * as v from 'valibot';
-import { addressOf } from '../../rules/address';
+import { addressOf } from '../../rules/connection/address';
 import type { EndpointSecrets, ManagerSession } from '../../types/connection';
 import type { Keychain } from '../../types/device';
 import { FailureError } from '../../utils/failure';

@@ -2,8 +2,8 @@ import type { ClientFactory } from '../../types/connection';
 import type { DeviceServices } from '../../types/device';
 import { createDatabase } from '../storage/database';
 import { createSecrets } from '../storage/secrets';
-import { createGate } from './gate';
-import { createLink } from './link';
+import { createClientHolder } from '../wazuh/clients';
+import { createRequestScope } from '../wazuh/requestScope';
 
 /** The services of one running app. Every workflow takes it as its first argument. */
 export type Runtime = ReturnType<typeof createRuntime>;
@@ -13,14 +13,14 @@ export function createRuntime(
   createClients: ClientFactory,
 ) {
   const secrets = createSecrets(device.keychain);
-  const gate = createGate();
+  const requestScope = createRequestScope();
 
   return {
     device,
     createClients,
     secrets,
-    gate,
+    requestScope,
     database: createDatabase(device.databaseFile),
-    link: createLink(createClients, secrets, gate),
+    clients: createClientHolder(createClients, secrets, requestScope),
   };
 }

@@ -1,6 +1,6 @@
 import { alertDocument, seedAlerts } from '../../../dev/environment/alerts';
 import { BAND_LEVELS } from '../../../src/rules/severity';
-import { TIME_RANGES, windowEndingAt } from '../../../src/rules/timeRange';
+import { TIME_RANGES, windowEndingAt } from '../../../src/rules/time';
 import { everyRow, HOSTS, indexerUnderTest, NOW } from '../indexerUnderTest';
 import { alertRow, alertRows, countBy, groupBy, sortBy } from '../tallies';
 

@@ -1,6 +1,6 @@
 import { alertDocument } from '../../../dev/environment/alerts';
 import { openDataset } from '../../../dev/opensearch/dataset';
-import { windowEndingAt } from '../../../src/rules/timeRange';
+import { windowEndingAt } from '../../../src/rules/time';
 import { finding } from '../findingsUnderTest';
 import {
   failureOf,
@@ -32,8 +32,8 @@ const READS = {
   },
   vulnerabilities: {
     holds: ['vulnerabilities'],
-    newestFindingAt: [],
-    findingCounts: [],
+    newestDetectionAt: [],
+    vulnerabilityCounts: [],
     searchVulns: [{ by: 'package', sort }],
     packageGroup: [key],
     packageCves: [key],
@@ -41,7 +41,7 @@ const READS = {
     affectedHosts: [{ key }],
     hostNames: [[key], 10],
     severeGroups: ['High'],
-    groupStamps: [[key]],
+    groupFingerprints: [[key]],
     groupCves: [key],
   },
 };
@@ -82,11 +82,11 @@ test('empty indices are zero', async () => {
 
   expect(await indexer.client.holds('alerts')).toBe(false);
   expect(await indexer.client.newestAlertAt()).toBeUndefined();
-  expect(await indexer.client.newestFindingAt()).toBeUndefined();
+  expect(await indexer.client.newestDetectionAt()).toBeUndefined();
   expect(await indexer.client.searchVulns({ by: 'cve', sort })).toEqual({
     items: [],
   });
-  expect(Object.values(await indexer.client.findingCounts())).toEqual([
+  expect(Object.values(await indexer.client.vulnerabilityCounts())).toEqual([
     0, 0, 0, 0, 0,
   ]);
 });

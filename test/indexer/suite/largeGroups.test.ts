@@ -48,7 +48,7 @@ describe('a kernel', () => {
   test('one more CVE raises the count, and one swapped for another changes the stamp', async () => {
     const count = async () =>
       (await indexer.client.packageGroup(KERNEL)).cveCount;
-    const [before] = await indexer.client.groupStamps([KERNEL]);
+    const [before] = await indexer.client.groupFingerprints([KERNEL]);
 
     await indexer.add({
       findings: [finding({ ...KERNEL, cveId: 'CVE-2026-1', detectedAt: NOW })],
@@ -57,7 +57,7 @@ describe('a kernel', () => {
 
     await indexer.remove([findings[0]]);
     expect(await count()).toBe(5000);
-    expect(await indexer.client.groupStamps([KERNEL])).toEqual([
+    expect(await indexer.client.groupFingerprints([KERNEL])).toEqual([
       { ...before, lastDetectedAt: NOW },
     ]);
     expect(before.lastDetectedAt).toBeLessThan(NOW);

@@ -34,13 +34,13 @@ const SOME_KEYS = [
 ];
 
 test('findings are counted by severity, the unrated too', async () => {
-  expect(await indexer.client.findingCounts()).toEqual(
+  expect(await indexer.client.vulnerabilityCounts()).toEqual(
     countBy(rows, row => row.severity),
   );
 });
 
 test('the time of the newest finding', async () => {
-  expect(await indexer.client.newestFindingAt()).toBe(
+  expect(await indexer.client.newestDetectionAt()).toBe(
     Math.max(...rows.map(row => row.detectedAt)),
   );
 });
@@ -186,7 +186,7 @@ test('stamps come for just the reported groups among thousands of keys', async (
     version: `${index}`,
   }));
 
-  expect(await indexer.client.groupStamps([...gone, ...wanted])).toEqual(
+  expect(await indexer.client.groupFingerprints([...gone, ...wanted])).toEqual(
     wanted.map(key => ({
       key,
       findings: rowsOf(key).length,

@@ -1,0 +1,54 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import type { Agent, AgentCounts, AgentStatus } from '../../types/agent';
+import type { AttentionGroup } from '../../types/fleet';
+
+/** The agent that stands for the manager itself. */
+export const MANAGER_ID = '000';
+
+export const AGENT_STATUSES: readonly AgentStatus[] = [
+  'disconnected',
+  'active',
+  'pending',
+  'never_connected',
+];
+
+/** Agents check in every 20 s, but the manager calls a dead one active for 15 minutes or more. */
+const QUIET_AFTER_MS = 5 * millisecondsInMinute;
+
+/** How old the agent's last keep-alive was when it was read, on the server's clock. */
+export const silenceOf = ({
+  lastKeepAlive,
+  readAt,
+}: Agent): number | undefined =>
+  lastKeepAlive === undefined ? undefined : Math.max(0, readAt - lastKeepAlive);
+
+export function attentionGroupOf(agent: Agent): AttentionGroup {
+  switch (agent.status) {
+    case 'active':
+      return (silenceOf(agent) ?? 0) > QUIET_AFTER_MS ? 'quiet' : 'active';
+    case 'disconnected':
+      return (silenceOf(agent) ?? Infinity) <= millisecondsInDay
+        ? 'dropped'
+        : 'away';
+    default:
+      return agent.status;
+  }
+}
+
+/** A host that is not back by then is really down. */
+const RETURN_WITHIN_MS = 10 * millisecondsInMinute;
+
+/**
+ * Whether a host is disconnected only because the manager restarted, which marks every agent so until it
+ * checks in again. Managers before 4.7 give no reason, so there it is assumed when most agents are
+ * disconnected.
+ */
+export function isReturningFromRestart(
+  { reason, disconnectedAt, lastKeepAlive = 0, readAt }: Agent,
+  { active, disconnected }: AgentCounts,
+): boolean {
+  return (
+    (reason ? reason === 'managerRestarted' : disconnected > active) &&
+    readAt - (disconnectedAt ?? lastKeepAlive) < RETURN_WITHIN_MS
+  );
+}

@@ -1,0 +1,103 @@
+import { and, between, desc, eq, gte, lt } from 'drizzle-orm';
+import { dayKeyOf } from '../../rules/time';
+import type {
+  DailySnapshot,
+  DayKey,
+  GroupHistoryRow,
+  GroupSummary,
+  SnapshotValues,
+} from '../../types/history';
+import type { PackageKey } from '../../types/vulnerability';
+import type { Db } from './database';
+import { dailySnapshots, groupHistory } from './schema';
+
+export async function readSnapshot(
+  db: Db,
+  date: DayKey,
+): Promise<DailySnapshot | undefined> {
+  const [row] = await db
+    .select()
+    .from(dailySnapshots)
+    .where(eq(dailySnapshots.date, date));
+  return row;
+}
+
+/** Both ends are included. */
+export const readSnapshots = (
+  db: Db,
+  first: DayKey,
+  last: DayKey,
+): Promise<DailySnapshot[]> =>
+  db
+    .select()
+    .from(dailySnapshots)
+    .where(between(dailySnapshots.date, first, last));
+
+/** Makes the day's row if there is none. A value that it already holds stays. */
+export async function fillSnapshot(
+  db: Db,
+  date: DayKey,
+  values: SnapshotValues,
+): Promise<void> {
+  const known = Object.entries((await readSnapshot(db, date)) ?? {}).filter(
+    ([, value]) => value !== null,
+  );
+  const row = { ...values, ...Object.fromEntries(known), date };
+  await db
+    .insert(dailySnapshots)
+    .values(row)
+    .onConflictDoUpdate({ target: dailySnapshots.date, set: row });
+}
+
+export async function removeSnapshotsBefore(
+  db: Db,
+  date: DayKey,
+): Promise<void> {
+  await db.delete(dailySnapshots).where(lt(dailySnapshots.date, date));
+}
+
+/** Today's row is usually minutes old and would hide what came overnight, so it is the last resort. */
+export async function readLastGroupHistory(
+  db: Db,
+  { name, version = '' }: PackageKey,
+): Promise<GroupHistoryRow | null> {
+  const { date, cveCount, hostNames, packageName, packageVersion } =
+    groupHistory;
+  const [row] = await db
+    .select({ date, cveCount, hostNames })
+    .from(groupHistory)
+    .where(and(eq(packageName, name), eq(packageVersion, version)))
+    .orderBy(gte(date, dayKeyOf(Date.now())), desc(date))
+    .limit(1);
+  return row ?? null;
+}
+
+export const hasGroupHistory = async (db: Db, date: DayKey): Promise<boolean> =>
+  (await db.$count(groupHistory, eq(groupHistory.date, date))) > 0;
+
+/** A day that already has its groups keeps them. */
+export async function addGroupHistory(
+  db: Db,
+  date: DayKey,
+  groups: GroupSummary[],
+): Promise<void> {
+  if (groups.length === 0 || (await hasGroupHistory(db, date))) {
+    return;
+  }
+  await db.insert(groupHistory).values(
+    groups.map(({ key, cveCount, hostNames }) => ({
+      date,
+      packageName: key.name,
+      packageVersion: key.version ?? '',
+      cveCount,
+      hostNames,
+    })),
+  );
+}
+
+export async function removeGroupHistoryBefore(
+  db: Db,
+  date: DayKey,
+): Promise<void> {
+  await db.delete(groupHistory).where(lt(groupHistory.date, date));
+}

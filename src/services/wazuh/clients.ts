@@ -1,0 +1,72 @@
+import type {
+  ClientFactory,
+  Clients,
+  ConnectionWithSecrets,
+  ManagerSession,
+} from '../../types/connection';
+import type { Failure } from '../../types/failure';
+import type { IndexerClient } from '../../types/indexerClient';
+import type { ManagerClient } from '../../types/managerClient';
+import { FailureError } from '../../utils/failure';
+import { watched } from '../../utils/watched';
+import type { Secrets } from '../storage/secrets';
+import { createLoginGuards, sessionHolder } from './logins';
+import type { RequestScope } from './requestScope';
+
+type Work<Client, T> = (client: Client, signal: AbortSignal) => Promise<T>;
+
+/** Holds the saved connection's clients. Callers use them only inside the request scope. */
+export function createClientHolder(
+  createClients: ClientFactory,
+  secrets: Secrets,
+  requestScope: RequestScope,
+) {
+  const { rejected, guardFor } = createLoginGuards();
+  const clients = watched<Clients | undefined>(undefined);
+
+  const lend = <Client, T>(
+    client: Client | undefined,
+    work: Work<Client, T>,
+    signal?: AbortSignal,
+  ) =>
+    requestScope.run(async inner => {
+      if (!client) {
+        throw new FailureError({
+          kind: clients.current() ? 'noIndexer' : 'cancelled',
+        });
+      }
+      return work(client, inner);
+    }, signal);
+
+  return {
+    /** If the failure is a rejected login, lets it be tried once more. Only for what the user did. */
+    allowLoginAfter(failure?: Failure) {
+      if (failure?.kind === 'credentialsRejected') {
+        rejected.set(
+          rejected.current().filter(name => name !== failure.endpoint),
+        );
+      }
+    },
+    onRejection: rejected.subscribe,
+    onChange: (listener: (connected: boolean) => void) =>
+      clients.subscribe(now => listener(now !== undefined)),
+
+    connect(setup: ConnectionWithSecrets, session?: ManagerSession) {
+      // A token that could not be kept costs one more login at the next launch, and nothing else.
+      const keep = (next: ManagerSession) =>
+        secrets.write('session', setup.manager.url, next).catch(() => {});
+      rejected.set([]);
+      clients.set(createClients(setup, sessionHolder(session, keep), guardFor));
+    },
+
+    disconnect() {
+      rejected.set([]);
+      clients.set(undefined);
+    },
+
+    withManager: <T>(work: Work<ManagerClient, T>, signal?: AbortSignal) =>
+      lend(clients.current()?.manager, work, signal),
+    withIndexer: <T>(work: Work<IndexerClient, T>, signal?: AbortSignal) =>
+      lend(clients.current()?.indexer, work, signal),
+  };
+}

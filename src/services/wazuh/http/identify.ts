@@ -1,0 +1,49 @@
+import * as v from 'valibot';
+import type { EndpointName, HttpReply } from '../../../types/transport';
+import { FailureError } from '../../../utils/failure';
+import type { Http } from './createHttp';
+import { replyFailure, tryJson } from './replies';
+
+/** Never the manager's login path, where even a request with no login counts toward a block. */
+const PROBE_PATH: Record<EndpointName, string> = {
+  manager: '/',
+  indexer: '/_cluster/health',
+};
+
+const ManagerRefusal = v.object({ title: v.string(), detail: v.string() });
+const OpenIndexer = v.object({ cluster_name: v.string() });
+
+function serviceOf(reply: HttpReply): EndpointName | 'other' {
+  if (tryJson(ManagerRefusal, reply)) {
+    return 'manager';
+  }
+  const said = `${reply.headers['www-authenticate']} ${reply.body}`;
+  // With single sign-on set up, the indexer's 401 can come with only the last of these.
+  const isIndexer =
+    /OpenSearch|Open Distro|Authentication finally failed/i.test(said) ||
+    tryJson(OpenIndexer, reply);
+  return isIndexer ? 'indexer' : 'other';
+}
+
+/** Checks by a request with no login that the expected service answers, so that a password never goes to another. */
+export async function identify(
+  { send, endpoint }: Http,
+  signal?: AbortSignal,
+): Promise<void> {
+  const reply = await send(
+    { method: 'GET', path: PROBE_PATH[endpoint] },
+    signal,
+  );
+  // Each API has the path that it is asked for, so a 404 can identify only the other one.
+  const seen = serviceOf(reply);
+  const found = seen === endpoint && reply.status === 404 ? 'other' : seen;
+  if (found === 'other' && (reply.status === 429 || reply.status >= 500)) {
+    throw replyFailure(reply, endpoint);
+  }
+  if (found === 'other' && [401, 403, 407].includes(reply.status)) {
+    throw new FailureError({ kind: 'signInPage', endpoint });
+  }
+  if (found !== endpoint) {
+    throw new FailureError({ kind: 'wrongService', endpoint, found });
+  }
+}

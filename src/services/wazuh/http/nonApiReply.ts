@@ -1,0 +1,56 @@
+import { URL } from 'whatwg-url-minimum';
+import type { Failure } from '../../../types/failure';
+import type { HttpReply } from '../../../types/transport';
+
+const isDashboard = ({ headers }: HttpReply) =>
+  'osd-name' in headers ||
+  'kbn-name' in headers ||
+  /\/app\/login\b/.test(headers.location ?? '');
+
+/** 520 to 530 are Cloudflare's. The indexer sends 503s of its own, which a retry would not help. */
+const isGatewayError = ({ status, body }: HttpReply) =>
+  status === 502 ||
+  status === 504 ||
+  (status >= 520 && status <= 530) ||
+  (status === 503 && !/OpenSearch|_exception"/.test(body));
+
+/** Both APIs explain a 403 in JSON. iOS can hand over the indexer's without its body. */
+const isProxyRefusal = ({ status, body }: HttpReply) =>
+  status === 403 && body !== '' && !/_exception"|"error":\s*\d/.test(body);
+
+function pageFailure({ status, body }: HttpReply): Failure | undefined {
+  if (status === 400 && /plain HTTP/i.test(body)) {
+    return { kind: 'needsTls' };
+  }
+  if (status === 400 && /SSL certificate/i.test(body)) {
+    return { kind: 'clientCertificate' };
+  }
+  if ([200, 401, 403, 407, 511].includes(status)) {
+    return { kind: 'signInPage' };
+  }
+  return status === 404 ? { kind: 'wrongService', found: 'other' } : undefined;
+}
+
+/** Recognises a reply that neither API would send: a proxy's, or the web dashboard's. */
+export function nonApiReply(reply: HttpReply): Failure | undefined {
+  const { status, headers } = reply;
+  if (isDashboard(reply)) {
+    return { kind: 'wrongService', found: 'dashboard' };
+  }
+  if (status >= 300 && status < 400) {
+    // Only the host is kept: the rest of a sign-in link can hold a token.
+    return {
+      kind: 'redirected',
+      host: URL.parse(headers.location ?? '')?.host,
+    };
+  }
+  if (isGatewayError(reply)) {
+    return { kind: 'gateway' };
+  }
+  if (isProxyRefusal(reply)) {
+    return { kind: 'signInPage' };
+  }
+  return /html/i.test(headers['content-type'] ?? '')
+    ? pageFailure(reply)
+    : undefined;
+}

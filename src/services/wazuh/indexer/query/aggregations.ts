@@ -1,0 +1,116 @@
+import * as v from 'valibot';
+import type { Aggregation, Search } from '../api';
+import type { Clause } from './clauses';
+
+export const NO_AGGREGATION: Aggregation<unknown> = {
+  keep: [],
+  read: v.unknown(),
+};
+
+/** The number of documents in a group. */
+export const DOCUMENTS: Aggregation<number> = {
+  keep: ['doc_count'],
+  read: v.pipe(
+    v.object({ doc_count: v.number() }),
+    v.transform(bucket => bucket.doc_count),
+  ),
+};
+
+/** Defines one aggregation. Its name is repeated in every bucket of a reply, so keep it short. */
+export const aggregation = <Value>(
+  name: string,
+  definition: object,
+  keep: string[],
+  result: v.GenericSchema<unknown, Value>,
+): Aggregation<Value> => ({
+  aggs: { [name]: definition },
+  keep: keep.map(path => `${name}.${path}`),
+  read: v.pipe(
+    v.object({ [name]: v.optional(v.unknown()) }),
+    v.transform((results): unknown => results[name]),
+    result,
+  ),
+});
+
+export const mapped = <From, To>(
+  measure: Aggregation<From>,
+  change: (value: From) => To,
+): Aggregation<To> => ({
+  ...measure,
+  read: v.pipe(measure.read, v.transform(change)),
+});
+
+/** A constant in place of an aggregation, for a value that the query already determines. */
+export const known = <Value>(value: Value) =>
+  mapped(NO_AGGREGATION, () => value);
+
+/** Combines aggregations into one request. Each result is read into the key that it has here. */
+export function together<Values extends object>(measures: {
+  [Key in keyof Values]: Aggregation<Values[Key]>;
+}): Aggregation<Values> {
+  const parts = Object.entries<Aggregation<unknown>>(measures);
+  const byKey = <T>(make: (part: Aggregation<unknown>) => T) =>
+    Object.fromEntries(parts.map(([key, part]) => [key, make(part)]));
+  return {
+    aggs: Object.assign({}, ...parts.map(([, part]) => part.aggs)),
+    keep: parts.flatMap(([, part]) => part.keep),
+    read: v.pipe(
+      v.unknown(),
+      v.transform(results => byKey(() => results)),
+      v.object(byKey(part => part.read)),
+      v.transform(values => values as Values),
+    ),
+  };
+}
+
+/** Undefined when no document has the field. */
+export const extreme = (end: 'min' | 'max', field: string) =>
+  aggregation(
+    end,
+    { [end]: { field } },
+    ['value'],
+    v.pipe(
+      v.object({ value: v.nullable(v.number()) }),
+      v.transform(({ value }) => value ?? undefined),
+    ),
+  );
+
+/** A trimmed reply leaves out an aggregation that has no buckets. */
+export const bucketsOf = <Bucket>(bucket: v.GenericSchema<unknown, Bucket>) =>
+  v.pipe(
+    v.optional(v.object({ buckets: v.array(bucket) }), { buckets: [] }),
+    v.transform(({ buckets }) => buckets),
+  );
+
+/** Up to `size` values of a field, the commonest first unless the options say otherwise. */
+export const valuesOf = (field: string, size: number, options?: object) =>
+  mapped(
+    aggregation(
+      'of',
+      { terms: { field, size, ...options } },
+      ['buckets.key'],
+      bucketsOf(v.object({ key: v.string() })),
+    ),
+    buckets => buckets.map(bucket => bucket.key),
+  );
+
+/** Places an aggregation at the top level of a search. */
+export const ofAllMatches = <Value>({
+  aggs,
+  keep,
+  read,
+}: Aggregation<Value>): Aggregation<Value> => ({
+  aggs,
+  keep: keep.map(path => `aggregations.${path}`),
+  read: v.pipe(
+    v.object({ aggregations: v.optional(v.unknown(), {}) }),
+    v.transform(reply => reply.aggregations),
+    read,
+  ),
+});
+
+export const aggregateAll = <Value>(
+  search: Search,
+  measure: Aggregation<Value>,
+  query?: Clause,
+): Promise<Value> => search({ query }, ofAllMatches(measure));

@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import type { Severity } from '../../../../types/vulnerability';
+import type { Search } from '../api';
+import {
+  aggregateAll,
+  aggregation,
+  bucketsOf,
+  extreme,
+  ofAllMatches,
+  together,
+} from '../query/aggregations';
+import { TOTAL } from '../query/hits';
+import { FINDING } from '../schema';
+import { SEVERITY_WORDS } from './query';
+
+const PER_SEVERITY = aggregation(
+  'severities',
+  { terms: { field: FINDING.severity, size: SEVERITY_WORDS } },
+  ['buckets'],
+  bucketsOf(v.object({ key: v.string(), doc_count: v.number() })),
+);
+
+export const readNewestDetection = (search: Search) =>
+  aggregateAll(search, extreme('max', FINDING.detectedAt));
+
+export async function readVulnerabilityCounts(
+  search: Search,
+): Promise<Record<Severity, number>> {
+  const { total, buckets } = await search(
+    { track_total_hits: true },
+    together({ total: TOTAL, buckets: ofAllMatches(PER_SEVERITY) }),
+  );
+  const count = (severity: Severity) =>
+    buckets.find(({ key }) => key === severity)?.doc_count ?? 0;
+  const rated = {
+    Critical: count('Critical'),
+    High: count('High'),
+    Medium: count('Medium'),
+    Low: count('Low'),
+  };
+  return {
+    ...rated,
+    Unrated: Object.values(rated).reduce((rest, some) => rest - some, total),
+  };
+}

@@ -1,0 +1,90 @@
+import * as v from 'valibot';
+import { shortAddress } from '../../../rules/hosts/ipKeys';
+import { AGENT_STATUSES } from '../../../rules/hosts/status';
+import { bareVersion, isAtLeast } from '../../../rules/versions';
+import type { AbsenceReason, Agent, AgentDetail } from '../../../types/agent';
+import { knownText, knownTime, Text } from './rows';
+
+const REASONS: Record<number, AbsenceReason> = {
+  1: 'versionRefused',
+  2: 'versionUnreadable',
+  3: 'stopped',
+  4: 'silent',
+  5: 'managerRestarted',
+};
+
+/** The `select` of a list. A manager refuses a field that its version lacks. */
+export const listFields = (version: string): string =>
+  [
+    'name,ip,status,os.name,os.version,os.platform,version,group',
+    'lastKeepAlive,disconnection_time',
+    ...(isAtLeast(version, '4.7') ? ['status_code'] : []),
+    ...(isAtLeast(version, '5') ? [] : ['node_name']),
+  ].join();
+
+export const AgentRow = v.object({
+  id: v.pipe(v.string(), v.regex(/^\d{3,}$/)),
+  name: Text,
+  ip: Text,
+  status: Text,
+  status_code: v.nullish(v.number()),
+  os: v.nullish(v.object({ name: Text, version: Text, platform: Text })),
+  version: Text,
+  lastKeepAlive: Text,
+  disconnection_time: Text,
+  group: v.nullish(v.array(v.string())),
+  node_name: Text,
+});
+
+export const DetailRow = v.object({
+  ...AgentRow.entries,
+  dateAdd: Text,
+  group_config_status: Text,
+});
+
+export function toAgent(
+  row: v.InferOutput<typeof AgentRow>,
+  managerVersion: string,
+  readAt: number,
+): Agent {
+  const status =
+    AGENT_STATUSES.find(known => known === row.status) ?? 'unknown';
+  const absent = status === 'disconnected' || status === 'never_connected';
+  const ip = knownText(row.ip);
+  const version = bareVersion(row.version ?? '');
+
+  return {
+    id: row.id,
+    name: row.name || row.id,
+    ip: ip && ip !== 'any' ? shortAddress(ip) : undefined,
+    status,
+    reason: absent ? REASONS[row.status_code ?? 0] : undefined,
+    osName: knownText(row.os?.name),
+    osVersion: knownText(row.os?.version),
+    osPlatform: knownText(row.os?.platform),
+    version,
+    outdated:
+      version !== undefined &&
+      version !== managerVersion &&
+      !isAtLeast(version, managerVersion),
+    groups: row.group ?? [],
+    node: knownText(row.node_name),
+    lastKeepAlive: knownTime(row.lastKeepAlive),
+    disconnectedAt:
+      status === 'disconnected' ? knownTime(row.disconnection_time) : undefined,
+    readAt,
+  };
+}
+
+export function toAgentDetail(
+  row: v.InferOutput<typeof DetailRow>,
+  managerVersion: string,
+  readAt: number,
+): AgentDetail {
+  const sync = knownText(row.group_config_status);
+  return {
+    ...toAgent(row, managerVersion, readAt),
+    enrolledAt: knownTime(row.dateAdd),
+    synced: sync === undefined ? undefined : sync === 'synced',
+  };
+}

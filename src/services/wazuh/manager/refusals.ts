@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+import type { Failure, Subject } from '../../../types/failure';
+import type { HttpReply } from '../../../types/transport';
+import { FailureError } from '../../../utils/failure';
+import { replyFailure, tryJson } from '../http/replies';
+import { toDaemon } from './daemonRecord';
+
+const Problem = v.object({
+  detail: v.optional(v.string()),
+  error: v.optional(v.number()),
+});
+
+/** A refusal by the manager. Its error number is for the reads that expect one. */
+export class ManagerRefusal extends FailureError {
+  readonly code?: number;
+
+  constructor(failure: Failure, code?: number) {
+    super({ ...failure, endpoint: 'manager' });
+    this.code = code;
+  }
+}
+
+const daemonsIn = (detail = '') =>
+  Array.from(
+    detail.matchAll(/(wazuh-[\w-]+?)->(\w+)/g),
+    ([, name = '', state = '']) => toDaemon(name, state),
+  );
+
+/** `subject` is what the request was for, where reading it takes a permission. */
+export function refusalOf(reply: HttpReply, subject?: Subject): ManagerRefusal {
+  const { error: code, detail } = tryJson(Problem, reply) ?? {};
+  const known: Record<number, Failure | undefined> = {
+    1017: { kind: 'daemonsDown', daemons: daemonsIn(detail) },
+    3021: { kind: 'serverTimeout' },
+    4000: subject && { kind: 'forbidden', subject },
+    6000: { kind: 'addressBlocked' },
+  };
+  return new ManagerRefusal(
+    known[code ?? 0] ?? replyFailure(reply, 'manager', detail).failure,
+    code,
+  );
+}
