@@ -9,6 +9,7 @@ import { createTranslator } from './src/localization/translator';
 import LaunchGate from './src/navigation/LaunchGate';
 import RootStack from './src/navigation/RootStack';
 import { createRuntime } from './src/services/workflows/runtime';
+import { shutDown } from './src/services/workflows/startUp';
 import { createStore } from './src/store/createStore';
 import { followDevice } from './src/store/followDevice';
 import type { ClientFactory } from './src/types/connection';
@@ -25,6 +26,12 @@ const App: React.FC<AppProps> = ({ device, createClients }) => {
   const [translator] = useState(createTranslator);
   // Android can mount the app anew in the same process. The device must not keep the old one alive.
   useLayoutEffect(() => followDevice(store, device), [store, device]);
+  useLayoutEffect(
+    () => () => {
+      shutDown(runtime);
+    },
+    [runtime],
+  );
 
   return (
     <RuntimeContext value={runtime}>

@@ -4,7 +4,7 @@ import App from '../App';
 import { createClientFactory } from '../src/services/wazuh/clientFactory';
 import { saveConnection } from '../src/services/workflows/connection/save';
 import { createRuntime } from '../src/services/workflows/runtime';
-import { startUp } from '../src/services/workflows/startUp';
+import { shutDown, startUp } from '../src/services/workflows/startUp';
 import { createBrowserDevice } from './device/browserDevice';
 import Workbench from './panel/Workbench';
 import { loadFonts } from './preview/fonts';
@@ -36,8 +36,7 @@ async function prepareApp(): Promise<PreviewHandle> {
       const runtime = createRuntime(device, createClients);
       await startUp(runtime);
       await saveConnection(runtime, setup);
-      runtime.requestScope.close();
-      controls.kill();
+      await shutDown(runtime);
     },
   };
 }

@@ -85,6 +85,7 @@ async function writeInbox(db: Db) {
       timestamp: TIME - place,
       ruleId: '510',
       level: 12,
+      band: 'High',
       description: 'Rootkit found',
       agentId: '001',
       agentName: 'web-1',
@@ -115,7 +116,7 @@ async function writeInbox(db: Db) {
 
 async function main() {
   const { device, controls } = await createNodeDevice();
-  const database = createDatabase(device.databaseFile);
+  const database = createDatabase(device);
   await database.open(async () => {});
   for (const part of [writeSettings, writeHistory, writeInbox]) {
     await database.write([], part);

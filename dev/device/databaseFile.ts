@@ -93,5 +93,12 @@ export function createDatabaseFile(
   }
 
   const file: DatabaseFile = { open, erase: () => replace() };
-  return { file, run, bytes, replace, closeAll };
+  return {
+    file,
+    run,
+    bytes,
+    replace,
+    closeAll,
+    openConnections: () => connections.size,
+  };
 }

@@ -50,6 +50,7 @@ export function createStandInDevice(platform: Platform) {
     clipboard: '',
     hiddenInSwitcher: false,
     systemSettingsOpened: 0,
+    errorLog: [] as string[],
     prompts,
     /** `GET https://…` for every request that the app made, to any host. */
     requests: [] as string[],
@@ -80,6 +81,9 @@ export function createStandInDevice(platform: Platform) {
       platform.copyText?.(text);
       return true;
     },
+    logError(trace) {
+      observed.errorLog.push(trace);
+    },
     openSystemSettings() {
       observed.systemSettingsOpened += 1;
     },
@@ -107,6 +111,7 @@ export function createStandInDevice(platform: Platform) {
     /** Runs SQL on the app's database, and gives each row as a list. The app is not told. */
     sql: database.run,
     databaseBytes: database.bytes,
+    openConnections: database.openConnections,
     replaceDatabase: database.replace,
     keychainItems: secrets.items,
     replaceKeychain: secrets.replace,

@@ -12,6 +12,7 @@
  *   manager.requests('/authenticate').length;          // server.ts
  *   setup({ manager: LOGINS.manager.noRole });         // what the app saves to connect
  */
+import { wholeEndpoint } from '../../src/rules/connection/endpoint';
 import type {
   ConnectionWithSecrets,
   Endpoint,
@@ -66,13 +67,8 @@ export function setupFor(
   urls: Record<keyof ConnectionWithSecrets, string>,
   { manager, indexer }: SetupChanges = {},
 ): ConnectionWithSecrets {
-  const endpoint = (name: keyof ConnectionWithSecrets): Endpoint => ({
-    url: urls[name],
-    insecure: false,
-    pins: [],
-    headers: [],
-    ...LOGINS[name].readonly,
-  });
+  const endpoint = (name: keyof ConnectionWithSecrets) =>
+    wholeEndpoint({ url: urls[name], ...LOGINS[name].readonly });
   return {
     manager: { ...endpoint('manager'), ...manager },
     ...(indexer !== false && {

@@ -1,38 +1,57 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import Page from './ui/Page';
-import StatePanel from './ui/StatePanel';
+import { traceOf } from '../utils/failure';
+import CopyTraceButton from './CopyTraceButton';
+import Button from './ui/Button';
+import MessagePage from './ui/MessagePage';
 
-const CrashPage: React.FC<{ onRestart(): void }> = ({ onRestart }) => {
+interface CrashPageProps {
+  trace?: string;
+  onRestart(): void;
+}
+
+/** For a bug in the app. It offers no reset, because nothing is wrong with what is stored. */
+export const CrashPage: React.FC<CrashPageProps> = ({ trace, onRestart }) => {
   const { t } = useTranslation();
 
   return (
-    <Page title={t('common.appName')}>
-      <StatePanel
-        glyph="alert-circle-outline"
-        tone="danger"
-        title={t('common.crash.title')}
-        body={t('common.crash.body')}
-        actions={[{ label: t('common.crash.restart'), onPress: onRestart }]}
+    <MessagePage
+      glyph="alert-circle-outline"
+      tone="danger"
+      title={t('common.crash.title')}
+      body={t('common.crash.body')}
+    >
+      <Button
+        look="filled"
+        label={t('common.crash.restart')}
+        onPress={onRestart}
       />
-    </Page>
+      <CopyTraceButton trace={trace} />
+    </MessagePage>
   );
 };
 
-/** Shows a way back, in place of a blank screen, when drawing throws. */
+/** Logs an error that drawing throws, and shows a way back in place of a blank screen. */
 export default class CrashBoundary extends React.Component<
-  React.PropsWithChildren,
-  { crashed: boolean }
+  React.PropsWithChildren<{ onCrash(trace: string): void }>,
+  { trace?: string }
 > {
-  state = { crashed: false };
+  state = { trace: undefined };
 
-  static getDerivedStateFromError() {
-    return { crashed: true };
+  static getDerivedStateFromError(error: unknown) {
+    return { trace: traceOf(error) };
+  }
+
+  componentDidCatch(error: unknown) {
+    this.props.onCrash(traceOf(error));
   }
 
   render() {
-    return this.state.crashed ? (
-      <CrashPage onRestart={() => this.setState({ crashed: false })} />
+    return this.state.trace ? (
+      <CrashPage
+        trace={this.state.trace}
+        onRestart={() => this.setState({ trace: undefined })}
+      />
     ) : (
       this.props.children
     );

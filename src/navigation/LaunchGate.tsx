@@ -1,9 +1,14 @@
 import React, { useEffect } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import CrashBoundary from '../components/CrashBoundary';
-import SnackHost from '../components/ui/SnackHost';
+import { SnackProvider } from '../components/ui/Snacks';
 import { PaletteProvider, usePalette } from '../contexts/PaletteContext';
-import { useStoreDispatch, useStoreState } from '../hooks/query/useApp';
+import {
+  useRuntime,
+  useStoreDispatch,
+  useStoreState,
+} from '../hooks/query/useApp';
+import { isConcealed } from '../rules/lock';
 import LaunchFailureScreen from '../screens/launch/LaunchFailureScreen';
 import ResetScreen from '../screens/launch/ResetScreen';
 import { queryFailure } from '../store/fromWorkflow';
@@ -26,6 +31,8 @@ const Ground: React.FC<React.PropsWithChildren> = ({ children }) => {
 /** Opens what is stored. Its children are mounted only while the preferences are known, so never during a reset. */
 const LaunchGate: React.FC<React.PropsWithChildren> = ({ children }) => {
   const dispatch = useStoreDispatch();
+  const { device } = useRuntime();
+  const concealed = useStoreState(({ lock }) => isConcealed(lock));
   const { stage, failure } = useStoreState(state => state.launch);
   const { currentData: preferences, error } = usePreferencesQuery(undefined, {
     skip: stage !== 'started',
@@ -40,11 +47,7 @@ const LaunchGate: React.FC<React.PropsWithChildren> = ({ children }) => {
       return <ResetScreen failure={failure} />;
     }
     if (preferences) {
-      return (
-        <LockGate>
-          <SnackHost>{children}</SnackHost>
-        </LockGate>
-      );
+      return <LockGate>{children}</LockGate>;
     }
     const obstacle = failure ?? (error && queryFailure(error));
     return obstacle && <LaunchFailureScreen failure={obstacle} />;
@@ -53,7 +56,9 @@ const LaunchGate: React.FC<React.PropsWithChildren> = ({ children }) => {
   return (
     <PaletteProvider appearance={preferences?.appearance ?? 'system'}>
       <Ground>
-        <CrashBoundary>{content()}</CrashBoundary>
+        <SnackProvider hidden={concealed}>
+          <CrashBoundary onCrash={device.logError}>{content()}</CrashBoundary>
+        </SnackProvider>
       </Ground>
     </PaletteProvider>
   );

@@ -1,7 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-import type { TimeRange, TimeWindow } from '../types/alert';
-import { windowEndingAt } from './time';
-
 /** The indexer refuses patterns that are much longer. */
 export const LONGEST_ALERT_TEXT = 100;
 
@@ -23,11 +19,6 @@ export function parseRuleId(typed: string): { ruleId?: string } | undefined {
   const ruleId = /^0*(\d{1,6})$/.exec(digits)?.[1];
   return ruleId ? { ruleId } : undefined;
 }
-
-/** Whether a period is as long as the range, to the minute. */
-export const spansRange = (period: TimeWindow, range: TimeRange): boolean =>
-  Math.abs(period.from - windowEndingAt(period.to, range).from) <
-  millisecondsInMinute;
 
 export interface EventField {
   /** Like `data.win.system.channel`, or `items[2].name` inside a list of objects. */

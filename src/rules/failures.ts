@@ -1,4 +1,5 @@
 import type { Failure } from '../types/failure';
+import type { EndpointName } from '../types/transport';
 
 /** These failures concern the device or the whole installation, not one endpoint. */
 const EVERYWHERE: Failure['kind'][] = [
@@ -15,3 +16,26 @@ export const sameCause = (one: Failure, other: Failure): boolean =>
   one.kind === other.kind &&
   (EVERYWHERE.includes(one.kind) ||
     (one.endpoint === other.endpoint && subjectOf(one) === subjectOf(other)));
+
+/** These are about one read. Any other failure of an endpoint is about the server as a whole. */
+const OF_ONE_READ: Failure['kind'][] = [
+  'offline',
+  'cancelled',
+  'forbidden',
+  'missingIndex',
+  'unsupportedVersion',
+  'partialResult',
+  'serverTimeout',
+  'serverError',
+  'rateLimited',
+  'tooLarge',
+  'malformed',
+  'notAllowed',
+];
+
+/** The server that this failure shows to be unusable, if it does. */
+export const serverDownBy = ({
+  kind,
+  endpoint,
+}: Failure): EndpointName | undefined =>
+  OF_ONE_READ.includes(kind) ? undefined : endpoint;

@@ -1,27 +1,22 @@
-import type { AlertBand } from '../types/alert';
+import type { AlertBand, BandRange } from '../types/alert';
 import type { Severity } from '../types/vulnerability';
 
-/** Most severe first. */
-export const ALERT_BANDS: readonly AlertBand[] = [
+/** A vulnerability's severities, most severe first. */
+export const SEVERITIES: readonly Severity[] = [
   'Critical',
   'High',
   'Medium',
   'Low',
+  'Unrated',
 ];
 
-/** Most severe first. */
-export const SEVERITIES: readonly Severity[] = [...ALERT_BANDS, 'Unrated'];
+/** The bands of numeric levels, most severe first. Rules can reach level 16. */
+export const NUMERIC_BANDS: readonly BandRange[] = [
+  { band: 'Critical', minLevel: 15 },
+  { band: 'High', minLevel: 12, maxLevel: 14 },
+  { band: 'Medium', minLevel: 7, maxLevel: 11 },
+  { band: 'Low', minLevel: 0, maxLevel: 6 },
+];
 
-/** Critical has no upper level, because rules can reach 16. */
-export const BAND_LEVELS: Record<
-  AlertBand,
-  { minLevel: number; maxLevel?: number }
-> = {
-  Critical: { minLevel: 15 },
-  High: { minLevel: 12, maxLevel: 14 },
-  Medium: { minLevel: 7, maxLevel: 11 },
-  Low: { minLevel: 0, maxLevel: 6 },
-};
-
-export const bandOf = (level: number): AlertBand =>
-  ALERT_BANDS.find(band => level >= BAND_LEVELS[band].minLevel) ?? 'Low';
+export const bandOf = (level: number, bands = NUMERIC_BANDS): AlertBand =>
+  bands.find(({ minLevel }) => level >= minLevel)?.band ?? 'Low';

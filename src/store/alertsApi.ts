@@ -6,12 +6,17 @@ import type {
   TimeWindow,
 } from '../types/alert';
 import type { ListView } from '../types/savedView';
-import { byCursor, fromIndexer, type PageStart, remoteApi } from './remoteApi';
+import {
+  byCursor,
+  type Dated,
+  fromIndexer,
+  pageFromIndexer,
+  type PageStart,
+  remoteApi,
+} from './remoteApi';
 
-export interface WindowedPage extends AlertPage {
+export interface WindowedPage extends AlertPage, Dated {
   window: TimeWindow;
-  /** Later alerts are not in the list. */
-  asOf: number;
 }
 
 interface WindowedStart extends PageStart {
@@ -25,7 +30,7 @@ export const { useAlertListInfiniteQuery, useAlertDetailQuery } =
       // refresh moves it without dropping the rows that are showing.
       alertList: build.infiniteQuery<
         WindowedPage,
-        ListView<'alerts'>,
+        ListView<'alerts'> & { clockCorrection: number },
         WindowedStart
       >({
         infiniteQueryOptions: {
@@ -33,21 +38,20 @@ export const { useAlertListInfiniteQuery, useAlertDetailQuery } =
           getNextPageParam: ({ next, window }) =>
             next ? { from: next, window } : undefined,
         },
-        queryFn: fromIndexer(
-          async (indexer, { queryArg, pageParam }, signal) => {
+        queryFn: pageFromIndexer(
+          async (indexer, { queryArg, pageParam }, signal, clock) => {
             const { filters, sort } = queryArg;
-            const now = Date.now();
             const window =
               pageParam.window ??
               filters.window ??
-              windowEndingAt(now, filters.range);
+              windowEndingAt(clock.now(), filters.range);
             const page = await indexer.searchAlerts(
               { ...filters, window },
               sort,
               pageParam.from,
               signal,
             );
-            return { ...page, window, asOf: window.endsNow ? now : window.to };
+            return { ...page, window };
           },
         ),
       }),

@@ -4,6 +4,7 @@ import {
   type Reducer,
 } from '@reduxjs/toolkit';
 import type { Runtime } from '../services/workflows/runtime';
+import { clockChanged, clockSlice } from './clockSlice';
 import { fleetSlice } from './fleetSlice';
 import { launchSlice, storeCleared } from './launchSlice';
 import { localApi } from './localApi';
@@ -20,6 +21,7 @@ const slices = combineReducers({
   launch: launchSlice.reducer,
   lock: lockSlice.reducer,
   status: statusSlice.reducer,
+  clock: clockSlice.reducer,
   fleet: fleetSlice.reducer,
 });
 
@@ -48,12 +50,16 @@ export function createStore(runtime: Runtime) {
       ),
   });
 
-  const { database, requestScope, clients } = runtime;
+  const { database, requestScope, clients, clock } = runtime;
   const mirror = (change: Partial<Status>) =>
     store.dispatch(statusChanged(change));
 
   requestScope.closed.subscribe(paused => mirror({ paused }));
   clients.onRejection(rejected => mirror({ rejected }));
+  clients.onServerFailures(serverFailures => mirror({ serverFailures }));
+  clock.lead.subscribe((serverLead = 0) =>
+    store.dispatch(clockChanged({ serverLead, deviceTime: Date.now() })),
+  );
   clients.onChange(connected => {
     store.dispatch(remoteApi.util.resetApiState());
     mirror({ connected });

@@ -4,19 +4,8 @@ import type { AgentCounts } from '../types/agent';
 import type { TimeRange } from '../types/alert';
 import type { AlertTally } from '../types/dashboard';
 import type { Daemon, IndexerHealth } from '../types/health';
-import type { IndexerClient } from '../types/indexerClient';
 import type { Severity } from '../types/vulnerability';
 import { fromIndexer, fromManager, remoteApi } from './remoteApi';
-
-export async function tallyAlerts(
-  indexer: IndexerClient,
-  range: TimeRange,
-  signal: AbortSignal,
-): Promise<AlertTally> {
-  const period = windowEndingAt(Date.now(), range);
-  const counts = await indexer.alertCounts(period, signal);
-  return { range, window: period, counts };
-}
 
 export const {
   useDaemonsTileQuery,
@@ -48,8 +37,17 @@ export const {
     access: build.query<ManagerAccess, void>({
       queryFn: fromManager((manager, _, signal) => manager.access(signal)),
     }),
-    alertsTile: build.query<AlertTally, TimeRange>({
-      queryFn: fromIndexer(tallyAlerts),
+    alertsTile: build.query<
+      AlertTally,
+      { range: TimeRange; clockCorrection: number }
+    >({
+      queryFn: fromIndexer(async (indexer, { range }, signal, clock) => ({
+        range,
+        ...(await indexer.alertCounts(
+          windowEndingAt(clock.now(), range),
+          signal,
+        )),
+      })),
     }),
     vulnerabilitiesTile: build.query<Record<Severity, number>, void>({
       queryFn: fromIndexer((indexer, _, signal) =>

@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../types/device';
+import { clockChanged, runClock } from './clockSlice';
 import type { AppStore } from './createStore';
 import { presenceChanged } from './lockSlice';
 import { statusChanged } from './statusSlice';
@@ -15,7 +16,12 @@ export function followDevice(
     }),
   );
   const subscriptions = [
-    device.network.subscribe(network => dispatch(statusChanged({ network }))),
+    runClock(device.presence, deviceTime =>
+      dispatch(clockChanged({ deviceTime })),
+    ),
+    device.network.subscribe(network =>
+      dispatch(statusChanged({ network, networkChangedAt: Date.now() })),
+    ),
     device.presence.subscribe(presence => {
       // The lock is updated first, so that no screen starts a reload just before it locks.
       dispatch(presenceChanged({ presence, at: device.uptimeMs() }));

@@ -1,7 +1,7 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 import type { Runtime } from '../services/workflows/runtime';
 import type { Failure } from '../types/failure';
-import { failureOf } from '../utils/failure';
+import { reported } from '../utils/failure';
 
 /** Makes an endpoint's `queryFn` out of a workflow. */
 export const fromWorkflow =
@@ -14,7 +14,7 @@ export const fromWorkflow =
   ): Promise<{ data: T } | { error: Failure }> =>
     work(extra as Runtime, arg, signal).then(
       data => ({ data }),
-      error => ({ error: failureOf(error) }),
+      error => ({ error: reported((extra as Runtime).device, error).failure }),
     );
 
 /** A query's `error` as a failure. RTK Query puts its own there when a query is aborted. */

@@ -15,8 +15,13 @@ export const { useSnapshotsQuery, useLastGroupHistoryQuery } =
         ),
         providesTags: ['history'],
       }),
-      lastGroupHistory: build.query<GroupHistoryRow | null, PackageKey>({
-        queryFn: fromDatabase(readLastGroupHistory),
+      lastGroupHistory: build.query<
+        GroupHistoryRow | null,
+        { key: PackageKey; today: DayKey }
+      >({
+        queryFn: fromDatabase((db, { key, today }) =>
+          readLastGroupHistory(db, key, today),
+        ),
         providesTags: ['history'],
       }),
     }),

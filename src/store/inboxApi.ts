@@ -57,7 +57,7 @@ export const {
 export const { useInboxRefreshQuery, useReviewCheckQuery } =
   remoteApi.injectEndpoints({
     endpoints: build => ({
-      inboxRefresh: build.query<InboxRefresh, void>({
+      inboxRefresh: build.query<InboxRefresh, number>({
         queryFn: fromWorkflow((runtime, _, signal) =>
           refreshInbox(runtime, signal),
         ),

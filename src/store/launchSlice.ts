@@ -6,7 +6,7 @@ import {
   UnfinishedReset,
 } from '../services/workflows/startUp';
 import type { Failure } from '../types/failure';
-import { failureOf } from '../utils/failure';
+import { reported } from '../utils/failure';
 import { localApi } from './localApi';
 import { remoteApi } from './remoteApi';
 
@@ -37,7 +37,7 @@ export const launch = createAsyncThunk<
   } catch (error) {
     return rejectWithValue({
       stage: error instanceof UnfinishedReset ? 'resetting' : 'opening',
-      failure: failureOf(error),
+      failure: reported(extra.device, error).failure,
     });
   }
 });

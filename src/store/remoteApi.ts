@@ -1,4 +1,5 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import type { ServerClock } from '../types/connection';
 import type { Failure } from '../types/failure';
 import type { IndexerClient } from '../types/indexerClient';
 import type { ManagerClient } from '../types/managerClient';
@@ -21,12 +22,34 @@ export const fromManager = <Arg, T>(
     clients.withManager((manager, inner) => read(manager, arg, inner), signal),
   );
 
-export const fromIndexer = <Arg, T>(
-  read: (indexer: IndexerClient, arg: Arg, signal: AbortSignal) => Promise<T>,
-) =>
-  fromWorkflow<Arg, T>(({ clients }, arg, signal) =>
-    clients.withIndexer((indexer, inner) => read(indexer, arg, inner), signal),
+type IndexerRead<Arg, T> = (
+  indexer: IndexerClient,
+  arg: Arg,
+  signal: AbortSignal,
+  clock: ServerClock,
+) => Promise<T>;
+
+export const fromIndexer = <Arg, T>(read: IndexerRead<Arg, T>) =>
+  fromWorkflow<Arg, T>(({ clients, clock }, arg, signal) =>
+    clients.withIndexer(
+      (indexer, inner) => read(indexer, arg, inner, clock),
+      signal,
+    ),
   );
+
+export interface Dated {
+  /** On the device's clock. */
+  fetchedAt: number;
+}
+
+export interface DatedPage<Item> extends Page<Item>, Dated {}
+
+/** `fromIndexer` for one page. RTK Query keeps only the time of a list's latest page. */
+export const pageFromIndexer = <Arg, T>(read: IndexerRead<Arg, T>) =>
+  fromIndexer<Arg, T & Dated>(async (...given) => ({
+    fetchedAt: Date.now(),
+    ...(await read(...given)),
+  }));
 
 /** The page parameter of a list that a client pages by cursor. */
 export interface PageStart {

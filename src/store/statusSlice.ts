@@ -1,10 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { NetworkKind, Presence } from '../types/device';
+import type { ServerFailures } from '../types/failure';
 import type { EndpointName } from '../types/transport';
 
 /** A mirror of the device's and the connection's state, for screens to select from. */
 export interface Status {
   network: NetworkKind;
+  /** On the device's clock. */
+  networkChangedAt: number;
   presence: Presence;
   /** A whole connection is saved and has its clients. */
   connected: boolean;
@@ -12,14 +15,17 @@ export interface Status {
   paused: boolean;
   /** The endpoints that have rejected their login since the user last acted. */
   rejected: EndpointName[];
+  serverFailures: ServerFailures;
 }
 
 const initialState: Status = {
   network: 'other',
+  networkChangedAt: 0,
   presence: 'active',
   connected: false,
   paused: false,
   rejected: [],
+  serverFailures: {},
 };
 
 export const statusSlice = createSlice({

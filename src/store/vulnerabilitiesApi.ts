@@ -1,4 +1,3 @@
-import type { Page } from '../types/paging';
 import type {
   AffectedHost,
   Cve,
@@ -8,7 +7,14 @@ import type {
   VulnFilter,
   VulnGroup,
 } from '../types/vulnerability';
-import { byCursor, fromIndexer, remoteApi, type PageStart } from './remoteApi';
+import {
+  byCursor,
+  type DatedPage,
+  fromIndexer,
+  pageFromIndexer,
+  type PageStart,
+  remoteApi,
+} from './remoteApi';
 
 export const {
   useVulnListInfiniteQuery,
@@ -18,9 +24,9 @@ export const {
   useAffectedHostsInfiniteQuery,
 } = remoteApi.injectEndpoints({
   endpoints: build => ({
-    vulnList: build.infiniteQuery<Page<VulnGroup>, VulnFilter, PageStart>({
+    vulnList: build.infiniteQuery<DatedPage<VulnGroup>, VulnFilter, PageStart>({
       infiniteQueryOptions: byCursor,
-      queryFn: fromIndexer((indexer, { queryArg, pageParam }, signal) =>
+      queryFn: pageFromIndexer((indexer, { queryArg, pageParam }, signal) =>
         indexer.searchVulns(queryArg, pageParam.from, signal),
       ),
     }),
@@ -30,9 +36,9 @@ export const {
           (await indexer.packageGroup(key, signal)) ?? null,
       ),
     }),
-    packageCves: build.infiniteQuery<Page<Cve>, PackageKey, PageStart>({
+    packageCves: build.infiniteQuery<DatedPage<Cve>, PackageKey, PageStart>({
       infiniteQueryOptions: byCursor,
-      queryFn: fromIndexer((indexer, { queryArg, pageParam }, signal) =>
+      queryFn: pageFromIndexer((indexer, { queryArg, pageParam }, signal) =>
         indexer.packageCves(queryArg, pageParam.from, signal),
       ),
     }),
@@ -43,12 +49,12 @@ export const {
       ),
     }),
     affectedHosts: build.infiniteQuery<
-      Page<AffectedHost>,
+      DatedPage<AffectedHost>,
       { key: PackageKey } | { cveId: string },
       PageStart
     >({
       infiniteQueryOptions: byCursor,
-      queryFn: fromIndexer((indexer, { queryArg, pageParam }, signal) =>
+      queryFn: pageFromIndexer((indexer, { queryArg, pageParam }, signal) =>
         indexer.affectedHosts(queryArg, pageParam.from, signal),
       ),
     }),

@@ -6,14 +6,27 @@ export type TimeRange = '1h' | '24h' | '7d' | '30d';
 export interface TimeWindow {
   from: number;
   to: number;
-  /**
-   * `to` is the present by the device's clock. The manager's clock may be ahead of it, so alerts
-   * that it has dated somewhat later count too.
-   */
+  /** `to` is the present. A node's clock may be ahead of it, so alerts dated somewhat later count too. */
   endsNow?: boolean;
+  /** It is the period of a Dashboard count, and stands for that count's range. */
+  counted?: boolean;
 }
 
 export type AlertBand = 'Critical' | 'High' | 'Medium' | 'Low';
+
+/** The levels that a band covers. The highest band has no upper level. */
+export interface BandRange {
+  band: AlertBand;
+  minLevel: number;
+  maxLevel?: number;
+}
+
+export interface AlertCounts {
+  /** Each band that the server has, most severe first. */
+  bands: (BandRange & { count: number })[];
+  /** A period that holds exactly these alerts. */
+  window: TimeWindow;
+}
 
 export interface AlertRef {
   docId: string;
@@ -23,7 +36,9 @@ export interface AlertRef {
 export interface Alert extends AlertRef {
   timestamp: number;
   ruleId?: string;
-  level: number;
+  band: AlertBand;
+  /** Absent where the server's levels are words. */
+  level?: number;
   description?: string;
   agentId?: string;
   agentName?: string;

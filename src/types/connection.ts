@@ -1,29 +1,31 @@
+import * as v from 'valibot';
+import type { Settable } from './device';
 import type { IndexerClient } from './indexerClient';
 import type { ManagerClient } from './managerClient';
 import type { EndpointName } from './transport';
 
-export interface Login {
-  username: string;
-  password: string;
-}
+/** An endpoint's settings, which the database holds. Storage, the form and comparisons all follow this list. */
+export const ENDPOINT_SETTINGS = v.object({
+  url: v.string(),
+  insecure: v.optional(v.boolean(), false),
+  pins: v.optional(v.array(v.string()), []),
+});
 
-/** A header that an access proxy wants on every request. */
-export interface ExtraHeader {
-  name: string;
-  value: string;
-}
+/** The rest of an endpoint, which only the keychain holds. */
+export const ENDPOINT_SECRETS = v.object({
+  username: v.string(),
+  password: v.string(),
+  /** What an access proxy wants on every request. */
+  headers: v.optional(
+    v.array(v.object({ name: v.string(), value: v.string() })),
+    [],
+  ),
+});
 
-/** The part of an endpoint that the database holds. */
-export interface EndpointSettings {
-  url: string;
-  insecure: boolean;
-  pins: string[];
-}
-
-/** The part of an endpoint that only the keychain holds. */
-export interface EndpointSecrets extends Login {
-  headers: ExtraHeader[];
-}
+export type EndpointSettings = v.InferOutput<typeof ENDPOINT_SETTINGS>;
+export type EndpointSecrets = v.InferOutput<typeof ENDPOINT_SECRETS>;
+export type Login = Pick<EndpointSecrets, 'username' | 'password'>;
+export type ExtraHeader = EndpointSecrets['headers'][number];
 
 export type Endpoint = EndpointSettings & EndpointSecrets;
 
@@ -56,13 +58,32 @@ export interface LoginGuard {
   reject(): never;
 }
 
+/** The device's clock, corrected to the manager's once a reply has shown the difference. */
+export interface ServerClock {
+  /** How far the server is ahead of the device. Undefined until it has replied. */
+  lead: Settable<number | undefined>;
+  /** Converts a time of the device's. */
+  at(deviceTime: number): number;
+  now(): number;
+  /** Takes the `Date` header of a reply that has just arrived. */
+  observe(dateHeader: string | undefined, sentAt: number): void;
+}
+
 export interface Clients {
   manager: ManagerClient;
   indexer?: IndexerClient;
 }
 
+/** The state that a pair of clients shares with whoever made them. */
+export interface ClientContext {
+  session: SessionHolder;
+  guardFor(endpoint: EndpointName): LoginGuard;
+  clock: ServerClock;
+  /** Called whenever a server accepts a request's login and answers it. */
+  onAnswer?(endpoint: EndpointName): void;
+}
+
 export type ClientFactory = (
-  setup: ConnectionWithSecrets,
-  session: SessionHolder,
-  guardFor: (endpoint: EndpointName) => LoginGuard,
+  connection: ConnectionWithSecrets,
+  context: ClientContext,
 ) => Clients;

@@ -1,13 +1,10 @@
-import type { AlertBand, TimeRange, TimeWindow } from './alert';
+import type { AlertCounts, TimeRange } from './alert';
 
-/** Alert counts, with the period that they cover. */
-export interface AlertTally {
+export interface AlertTally extends AlertCounts {
   range: TimeRange;
-  window: TimeWindow;
-  counts: Record<AlertBand, number>;
 }
 
-/** What a tile read, and when by the device's clock. */
+/** What a tile read, and when by the server's clock. */
 export interface Reading<T> {
   value: T;
   at: number;

@@ -33,6 +33,10 @@ export interface Watched<T> {
   subscribe(listener: (value: T) => void): () => void;
 }
 
+export interface Settable<T> extends Watched<T> {
+  set(value: T): void;
+}
+
 /** `none` means no network at all. A LAN or VPN without internet is `other`. */
 export type NetworkKind = 'none' | 'cellular' | 'other';
 
@@ -73,4 +77,6 @@ export interface DeviceServices {
   /** False if the text is more than the clipboard takes. */
   copyText(text: string): boolean;
   openSystemSettings(): void;
+  /** Writes to the system log, which stays on the device. */
+  logError(trace: string): void;
 }

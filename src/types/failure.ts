@@ -41,7 +41,11 @@ type PlainKind =
   | 'unexpected';
 
 /** Every way in which work can fail. It is plain data, and never holds a secret. */
-export type Failure = { endpoint?: EndpointName } & (
+export type Failure = {
+  endpoint?: EndpointName;
+  /** The name and stack frames of the error behind it, where that was not one of ours. */
+  trace?: string;
+} & (
   | { kind: PlainKind }
   | { kind: 'timeout' | 'unreachable'; suspectVpn: boolean }
   | { kind: 'untrustedCertificate'; host: string; certificate?: Certificate }
@@ -55,3 +59,6 @@ export type Failure = { endpoint?: EndpointName } & (
   | { kind: 'unsupportedVersion'; subject: Subject; version: string }
   | { kind: 'serverError'; detail: string }
 );
+
+/** Why each server that is unusable is so. An entry goes when its server answers again. */
+export type ServerFailures = Partial<Record<EndpointName, Failure>>;

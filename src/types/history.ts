@@ -19,6 +19,8 @@ export interface DailySnapshot {
   topHosts: string[] | null;
 }
 
+export type TrendSubject = 'alerts' | 'vulnerabilities' | 'agents';
+
 export type SnapshotValues = Partial<Omit<DailySnapshot, 'date'>>;
 
 export type SnapshotCount = Exclude<keyof SnapshotValues, 'topHosts'>;

@@ -1,6 +1,6 @@
 import type {
   Alert,
-  AlertBand,
+  AlertCounts,
   AlertDetail,
   AlertFilter,
   AlertPage,
@@ -27,10 +27,7 @@ import type {
 } from './vulnerability';
 
 export interface AlertReads {
-  alertCounts(
-    window: TimeWindow,
-    signal?: AbortSignal,
-  ): Promise<Record<AlertBand, number>>;
+  alertCounts(window: TimeWindow, signal?: AbortSignal): Promise<AlertCounts>;
   /** The time of the newest alert of any age; undefined when there is none. */
   newestAlertAt(signal?: AbortSignal): Promise<number | undefined>;
   /** The names of the five hosts with most alerts, busiest first. */

@@ -1,4 +1,5 @@
 import type { TimeRange } from './alert';
+import type { TrendSubject } from './history';
 import type { Sort } from './paging';
 
 export type Appearance = 'system' | 'light' | 'dark';
@@ -16,4 +17,6 @@ export interface Preferences {
   hostSort: HostSort;
   /** ISO time of the Dashboard's last successful refresh. */
   lastRefresh: string | null;
+  /** When each subject's counts were last read, on the server's clock. */
+  countsReadAt: Partial<Record<TrendSubject, number>>;
 }

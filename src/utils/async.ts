@@ -93,3 +93,20 @@ export async function mapInSlices<Item, Result>(
   }
   return results;
 }
+
+/**
+ * Starts `read` at once with an assumed value, so that checking the value costs no round trip. If
+ * the check gives another, `read` runs again with that. A check that fails leaves the assumption.
+ */
+export async function withAssumption<Value, T>(
+  assumed: Value,
+  check: () => Promise<Value>,
+  read: (value: Value) => Promise<T>,
+): Promise<T> {
+  const early = read(assumed);
+  const [actual] = await Promise.allSettled([check(), early]);
+  return actual.status === 'fulfilled' &&
+    JSON.stringify(actual.value) !== JSON.stringify(assumed)
+    ? read(actual.value)
+    : early;
+}

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
-import { isToday } from 'date-fns/isToday';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 
 const COUNT = new Intl.NumberFormat('en');
 
@@ -11,11 +11,14 @@ export const formatCount = (count: number): string => COUNT.format(count);
 export const formatDay = (time: number): string => format(time, 'd MMM yyyy');
 
 /** `02:41` today, and with as much of the date as it needs on other days. */
-export function formatMoment(time: number): string {
-  if (isToday(time)) {
+export function formatMoment(time: number, now: number): string {
+  if (isSameDay(time, now)) {
     return format(time, 'HH:mm');
   }
-  return format(time, isThisYear(time) ? 'd MMM HH:mm' : 'd MMM yyyy HH:mm');
+  return format(
+    time,
+    isSameYear(time, now) ? 'd MMM HH:mm' : 'd MMM yyyy HH:mm',
+  );
 }
 
 /** `12 Mar 2026 02:41:07` */

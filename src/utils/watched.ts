@@ -1,8 +1,4 @@
-import type { Watched } from '../types/device';
-
-export interface Settable<T> extends Watched<T> {
-  set(value: T): void;
-}
+import type { Settable } from '../types/device';
 
 export function watched<T>(initial: T): Settable<T> {
   let value = initial;

@@ -1,7 +1,12 @@
 import { STATUS_CODE } from '../../dev/environment/agent';
 import { alertDocument } from '../../dev/environment/alerts';
 import { vulnerabilityDocument } from '../../dev/environment/findings';
-import { dayKeyOf, daysBefore, noonOf } from '../../src/rules/time';
+import {
+  dayKeyOf,
+  daysBefore,
+  noonOf,
+  windowEndingAt,
+} from '../../src/rules/time';
 import {
   readLastGroupHistory,
   readSnapshot,
@@ -11,7 +16,6 @@ import {
   recordAlerts,
   recordVulnerabilities,
 } from '../../src/services/workflows/history';
-import { tallyAlerts } from '../../src/store/dashboardApi';
 import { startConnected } from '../support/harness';
 
 const MINUTE = 60_000;
@@ -36,9 +40,10 @@ async function start(options = {}) {
   async function read(range = '24h') {
     const [agents, alerts, findings] = await Promise.all([
       clients.withManager(manager => manager.agentCounts()),
-      clients.withIndexer((indexer, signal) =>
-        tallyAlerts(indexer, range, signal),
-      ),
+      clients.withIndexer(async indexer => ({
+        range,
+        ...(await indexer.alertCounts(windowEndingAt(NOW, range))),
+      })),
       clients.withIndexer(indexer => indexer.vulnerabilityCounts()),
     ]);
     return (at = NOW) =>
@@ -54,7 +59,7 @@ async function start(options = {}) {
     read,
     refresh: async ({ range, at } = {}) => (await read(range))(at),
     snapshot: (date = TODAY) => database.read(db => readSnapshot(db, date)),
-    lastOf: key => database.read(db => readLastGroupHistory(db, key)),
+    lastOf: key => database.read(db => readLastGroupHistory(db, key, TODAY)),
     sent: () => app.manager.log.length + app.indexer.log.length,
   };
 }
@@ -272,6 +277,32 @@ test('both histories are cut at 365 days', async () => {
       await app.controls.sql(`SELECT date FROM ${table} ORDER BY date`),
     ).toEqual([[daysBefore(TODAY, 364)], [TODAY]]);
   }
+});
+
+test('a clock a year ahead erases nothing while the manager is down, and the cap still holds', async () => {
+  const app = await start();
+  const days = () => app.controls.sql('SELECT count(*) FROM daily_snapshots');
+  const addDays = (from, length) =>
+    app.controls.sql(
+      `INSERT INTO daily_snapshots (date) VALUES ${times(
+        length,
+        n => `('${daysBefore(TODAY, from + n)}')`,
+      )}`,
+    );
+  await app.manager.stop();
+  const record = daysAhead =>
+    recordVulnerabilities(app.runtime, {
+      value: { Critical: 0, High: 0, Medium: 0, Low: 0 },
+      at: noonOf(daysBefore(TODAY, -daysAhead)),
+    });
+
+  await addDays(1, 300);
+  await record(365);
+  expect(await days()).toEqual([[301]]);
+
+  await addDays(301, 64);
+  await record(366);
+  expect(await days()).toEqual([[365]]);
 });
 
 test('a full disk is reported, and the next refresh writes the day', async () => {

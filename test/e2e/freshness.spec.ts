@@ -65,6 +65,7 @@ test('the next day, alerts opened from a count have moved on, and old rows have 
   const tomorrow = Date.now() + 25 * HOUR;
   await device.set({ presence: 'background' });
   await page.clock.setSystemTime(tomorrow);
+  standIns.manager.state.clockOffsetMs = 25 * HOUR;
   standIns.indexer.state.alerts.push(
     alertDocument({
       level: 13,

@@ -176,7 +176,7 @@ test.describe('a fleet of several pages', () => {
 
     manager.faults.always(BROKEN, 'id>');
     await button('Refresh').click();
-    await expect(text(/What is shown is from/)).toBeVisible();
+    await expect(text(/Not refreshed since/)).toBeVisible();
     await expect(rows).toHaveText([/last-one/]);
 
     await search.clear();
@@ -238,6 +238,6 @@ test('a refresh waits for stale data and a lifted finger, and keeps the place in
   await expect(text(/^48 hosts/)).toBeVisible();
 
   await device.set({ network: 'none' });
-  await expect(text(/^Not updated since/)).toBeInViewport();
+  await expect(text(/^Not refreshed since/)).toBeInViewport();
   await expect(row('web-10')).toBeVisible();
 });

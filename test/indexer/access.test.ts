@@ -4,6 +4,7 @@ import { LOGINS } from '../../dev/logins';
 import { windowEndingAt } from '../../src/rules/time';
 import { startClients } from '../support/harness';
 import { failureOf } from './indexerUnderTest';
+import { perBand } from './tallies';
 
 async function start({ login, ...options } = {}) {
   const started = await startClients({
@@ -72,6 +73,7 @@ test('a search that ran out of time is a failure', async () => {
 
 test('no odd reply passes for a result', async () => {
   const { client, indexer } = await start();
+  await client.holds('alerts');
   const whole = {
     timed_out: false,
     _shards: { total: 3, successful: 3 },
@@ -133,7 +135,9 @@ test("the app's time ranges allow for a manager whose clock is ahead", async () 
   const { client } = await start({
     alerts: [alertDocument({ timestamp: now + 600_000 })],
   });
-  expect((await client.alertCounts(windowEndingAt(now, '1h'))).Low).toBe(1);
+  expect(perBand(await client.alertCounts(windowEndingAt(now, '1h'))).Low).toBe(
+    1,
+  );
 });
 
 describe('the version of Wazuh', () => {

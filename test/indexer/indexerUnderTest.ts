@@ -2,7 +2,10 @@ import { createNodeDevice } from '../../dev/device/nodeDevice';
 import { setupFor } from '../../dev/servers/startStandIns';
 import { createHttp } from '../../src/services/wazuh/http/createHttp';
 import { createIndexerClient } from '../../src/services/wazuh/indexer/createIndexerClient';
-import { createLoginGuards } from '../../src/services/wazuh/logins';
+import {
+  createLoginGuards,
+  sessionHolder,
+} from '../../src/services/wazuh/logins';
 import { openSearchTarget, standInTarget } from './targets';
 
 export const REAL_URL = process.env.INDEXER_SUITE_URL;
@@ -28,13 +31,14 @@ export function indexerUnderTest() {
       ? openSearchTarget(REAL_URL)
       : standInTarget());
     const { device, controls } = await createNodeDevice();
-    const server = setupFor({ indexer: target.url }).indexer;
+    const server = setupFor({ manager: '', indexer: target.url }).indexer;
     closeSockets = controls.kill;
     Object.assign(indexer, target, {
       client: createIndexerClient({
         http: createHttp({ endpoint: 'indexer', server, device }),
         login: server,
         guard: createLoginGuards().guardFor('indexer'),
+        session: sessionHolder({ version: '4.14.7' }),
         platformVersion: async () => '4.14.7',
       }),
     });

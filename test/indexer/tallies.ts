@@ -42,6 +42,9 @@ export const alertRow = ({
   timestamp: Date.parse(timestamp),
   ruleId: rule.id,
   level: rule.level ?? 0,
+  band: Object.keys(BAND_LEVELS).find(
+    band => (rule.level ?? 0) >= BAND_LEVELS[band].minLevel,
+  ),
   description: rule.description,
   agentId: agent?.id,
   agentName: agent?.name,
@@ -143,3 +146,13 @@ export function vulnRows(findings, filter) {
   const sign = sort.dir === 'desc' ? 1 : -1;
   return sortBy(byName, row => [sign * SEVERITIES.indexOf(row.severity)]);
 }
+
+export const BAND_LEVELS = {
+  Critical: { minLevel: 15 },
+  High: { minLevel: 12, maxLevel: 14 },
+  Medium: { minLevel: 7, maxLevel: 11 },
+  Low: { minLevel: 0, maxLevel: 6 },
+};
+
+export const perBand = ({ bands }) =>
+  Object.fromEntries(bands.map(({ band, count }) => [band, count]));

@@ -28,7 +28,7 @@ test('a pull refreshes both lists and a detail, and a failed one keeps the rows'
   await screen.findByText('2 CVEs · 1 host');
   indexer.trouble = 'timeout';
   pullFrontScreen();
-  await screen.findByText(/What is shown is from/);
+  await screen.findByText(/Not refreshed since/);
 
   indexer.trouble = undefined;
   await userEvent.press(screen.getByTestId('vuln-row'));

@@ -134,7 +134,7 @@ describe('writing', () => {
       }),
       write(db => addView(db, 'c')),
     ]);
-    expect(outcomes[1]).toMatchObject({ reason: failing('storage') });
+    expect(outcomes[1]).toMatchObject({ reason: failing('unexpected') });
     expect(await viewIds()).toEqual(['a', 'c']);
   });
 

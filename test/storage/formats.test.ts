@@ -24,7 +24,7 @@ async function openFormat(version) {
   await controls.replaceDatabase(
     await readFile(`${__dirname}/fixtures/format-${version}.db`),
   );
-  const database = createDatabase(device.databaseFile);
+  const database = createDatabase(device);
   await database.open(() => Promise.reject(new Error('Taken for a new one.')));
   return { read: database.read, controls };
 }
@@ -70,7 +70,9 @@ describe('a database of format 1', () => {
       { date: '2027-01-04', agentsActive: 3, alertsTotal: null },
       { alertsTotal: 900, vulnLow: 7, topHosts: ['web-1', '東京-db'] },
     ]);
-    expect(await read(db => readLastGroupHistory(db, OPENSSL))).toEqual({
+    expect(
+      await read(db => readLastGroupHistory(db, OPENSSL, '2027-01-07')),
+    ).toEqual({
       date: '2027-01-05',
       cveCount: 2,
       hostNames: ['web-1'],

@@ -57,6 +57,7 @@ test('a reset leaves nothing in the store', async () => {
   await store.dispatch(launch({ reset: true }));
   expect(store.getState()).toEqual({
     ...initial,
+    clock: { deviceTime: expect.any(Number), serverLead: 0 },
     launch: { stage: 'started' },
   });
 });

@@ -41,6 +41,8 @@ interface Fixtures {
   launch(): Promise<void>;
   connect(changes?: SetupChanges & LaunchOptions): Promise<void>;
   openTab(tab: TabName): Promise<void>;
+  /** Moves the device's and the manager's clocks on, with the app in the background. Needs `page.clock.install()`. */
+  passTime(ms: number, options?: { inFront: boolean }): Promise<void>;
   checkAccessibility(): Promise<void>;
   /** `all` is everything printed. A test that expects a problem takes it out of `problems`. */
   pageConsole: { all: string[]; problems: string[] };
@@ -71,6 +73,15 @@ export const test = base.extend<Fixtures, { previewUrl: string }>({
       launchApp(page, { setup: standIns.setup(changes), ...changes }),
     ),
   openTab: ({ page }, provide) => provide(tab => openTab(page, tab)),
+  passTime: ({ page, device, standIns }, provide) =>
+    provide(async (ms, options) => {
+      await device.set({
+        presence: options?.inFront ? 'active' : 'background',
+      });
+      standIns.manager.state.clockOffsetMs += ms;
+      await page.clock.fastForward(ms);
+      await device.set({ presence: 'active' });
+    }),
   checkAccessibility: ({ page }, provide) =>
     provide(() => checkAccessibility(page)),
 

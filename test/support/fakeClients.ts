@@ -1,4 +1,4 @@
-import type { ClientFactory, LoginGuard } from '../../src/types/connection';
+import type { ClientContext, ClientFactory } from '../../src/types/connection';
 import type { Failure } from '../../src/types/failure';
 import type { EndpointName } from '../../src/types/transport';
 import { FailureError } from '../../src/utils/failure';
@@ -20,9 +20,9 @@ interface Fake<Client> {
 function guarded<Client extends object>(
   endpoint: EndpointName,
   fake: Fake<Client>,
-  guard: LoginGuard,
-  signIn?: () => void,
+  { guardFor, onAnswer }: ClientContext,
 ): Client {
+  const guard = guardFor(endpoint);
   const call = async (name: string, args: unknown[]) => {
     if (fake.trouble && fake.trouble !== 'unauthorized') {
       throw new FailureError({ ...FAILURES[fake.trouble], endpoint });
@@ -33,7 +33,7 @@ function guarded<Client extends object>(
       if (fake.trouble) {
         guard.reject();
       }
-      signIn?.();
+      onAnswer?.(endpoint);
     }
     return fake.canned[name](...args);
   };
@@ -45,22 +45,10 @@ function guarded<Client extends object>(
 /** Clients that give canned records with no server, and the factory that hands them to the app. */
 export function createFakeClients() {
   const indexer = { canned: cannedIndexer(), trouble: undefined };
-  const manager = {
-    canned: cannedManager(),
-    trouble: undefined,
-    /** The next call signs in again first. */
-    tokenExpired: true,
-    logins: 0,
-  };
-
-  function signIn() {
-    manager.logins += Number(manager.tokenExpired);
-    manager.tokenExpired = false;
-  }
-
-  const createClients: ClientFactory = (setup, _, guardFor) => ({
-    manager: guarded('manager', manager, guardFor('manager'), signIn),
-    indexer: setup.indexer && guarded('indexer', indexer, guardFor('indexer')),
+  const manager = { canned: cannedManager(), trouble: undefined };
+  const createClients: ClientFactory = (setup, context) => ({
+    manager: guarded('manager', manager, context),
+    indexer: setup.indexer && guarded('indexer', indexer, context),
   });
 
   return { manager, indexer, createClients };

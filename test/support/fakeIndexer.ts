@@ -1,4 +1,4 @@
-import { ALERT_BANDS, bandOf, SEVERITIES } from '../../src/rules/severity';
+import { bandOf, NUMERIC_BANDS, SEVERITIES } from '../../src/rules/severity';
 import { packageRefKey } from '../../src/rules/vulnerabilities';
 import type { AlertDetail } from '../../src/types/alert';
 import type { IndexerClient } from '../../src/types/indexerClient';
@@ -15,6 +15,7 @@ const alert = (
   index: 'wazuh-alerts-4.x-2024.05.01',
   timestamp: Date.now() - 60_000,
   level,
+  band: bandOf(level),
   ruleId,
   description,
   groups: ['sshd'],
@@ -60,7 +61,7 @@ const isCanned = (key: PackageGroup['key']) =>
   packageRefKey(key) === packageRefKey(CANNED_GROUP.key);
 
 const alertsFrom = ({ minLevel = 0 }) =>
-  CANNED_ALERTS.filter(({ level }) => level >= minLevel);
+  CANNED_ALERTS.filter(({ level = 0 }) => level >= minLevel);
 
 /** Two alerts and one vulnerable package, all on one host. Of the filters it knows only the level. */
 export const cannedIndexer = (): IndexerClient => ({
@@ -68,11 +69,13 @@ export const cannedIndexer = (): IndexerClient => ({
   health: async () => ({ status: 'green', dataNodes: 1 }),
   holds: async () => true,
 
-  alertCounts: async () =>
-    tally(
-      ALERT_BANDS,
-      CANNED_ALERTS.map(({ level }) => bandOf(level)),
-    ),
+  alertCounts: async window => ({
+    window,
+    bands: NUMERIC_BANDS.map(range => ({
+      ...range,
+      count: CANNED_ALERTS.filter(({ band }) => band === range.band).length,
+    })),
+  }),
   newestAlertAt: async () => CANNED_ALERTS[0]?.timestamp,
   topHosts: async () => [HOST.name],
   searchAlerts: async filter => ({

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+/** Leaves out the screens of other tabs, which stay in the page. */
+export const inFront = (page: Page) =>
+  page.locator(':visible:not([aria-hidden="true"] *)');
+
 /** The parts of Alerts and Vulnerabilities, on whichever screen is in front. */
 export function listsOn(page: Page) {
   const byRole = (role: 'button' | 'radio' | 'tab') => (name: string) =>
@@ -14,10 +18,7 @@ export function listsOn(page: Page) {
     radio,
     rows,
     tab: byRole('tab'),
-    text: (text: string | RegExp) =>
-      page
-        .getByText(text)
-        .and(page.locator(':visible:not([aria-hidden="true"] *)')),
+    text: (text: string | RegExp) => page.getByText(text).and(inFront(page)),
 
     /** Opens a sheet and picks one of its options. */
     async choose(opener: string, option: string) {

@@ -13,7 +13,7 @@ function begin(requestScope, outer?) {
 }
 
 test('closing cancels running work and discards its late result', async () => {
-  const requestScope = createRequestScope();
+  const requestScope = createRequestScope({ logError: jest.fn() });
   const job = begin(requestScope);
   const reopen = requestScope.close();
   expect(job.signal.aborted).toBe(true);
@@ -24,7 +24,7 @@ test('closing cancels running work and discards its late result', async () => {
 });
 
 test('nothing starts until everyone who closed the request scope has reopened it', async () => {
-  const requestScope = createRequestScope();
+  const requestScope = createRequestScope({ logError: jest.fn() });
   const work = jest.fn(async () => 'done');
   const [first, second] = [requestScope.close(), requestScope.close()];
   first();
@@ -37,7 +37,7 @@ test('nothing starts until everyone who closed the request scope has reopened it
 });
 
 test('a caller’s signal cancels its own work and no other', async () => {
-  const requestScope = createRequestScope();
+  const requestScope = createRequestScope({ logError: jest.fn() });
   const caller = new AbortController();
   const [own, other] = [
     begin(requestScope, caller.signal),
@@ -52,7 +52,7 @@ test('a caller’s signal cancels its own work and no other', async () => {
 });
 
 test('what finished work left running is cancelled', async () => {
-  const job = begin(createRequestScope());
+  const job = begin(createRequestScope({ logError: jest.fn() }));
   job.finish();
   await job.result;
   expect(job.signal.aborted).toBe(true);

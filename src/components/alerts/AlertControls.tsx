@@ -1,6 +1,5 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { spansRange } from '../../rules/alerts';
 import { TIME_RANGES } from '../../rules/time';
 import Chip from '../ui/Chip';
 import FilterBar from '../views/FilterBar';
@@ -16,7 +15,7 @@ const AlertControls: React.FC<{ control: ListControl<'alerts'> }> = ({
 }) => {
   const { t } = useTranslation();
   const { range, window, minLevel = 0, maxLevel, ruleId, text } = view.filters;
-  const onRange = !window || spansRange(window, range);
+  const onRange = !window || window.counted === true;
 
   // An upper level under the new minimum could match nothing, so it goes.
   const pickLevel = (level: number) =>

@@ -22,22 +22,23 @@ const rowOf = ({ item }: { item: Alert }) => <AlertRow alert={item} />;
 const AlertList: React.FC<ListOptions<'alerts'> & Placement> = props => {
   const { t } = useTranslation();
   const { defaultRange } = usePreferences();
-  const control = useListView(
-    { screen: 'alerts', filters: { range: defaultRange }, sort: SORTS[0] },
-    props,
+  const { control, alerts, firstPage, namedPeriod } = useAlertPages(
+    useListView(
+      { screen: 'alerts', filters: { range: defaultRange }, sort: SORTS[0] },
+      props,
+    ),
   );
-  const alerts = useAlertPages(control);
-  const total = alerts.firstPage?.total;
+  const total = firstPage?.total;
 
   const { filters, sort } = control.view;
-  const { range, window, minLevel, maxLevel, agentId, ruleId, text } = filters;
+  const { range, minLevel, maxLevel, agentId, ruleId, text } = filters;
   const narrowed =
     minLevel ||
     maxLevel !== undefined ||
     (agentId && !control.hostFixed) ||
     ruleId ||
     text;
-  const clear = () => control.replaceFilters({ range, window });
+  const clear = () => control.replaceFilters({ range, window: namedPeriod });
 
   return (
     <ViewList
@@ -60,7 +61,7 @@ const AlertList: React.FC<ListOptions<'alerts'> & Placement> = props => {
       empty={emptyPanel(t, 'alerts', narrowed ? clear : undefined)}
     >
       <AlertControls control={control} />
-      <AlertNotices filters={filters} firstPage={alerts.firstPage} />
+      <AlertNotices period={namedPeriod} firstPage={firstPage} />
     </ViewList>
   );
 };

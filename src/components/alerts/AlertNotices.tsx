@@ -1,31 +1,30 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { spansRange } from '../../rules/alerts';
+import { useClock } from '../../hooks/query/useClock';
 import type { WindowedPage } from '../../store/alertsApi';
-import type { AlertFilters } from '../../types/savedView';
-import { formatMoment } from '../../utils/format';
+import type { TimeWindow } from '../../types/alert';
 import Notice from '../ui/Notice';
 
 interface AlertNoticesProps {
-  filters: AlertFilters;
+  period?: TimeWindow;
   firstPage?: WindowedPage;
 }
 
 /** Notices about the period and the search that the rows come from. */
-const AlertNotices: React.FC<AlertNoticesProps> = ({ filters, firstPage }) => {
+const AlertNotices: React.FC<AlertNoticesProps> = ({ period, firstPage }) => {
   const { t } = useTranslation();
-  const period = firstPage?.window ?? filters.window;
+  const { moment } = useClock();
 
   return (
     <>
-      {period && !spansRange(period, filters.range) && (
+      {period && (
         <Notice
           inset
           tone="accent"
           glyph="history"
           title={t('alerts.period.title', {
-            from: formatMoment(period.from),
-            to: formatMoment(period.to),
+            from: moment(period.from),
+            to: moment(period.to),
           })}
           body={t('alerts.period.body')}
         />

@@ -1,13 +1,12 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useClock } from '../../hooks/query/useClock';
 import { useOpen } from '../../hooks/ui/useOpen';
-import { useRedrawEachDay } from '../../hooks/ui/useRedrawEachDay';
 import { hostLabel } from '../../localization/describeView';
-import { bandOf } from '../../rules/severity';
 import { space } from '../../styles/tokens';
 import type { Alert } from '../../types/alert';
-import { formatMoment, joinFacts } from '../../utils/format';
+import { joinFacts } from '../../utils/format';
 import { excerpt } from '../../utils/text';
 import SeverityPill from '../SeverityPill';
 import AppText from '../ui/AppText';
@@ -19,13 +18,13 @@ const LONGEST_TITLE = 300;
 const AlertRow: React.FC<{ alert: Alert }> = ({ alert }) => {
   const { t } = useTranslation();
   const open = useOpen();
-  useRedrawEachDay();
-  const { docId, index, timestamp, level, ruleId, description } = alert;
+  const { moment } = useClock();
+  const { docId, index, timestamp, band, level, ruleId, description } = alert;
 
   return (
     <ListRow
       testID="alert-row"
-      leading={<LevelDisc level={level} />}
+      leading={<LevelDisc band={band} level={level} />}
       title={excerpt(description ?? t('alerts.noDescription'), LONGEST_TITLE)}
       titleLines={2}
       onPress={() => open.detail('Alert', { docId, index })}
@@ -37,12 +36,12 @@ const AlertRow: React.FC<{ alert: Alert }> = ({ alert }) => {
           </AppText>
           <AppText kind="detail" tone="muted">
             {joinFacts(
-              formatMoment(timestamp),
+              moment(timestamp),
               ruleId && t('alerts.rule.named', { id: ruleId }),
             )}
           </AppText>
         </View>
-        <SeverityPill severity={bandOf(level)} />
+        <SeverityPill severity={band} />
       </View>
     </ListRow>
   );

@@ -1,16 +1,15 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { ALERT_BANDS, BAND_LEVELS } from '../../rules/severity';
-import type { AlertBand } from '../../types/alert';
+import { NUMERIC_BANDS } from '../../rules/severity';
+import type { BandRange } from '../../types/alert';
 import ButtonRow from '../ui/ButtonRow';
 import Chip from '../ui/Chip';
 import SectionHeading from '../ui/SectionHeading';
 import Sheet from '../ui/Sheet';
 
-const LOWEST_FIRST = [...ALERT_BANDS].reverse();
+const LOWEST_FIRST = [...NUMERIC_BANDS].reverse();
 
-function levelsOf(band: AlertBand): number[] {
-  const { minLevel, maxLevel = minLevel } = BAND_LEVELS[band];
+function levelsOf({ minLevel, maxLevel = minLevel }: BandRange): number[] {
   return Array.from(
     { length: maxLevel - minLevel + 1 },
     (_, step) => minLevel + step,
@@ -32,11 +31,11 @@ const LevelSheet: React.FC<LevelSheetProps> = ({
 
   return (
     <Sheet title={t('alerts.level.title')} onClose={onClose}>
-      {LOWEST_FIRST.map(band => (
-        <React.Fragment key={band}>
-          <SectionHeading flush title={t(`common.severity.${band}`)} />
+      {LOWEST_FIRST.map(range => (
+        <React.Fragment key={range.band}>
+          <SectionHeading flush title={t(`common.severity.${range.band}`)} />
           <ButtonRow>
-            {levelsOf(band).map(level => (
+            {levelsOf(range).map(level => (
               <Chip
                 key={level}
                 label={String(level)}

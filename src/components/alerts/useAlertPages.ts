@@ -1,86 +1,84 @@
-import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
-import { useState } from 'react';
-import { useRuntime } from '../../hooks/query/useApp';
-import { useCanFetch } from '../../hooks/query/useCanFetch';
-import {
-  type PagedResult,
-  usePagedQuery,
-} from '../../hooks/query/usePagedQuery';
-import { isStale } from '../../hooks/query/useScreenQuery';
-import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
-import { spansRange } from '../../rules/alerts';
+import { useMemo, useState } from 'react';
+import { useStoreState } from '../../hooks/query/useApp';
+import { useClockCorrection } from '../../hooks/query/useClock';
+import { usePagedQuery } from '../../hooks/query/useScreenQuery';
 import { sameView } from '../../rules/savedViews';
 import {
   useAlertListInfiniteQuery,
   type WindowedPage,
 } from '../../store/alertsApi';
-import type { Alert } from '../../types/alert';
 import type { ListView } from '../../types/savedView';
 import type { ListControl } from '../views/useListView';
 
-export interface AlertPages extends PagedResult<Alert> {
-  /** It has the total, and the period that the rows cover. */
-  firstPage?: WindowedPage;
-}
-
-/** Refreshing an exact period starts another query. Its rows stay until that one has answered. */
-interface Leftover {
+/** Leaving a count's period starts another query. The old rows stay until that one has answered. */
+interface PreviousPages {
   until: ListView<'alerts'>;
   pages: WindowedPage[];
 }
 
-/** A reload can replace every row, so reading one alert for a while must not cause one. */
-const STALE_AFTER_MS = minutesToMilliseconds(5);
-
-export function useAlertPages({
-  view,
-  filter,
-}: ListControl<'alerts'>): AlertPages {
-  const { clients } = useRuntime();
-  const query = useAlertListInfiniteQuery(view);
-  const [leftover, setLeftover] = useState<Leftover>();
-  if (leftover && (query.currentData || !sameView(leftover.until, view))) {
-    setLeftover(undefined);
-  }
-
-  const shown = query.currentData ?? leftover;
-  const firstPage = shown?.pages[0];
-  const paged = usePagedQuery(
-    {
-      ...query,
-      currentData: shown,
-      hasNextPage: shown?.pages.at(-1)?.next !== undefined,
-    },
-    { staleAfterMs: STALE_AFTER_MS },
-  );
-
-  const { window: period, range } = view.filters;
-
-  function leavePeriod() {
-    const filters = { ...view.filters, window: undefined };
-    setLeftover(shown && { until: { ...view, filters }, pages: shown.pages });
-    filter({ window: undefined });
-  }
-
-  // A period that passes for the range must move on with it. Any other is named on the screen.
-  useOnBecomeTrue(useCanFetch(), () => {
-    if (
-      period &&
-      spansRange(period, range) &&
-      isStale(query.fulfilledTimeStamp, STALE_AFTER_MS)
-    ) {
-      leavePeriod();
-    }
+/**
+ * The rows of an alert list, and its control. A list opened from a Dashboard count keeps that
+ * count's exact period. Any new query, by a refresh or by another filter, runs to now.
+ */
+export function useAlertPages(control: ListControl<'alerts'>) {
+  const { view } = control;
+  const { window: period } = view.filters;
+  const counted = period?.counted ? period : undefined;
+  const serverLead = useStoreState(({ clock }) => clock.serverLead);
+  const query = useAlertListInfiniteQuery({
+    ...view,
+    clockCorrection: useClockCorrection(),
   });
 
-  function refresh() {
-    if (period && shown) {
-      clients.allowLoginAfter(paged.failure);
-      leavePeriod();
+  const [previous, setPrevious] = useState<PreviousPages>();
+  if (previous && (query.currentData || !sameView(previous.until, view))) {
+    setPrevious(undefined);
+  }
+
+  const fetched = (query.currentData ?? previous)?.pages;
+  // Rows that end where a count did are as old as that count.
+  const pages = useMemo(
+    () =>
+      counted
+        ? fetched?.map(page => ({
+            ...page,
+            fetchedAt: Math.min(page.fetchedAt, counted.to - serverLead),
+          }))
+        : fetched,
+    [fetched, counted, serverLead],
+  );
+
+  const runToNow = () => counted && control.filter({ window: undefined });
+
+  function refetch() {
+    if (counted && pages) {
+      const filters = { ...view.filters, window: undefined };
+      setPrevious({ until: { ...view, filters }, pages });
+      runToNow();
     } else {
-      paged.refresh();
+      query.refetch();
     }
   }
 
-  return { ...paged, firstPage, fetchedAt: firstPage?.asOf, refresh };
+  return {
+    alerts: usePagedQuery(
+      { ...query, currentData: pages && { pages }, refetch },
+      'alerts',
+    ),
+    /** It has the total, and the period that the rows cover. */
+    firstPage: pages?.[0],
+    control: {
+      ...control,
+      filter(changes) {
+        runToNow();
+        control.filter(changes);
+      },
+      sortBy(sort) {
+        runToNow();
+        control.sortBy(sort);
+      },
+    } satisfies ListControl<'alerts'>,
+    /** A period that the user chose, which the screen names. */
+    namedPeriod: counted ? undefined : period,
+  };
 }

@@ -11,12 +11,17 @@ export const AGENT_STYLES: Record<Agent['status'], StatusStyle> = {
   unknown: { tone: 'muted', glyph: 'help-circle-outline' },
 };
 
-const AgentStatusPill: React.FC<Pick<Agent, 'status'>> = ({ status }) => {
+/** An `old` status is grey, because it may no longer hold. */
+const AgentStatusPill: React.FC<Pick<Agent, 'status'> & { old: boolean }> = ({
+  status,
+  old,
+}) => {
   const { t } = useTranslation();
 
   return (
     <Pill
       {...AGENT_STYLES[status]}
+      {...(old && { tone: 'muted' })}
       label={t(`hosts.status.${status}`)}
       testID={`status-${status}`}
     />

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import React, { useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { withData } from '../../hooks/query/queryResult';
 import type { HostRef } from '../../types/agent';
 import type { AttentionGroup, Host } from '../../types/fleet';
 import QueryList from '../query/QueryList';
@@ -9,7 +10,7 @@ import SectionHeading from '../ui/SectionHeading';
 import FleetProgress from './FleetProgress';
 import FleetWarnings from './FleetWarnings';
 import HostRow from './HostRow';
-import NoHosts from './NoHosts';
+import { noHostsPanel } from './noHostsPanel';
 import type { HostList } from './useHostList';
 
 type Row = Host | AttentionGroup;
@@ -22,6 +23,9 @@ interface FleetListProps {
   onPick(host: HostRef): void;
   onClear(): void;
 }
+
+/** Pages arrive while the user scrolls, and must not move the rows in view. */
+const ANCHORED = { disabled: false };
 
 const typeOf = (row: Row) => typeof row;
 
@@ -58,11 +62,12 @@ const FleetList: React.FC<FleetListProps> = ({
       ) : (
         <HostRow
           host={item}
+          old={result.old}
           selected={item.agent.id === selectedId}
           onPick={onPick}
         />
       ),
-    [onPick, selectedId, t],
+    [onPick, result.old, selectedId, t],
   );
 
   return (
@@ -70,23 +75,17 @@ const FleetList: React.FC<FleetListProps> = ({
       <QueryList<Row>
         ref={scroller}
         testID="host-list"
-        result={
-          fleet
-            ? { ...result, data: rows, failure: undefined }
-            : { ...result, data: undefined }
-        }
-        empty={{ title: t('common.loading') }}
+        result={withData(result, fleet && rows)}
+        filteredOnDevice
+        partial={fleet?.next !== undefined}
+        empty={noHostsPanel(t, fleet, result.failure !== undefined, onClear)}
+        maintainVisibleContentPosition={ANCHORED}
         header={
           <>
-            {fleet && <FleetWarnings fleet={fleet} result={result} />}
+            {fleet && <FleetWarnings fleet={fleet} />}
             {header}
           </>
         }
-        {...(fleet && {
-          ListEmptyComponent: (
-            <NoHosts fleet={fleet} result={result} onClear={onClear} />
-          ),
-        })}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}

@@ -1,32 +1,16 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import type { QueryResult } from '../../hooks/query/useScreenQuery';
 import { FLEET_SIZES } from '../../services/workflows/fleet';
 import type { Fleet } from '../../types/fleet';
-import FailureNotice from '../query/FailureNotice';
 import Notice from '../ui/Notice';
 
-interface FleetWarningsProps {
-  fleet: Fleet;
-  result: QueryResult<Fleet>;
-}
-
-/** Warnings that the host list is incomplete or out of date. */
-const FleetWarnings: React.FC<FleetWarningsProps> = ({ fleet, result }) => {
+/** Warnings that the host list is less than the whole fleet. */
+const FleetWarnings: React.FC<{ fleet: Fleet }> = ({ fleet }) => {
   const { t } = useTranslation();
   const { groups } = fleet.access;
 
   return (
     <>
-      {result.failure && (
-        <FailureNotice
-          inset
-          failure={result.failure}
-          onRetry={result.refresh}
-          partial={fleet.next !== undefined}
-          shownFrom={fleet.fetchedAt}
-        />
-      )}
       {!fleet.whole && !fleet.next && (
         <Notice
           inset

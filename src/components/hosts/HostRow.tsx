@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useClock } from '../../hooks/query/useClock';
 import { formatAge } from '../../localization/format';
 import { silenceOf } from '../../rules/hosts/status';
 import { systemLabel } from '../../rules/hosts/system';
@@ -32,8 +33,13 @@ const glyphOf = ({ osPlatform, osName }: Agent): GlyphName =>
   PLATFORM_GLYPHS.get(osPlatform) ??
   (/linux|suse|sles/i.test(osName ?? '') ? 'linux' : 'server');
 
-function lastSeen(t: TFunction, { agent, attention }: Host): string {
-  const silence = silenceOf(agent);
+function lastSeen(
+  t: TFunction,
+  { agent, attention }: Host,
+  now: number,
+  old: boolean,
+): string {
+  const silence = silenceOf(agent, now);
   if (silence === undefined) {
     return t(
       attention === 'never_connected'
@@ -44,9 +50,12 @@ function lastSeen(t: TFunction, { agent, attention }: Host): string {
   if (silence < millisecondsInMinute) {
     return t('hosts.row.justSeen');
   }
-  return t(attention === 'quiet' ? 'hosts.row.quiet' : 'hosts.row.lastSeen', {
-    age: formatAge(t, silence),
-  });
+  return t(
+    attention === 'quiet' && !old ? 'hosts.row.quiet' : 'hosts.row.lastSeen',
+    {
+      age: formatAge(t, silence),
+    },
+  );
 }
 
 function toneOf({ agent, attention }: Host): Tone {
@@ -61,11 +70,14 @@ const ID_BESIDE_NAME_FROM = 360;
 
 interface HostRowProps {
   host: Host;
+  /** The list is out of date, so the status is only the last one known. */
+  old: boolean;
   selected: boolean;
   onPick(host: HostRef): void;
 }
 
-const HostRow: React.FC<HostRowProps> = ({ host, selected, onPick }) => {
+const HostRow: React.FC<HostRowProps> = ({ host, old, selected, onPick }) => {
+  const { now } = useClock();
   const { t } = useTranslation();
   const { id, name, ip, status, reason, version, outdated } = host.agent;
   const cramped = useSafeAreaFrame().width < ID_BESIDE_NAME_FROM;
@@ -79,7 +91,7 @@ const HostRow: React.FC<HostRowProps> = ({ host, selected, onPick }) => {
       title={name}
       titleLines={3}
       tag={cramped ? undefined : id}
-      badge={<AgentStatusPill status={status} />}
+      badge={<AgentStatusPill status={status} old={old} />}
       detail={joinFacts(
         cramped && id,
         ip ?? t('hosts.row.noAddress'),
@@ -89,7 +101,10 @@ const HostRow: React.FC<HostRowProps> = ({ host, selected, onPick }) => {
       )}
     >
       <AppText kind="detail" tone={toneOf(host)}>
-        {joinFacts(lastSeen(t, host), reason && t(`hosts.reason.${reason}`))}
+        {joinFacts(
+          lastSeen(t, host, now, old),
+          reason && t(`hosts.reason.${reason}`),
+        )}
       </AppText>
     </ListRow>
   );

@@ -12,8 +12,12 @@ export type HostList = ReturnType<typeof useHostList>;
  * The fleet, sorted and then filtered, so that a keystroke costs one pass and no sort. Nothing here may
  * be deferred: FlashList changes its own state while it renders, and crashes if React discards that render.
  */
-export function useHostList(filter: HostFilter, { field, dir }: HostSort) {
-  const result = useFleet();
+export function useHostList(
+  filter: HostFilter,
+  { field, dir }: HostSort,
+  countedAt?: number,
+) {
+  const result = useFleet(countedAt);
   const { steady: fleet, touch } = useFrozenWhileTouching(result.data);
 
   const sorted = useMemo(

@@ -6,36 +6,52 @@ import {
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PagedResult } from '../../hooks/query/usePagedQuery';
+import type { QueryResult } from '../../hooks/query/queryResult';
 import { space } from '../../styles/tokens';
 import Spinner from '../ui/Spinner';
 import StatePanel, { type StatePanelProps } from '../ui/StatePanel';
 import FailureNotice from './FailureNotice';
 import FailurePanel from './FailurePanel';
+import OldData from './OldData';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
-  result: PagedResult<Item>;
+  result: QueryResult<readonly Item[]>;
   /** What to say when the list loaded and has no rows. */
   empty: StatePanelProps;
   /** Scrolls with the rows, and shows in every state. */
   header?: React.ReactNode;
+  /**
+   * The rows are chosen on the device from data that it holds. `empty` then shows whatever the
+   * state of the refresh, because it is about that choice.
+   */
+  filteredOnDevice?: boolean;
+  /** The failure stopped the list part of the way. */
+  partial?: boolean;
   ref?: React.Ref<FlashListRef<Item>>;
 }
 
-/** A list from a server, in each of its states: loading, empty, failed, old, partial and whole. */
+const NO_ROWS: never[] = [];
+
+/** With scroll anchoring on, rows that a refresh adds would appear above the visible area. */
+const UNANCHORED = { disabled: true };
+
+/** Every list in the app, in each of its states: loading, empty, failed, old, partial and whole. */
 function QueryList<Item>({
   result,
   empty,
   header,
+  filteredOnDevice,
+  partial,
   ...list
 }: QueryListProps<Item>) {
   const { t } = useTranslation();
   const { data, failure, more } = result;
-  const hasRows = data !== undefined && data.length > 0;
+  const hasContent =
+    data !== undefined && (data.length > 0 || filteredOnDevice);
 
-  function standIn() {
-    if (failure) {
+  function placeholder() {
+    if (failure && !hasContent) {
       return (
         <FailurePanel
           failure={failure}
@@ -43,7 +59,7 @@ function QueryList<Item>({
         />
       );
     }
-    return data && !more && !result.fetching ? (
+    return hasContent || (data && !more && !result.fetching) ? (
       <StatePanel {...empty} />
     ) : (
       <StatePanel title={t('common.loading')} />
@@ -51,49 +67,51 @@ function QueryList<Item>({
   }
 
   return (
-    <FlashList
-      data={data ?? NO_ROWS}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      refreshControl={usePullToRefresh(result)}
-      onEndReached={more?.load}
-      onEndReachedThreshold={1}
-      ListHeaderComponent={
-        <>
-          {header}
-          {hasRows && failure && !more?.failed && (
-            <FailureNotice
-              inset
-              failure={failure}
-              onRetry={result.refresh}
-              shownFrom={result.fetchedAt}
-            />
-          )}
-        </>
-      }
-      ListEmptyComponent={standIn()}
-      ListFooterComponent={
-        hasRows && more ? (
-          <View style={styles.footer}>
-            {failure ? (
+    <>
+      <OldData bar result={result} />
+      <FlashList
+        data={data ?? NO_ROWS}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={UNANCHORED}
+        refreshControl={usePullToRefresh(result)}
+        onEndReached={more?.load}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={
+          <>
+            {header}
+            {hasContent && failure && !more?.failed && (
               <FailureNotice
                 inset
-                partial
+                partial={partial}
                 failure={failure}
-                onRetry={more.retry}
+                onRetry={result.refresh}
               />
-            ) : (
-              <Spinner />
             )}
-          </View>
-        ) : null
-      }
-      {...list}
-    />
+          </>
+        }
+        ListEmptyComponent={placeholder()}
+        ListFooterComponent={
+          hasContent && more ? (
+            <View style={styles.footer}>
+              {failure ? (
+                <FailureNotice
+                  inset
+                  partial
+                  failure={failure}
+                  onRetry={more.retry}
+                />
+              ) : (
+                <Spinner />
+              )}
+            </View>
+          ) : null
+        }
+        {...list}
+      />
+    </>
   );
 }
-
-const NO_ROWS: never[] = [];
 
 const styles = StyleSheet.create({ footer: { paddingVertical: space(4) } });
 

@@ -1,7 +1,7 @@
 import React, { useEffect, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { usePalette } from '../../contexts/PaletteContext';
-import type { QueryResult } from '../../hooks/query/useScreenQuery';
+import type { QueryResult } from '../../hooks/query/queryResult';
 
 /** `fetching` becomes true one frame after the pull, so the spinner waits briefly before it stops. */
 const SETTLE_MS = 250;

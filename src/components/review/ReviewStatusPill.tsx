@@ -1,16 +1,17 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClock } from '../../hooks/query/useClock';
 import type { InboxItem } from '../../types/inbox';
-import { formatMoment } from '../../utils/format';
 import Pill from '../ui/Pill';
 
 const ReviewStatusPill: React.FC<
   Pick<InboxItem, 'reviewedAt' | 'reopenedAt'>
 > = ({ reviewedAt, reopenedAt }) => {
   const { t } = useTranslation();
+  const { moment } = useClock();
 
   if (reviewedAt) {
-    const time = formatMoment(Date.parse(reviewedAt));
+    const time = moment(Date.parse(reviewedAt));
     return (
       <Pill tone="good" glyph="check" label={t('inbox.reviewedAt', { time })} />
     );

@@ -13,7 +13,7 @@ import { usePaletteStyles } from '../../contexts/PaletteContext';
 import { WindowInsetsContext } from '../../contexts/WindowInsetsContext';
 import type { Palette } from '../../styles/palettes';
 import { corner, space } from '../../styles/tokens';
-import SnackHost from './SnackHost';
+import { SnackOutlet } from './Snacks';
 
 interface OverlayProps {
   label: string;
@@ -48,34 +48,33 @@ const Overlay: React.FC<OverlayProps> = ({
       aria-label={label}
       onRequestClose={onClose}
     >
-      <SnackHost>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          style={[
+            styles.stage,
+            styles[place],
+            { paddingTop: top + height / 20 },
+          ]}
+        >
           <View
             style={[
-              styles.stage,
-              styles[place],
-              { paddingTop: top + height / 20 },
+              styles.panel,
+              place === 'bottom'
+                ? [styles.sheet, { paddingBottom: bottom }]
+                : styles.dialog,
             ]}
           >
-            <View
-              style={[
-                styles.panel,
-                place === 'bottom'
-                  ? [styles.sheet, { paddingBottom: bottom }]
-                  : styles.dialog,
-              ]}
-            >
-              {children}
-            </View>
+            {children}
           </View>
-        </KeyboardAvoidingView>
-      </SnackHost>
+        </View>
+      </KeyboardAvoidingView>
+      <SnackOutlet />
     </Modal>
   );
 };

@@ -2,10 +2,11 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import React, { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PagedResult } from '../../hooks/query/usePagedQuery';
+import { alsoOnRefresh, type QueryResult } from '../../hooks/query/queryResult';
+import { useClock } from '../../hooks/query/useClock';
 import { GUTTER, space } from '../../styles/tokens';
 import type { ViewScreen } from '../../types/savedView';
-import { formatMoment, joinFacts } from '../../utils/format';
+import { joinFacts } from '../../utils/format';
 import { excerpt } from '../../utils/text';
 import QueryList from '../query/QueryList';
 import RefreshButton from '../query/RefreshButton';
@@ -25,17 +26,11 @@ export interface Placement {
   onRefresh?(): void;
 }
 
-/** A list as a tab of Host detail. */
-export interface HostListProps extends Omit<Placement, 'title'> {
-  agentId: string;
-  agentName?: string;
-}
-
 interface ViewListProps<Screen extends ViewScreen, Item>
   extends Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor'> {
   placement: Placement;
   control: ListControl<Screen>;
-  rows: PagedResult<Item>;
+  rows: QueryResult<Item[]>;
   /** How many rows there are, in words. */
   count?: string;
   empty: StatePanelProps;
@@ -45,9 +40,6 @@ interface ViewListProps<Screen extends ViewScreen, Item>
 }
 
 const LONGEST_NAME_SHOWN = 20;
-
-/** With scroll anchoring on, rows that a refresh adds would appear above the visible area. */
-const NOT_HELD = { disabled: true };
 
 /** A list that has saved views. Its count and buttons go in the title bar, if it has one. */
 function ViewList<Screen extends ViewScreen, Item>({
@@ -60,6 +52,7 @@ function ViewList<Screen extends ViewScreen, Item>({
   ...listProps
 }: ViewListProps<Screen, Item>) {
   const { t } = useTranslation();
+  const { moment } = useClock();
   const scroller = useRef<FlashListRef<Item>>(null);
   // Inside another screen the buttons scroll with the list, so its start is already in view.
   const showStart = useCallback(() => {
@@ -69,19 +62,12 @@ function ViewList<Screen extends ViewScreen, Item>({
   }, [title]);
   useEffect(showStart, [showStart, control.revision]);
 
-  const result = {
-    ...rows,
-    refresh() {
-      showStart();
-      rows.refresh();
-      onRefresh?.();
-    },
-  };
+  const result = alsoOnRefresh(rows, showStart, onRefresh);
   const summary = joinFacts(
     control.current && excerpt(control.current.name, LONGEST_NAME_SHOWN),
     count ?? (rows.fetching && t('common.loading')),
     rows.fetchedAt !== undefined &&
-      t('views.asOf', { time: formatMoment(rows.fetchedAt) }),
+      t('views.asOf', { time: moment(rows.fetchedAt) }),
   );
   const buttons = (
     <>
@@ -95,7 +81,6 @@ function ViewList<Screen extends ViewScreen, Item>({
       {...listProps}
       ref={scroller}
       result={result}
-      maintainVisibleContentPosition={NOT_HELD}
       header={
         <>
           {header}

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { usePresetState } from '../../hooks/ui/usePreset';
 import { sameView } from '../../rules/savedViews';
 import { useSavedViewsQuery } from '../../store/savedViewsApi';
 import type {
@@ -15,6 +16,8 @@ export interface ListOptions<Screen extends ViewScreen> {
   host?: HostChoice;
   /** Each new one replaces all the filters. */
   preset?: Changes<Screen>;
+  /** When the count that opened the list was read. */
+  countedAt?: number;
 }
 
 export interface ListControl<Screen extends ViewScreen> {
@@ -43,20 +46,16 @@ export function useListView<Screen extends ViewScreen>(
   usual: ListView<Screen>,
   { host, preset }: ListOptions<Screen>,
 ): ListControl<Screen> {
-  const [chosen, setChosen] = useState<Chosen<Screen>>({
-    filters: preset,
-    revision: 0,
-  });
+  const [chosen, setChosen] = usePresetState(
+    preset,
+    (filters, was?: Chosen<Screen>) => ({
+      ...was,
+      filters,
+      revision: (was?.revision ?? 0) + 1,
+    }),
+  );
   const replace = (parts: Partial<Chosen<Screen>>) =>
     setChosen(was => ({ ...was, ...parts, revision: was.revision + 1 }));
-
-  const [lastPreset, setLastPreset] = useState(preset);
-  if (preset !== lastPreset) {
-    setLastPreset(preset);
-    if (preset) {
-      replace({ filters: preset });
-    }
-  }
 
   const viewOf = ({ filters, sort }: Partial<Chosen<Screen>>) => ({
     screen: usual.screen,

@@ -1,11 +1,13 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReviewed } from '../../hooks/query/useInbox';
 import {
-  type PagedResult,
-  usePagedQuery,
-} from '../../hooks/query/usePagedQuery';
-import type { QueryResult } from '../../hooks/query/useScreenQuery';
+  alsoOnRefresh,
+  joinResults,
+  type QueryResult,
+  withData,
+} from '../../hooks/query/queryResult';
+import { useReviewed } from '../../hooks/query/useInbox';
+import { usePagedQuery } from '../../hooks/query/useScreenQuery';
 import { useAffectedHostsInfiniteQuery } from '../../store/vulnerabilitiesApi';
 import type {
   AffectedHost,
@@ -27,7 +29,7 @@ interface VulnDetailProps {
   /** Its data is null when the subject is no longer reported. */
   summary: QueryResult<VulnGroup | null>;
   /** A package's CVEs, or a CVE's packages. */
-  members: PagedResult<Member>;
+  members: QueryResult<Member[]>;
   header: React.ReactNode;
 }
 
@@ -43,21 +45,22 @@ const VulnDetail: React.FC<VulnDetailProps> = ({
 }) => {
   const { t } = useTranslation();
   const isReviewed = useReviewed();
-  const hosts = usePagedQuery(useAffectedHostsInfiniteQuery(subject));
+  const hostPages = useAffectedHostsInfiniteQuery(subject);
+  const hosts = usePagedQuery(hostPages, 'vulnerabilities');
   const [tab, setTab] = useState<'members' | 'hosts'>('members');
   const kind = 'key' in subject ? 'group' : 'cve';
   const whole = summary.data;
 
   // Rows wait for the summary, whose counts head them.
-  const rows: PagedResult<Member> = whole
-    ? { members, hosts }[tab]
-    : { ...summary, data: whole === null ? NO_MEMBERS : undefined };
-  const result = {
-    ...rows,
-    failure: rows.failure ?? summary.failure,
-    fetching: rows.fetching || summary.fetching,
-    refresh: () => [summary, members, hosts].forEach(part => part.refresh()),
-  };
+  const [shown, hidden] =
+    tab === 'members' ? [members, hosts] : [hosts, members];
+  const result = whole
+    ? alsoOnRefresh(joinResults<Member[]>(shown, summary), hidden.refresh)
+    : alsoOnRefresh(
+        withData(summary, whole === null ? NO_MEMBERS : undefined),
+        members.refresh,
+        hosts.refresh,
+      );
 
   const tabsOf = (group: VulnGroup) => [
     {

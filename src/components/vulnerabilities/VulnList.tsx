@@ -1,6 +1,6 @@
 import React, { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCatchUp } from '../../hooks/query/useCatchUp';
+import { alsoOnRefresh } from '../../hooks/query/queryResult';
 import { useReviewCheck, useReviewed } from '../../hooks/query/useInbox';
 import { packageRefKey, packagesIn } from '../../rules/vulnerabilities';
 import type { VulnGroup } from '../../types/vulnerability';
@@ -22,25 +22,15 @@ const SORTS = [
 const keyOf = (row: VulnGroup) =>
   row.by === 'package' ? packageRefKey(row.key) : row.cveId;
 
-const VulnList: React.FC<
-  ListOptions<'vulns'> & Placement & { countedAt?: number }
-> = props => {
+const VulnList: React.FC<ListOptions<'vulns'> & Placement> = props => {
   const { t } = useTranslation();
   const control = useListView(
     { screen: 'vulns', filters: { by: 'package' }, sort: SORTS[0] },
     props,
   );
-  const pages = useVulnPages(control.view);
+  const pages = useVulnPages(control.view, props.countedAt);
   const check = useReviewCheck();
   const isReviewed = useReviewed();
-  const rows = {
-    ...pages,
-    refresh() {
-      pages.refresh();
-      check.refresh();
-    },
-  };
-  useCatchUp(rows, props.countedAt);
 
   const { by, severity, agentId, review } = control.view.filters;
   const narrowed = severity || (agentId && !control.hostFixed) || review;
@@ -66,7 +56,7 @@ const VulnList: React.FC<
     <ViewList
       placement={props}
       control={control}
-      rows={rows}
+      rows={alsoOnRefresh(pages, check.refresh)}
       count={pages.data && countOf(pages.data)}
       sortButton={
         <SortButton

@@ -1,13 +1,14 @@
 import { useMemo, useState } from 'react';
+import {
+  type QueryResult,
+  storedResult,
+  withData,
+} from '../../hooks/query/queryResult';
 import { useCanFetch } from '../../hooks/query/useCanFetch';
 import { useReviewed } from '../../hooks/query/useInbox';
-import {
-  type PagedResult,
-  usePagedQuery,
-} from '../../hooks/query/usePagedQuery';
+import { usePagedQuery } from '../../hooks/query/useScreenQuery';
 import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
 import { admitsRows, packagesIn } from '../../rules/vulnerabilities';
-import { queryFailure } from '../../store/fromWorkflow';
 import { useReviewedGroupsQuery } from '../../store/inboxApi';
 import { useVulnListInfiniteQuery } from '../../store/vulnerabilitiesApi';
 import type { ListView } from '../../types/savedView';
@@ -40,21 +41,22 @@ function useMarksToSearchWith(
   return review && held.marks;
 }
 
-export function useVulnPages({
-  filters,
-  sort,
-}: ListView<'vulns'>): PagedResult<VulnGroup> {
+export function useVulnPages(
+  { filters, sort }: ListView<'vulns'>,
+  countedAt?: number,
+): QueryResult<VulnGroup[]> {
   const { by, severity, agentId, review } = filters;
   const marks = useReviewedGroupsQuery();
   const isReviewed = useReviewed();
   const reviewed = useMarksToSearchWith(review, marks.data);
   const waiting = review !== undefined && !reviewed;
-  const paged = usePagedQuery(
-    useVulnListInfiniteQuery(
-      { by, severity, agentId, review, reviewed, sort },
-      { skip: waiting },
-    ),
+  const query = useVulnListInfiniteQuery(
+    { by, severity, agentId, review, reviewed, sort },
+    { skip: waiting },
   );
+  const paged = usePagedQuery(query, 'vulnerabilities', {
+    notOlderThan: countedAt,
+  });
 
   const data = useMemo(
     () =>
@@ -71,11 +73,5 @@ export function useVulnPages({
     () => paged.more?.load(),
   );
 
-  return waiting
-    ? {
-        fetching: marks.isFetching,
-        failure: marks.error && queryFailure(marks.error),
-        refresh: marks.refetch,
-      }
-    : { ...paged, data };
+  return withData(waiting ? storedResult(marks) : paged, data);
 }

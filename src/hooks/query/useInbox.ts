@@ -7,15 +7,19 @@ import {
 } from '../../store/inboxApi';
 import type { InboxRefresh } from '../../types/inbox';
 import type { PackageKey } from '../../types/vulnerability';
-import { type QueryResult, useScreenQuery } from './useScreenQuery';
+import type { QueryResult } from './queryResult';
+import { useClockCorrection } from './useClock';
+import { useScreenQuery } from './useScreenQuery';
 
 /** Fills the Inbox. Screens that use it share one refresh, which carries on when the user leaves. */
 export const useInboxRefresh = (): QueryResult<InboxRefresh> =>
-  useScreenQuery(useInboxRefreshQuery(), { keepRunning: true });
+  useScreenQuery(useInboxRefreshQuery(useClockCorrection()), 'inbox', {
+    keepRunning: true,
+  });
 
 /** Reopens the reviewed groups that have a new CVE. It carries on when the user opens a detail. */
 export const useReviewCheck = (): QueryResult<null> =>
-  useScreenQuery(useReviewCheckQuery(), { keepRunning: true });
+  useScreenQuery(useReviewCheckQuery(), 'inbox', { keepRunning: true });
 
 /** A test of whether all of some groups are reviewed. Absent until the marks have been read. */
 export function useReviewed(): ((groups: PackageKey[]) => boolean) | undefined {

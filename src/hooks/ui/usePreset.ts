@@ -1,18 +1,18 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useState } from 'react';
 
-/** Takes the preset off a list's route, so that the same one counts again when it next arrives. */
-export function usePreset<Preset>(params?: {
-  preset: Preset;
-}): Preset | undefined {
-  const navigation = useNavigation();
-  const preset = params?.preset;
-
-  useEffect(() => {
-    if (preset) {
-      navigation.dispatch(CommonActions.setParams({ preset: undefined }));
-    }
-  }, [navigation, preset]);
-
-  return preset;
+/**
+ * State that starts from a route's preset, and is replaced each time that another arrives. Every
+ * arrival is a new object, even when it asks for the same filters as the last.
+ */
+export function usePresetState<Preset, State>(
+  preset: Preset | undefined,
+  stateFor: (preset: Preset | undefined, previous?: State) => State,
+) {
+  const [state, setState] = useState(() => stateFor(preset));
+  const [applied, setApplied] = useState(preset);
+  if (preset && preset !== applied) {
+    setApplied(preset);
+    setState(stateFor(preset, state));
+  }
+  return [state, setState] as const;
 }

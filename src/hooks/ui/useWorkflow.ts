@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnack } from '../../contexts/SnackContext';
 import { describeFailure } from '../../localization/describeFailure';
 import type { Runtime } from '../../services/workflows/runtime';
-import { failureOf } from '../../utils/failure';
+import { reported } from '../../utils/failure';
 import { useRuntime } from '../query/useApp';
 
 /** Runs something that the user asked for and shows its failure. Resolves to whether it succeeded. */
@@ -19,7 +19,10 @@ export function useWorkflow(): (
       work(runtime).then(
         () => true,
         error => {
-          const { title, body } = describeFailure(t, failureOf(error));
+          const { title, body } = describeFailure(
+            t,
+            reported(runtime.device, error).failure,
+          );
           snack({ text: `${title}. ${body}` });
           return false;
         },

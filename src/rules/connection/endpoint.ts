@@ -1,4 +1,11 @@
-import type { Connection, EndpointSettings } from '../../types/connection';
+import * as v from 'valibot';
+import {
+  type Connection,
+  type Endpoint,
+  ENDPOINT_SECRETS,
+  ENDPOINT_SETTINGS,
+  type EndpointSettings,
+} from '../../types/connection';
 import type { Protection } from '../../types/connectionTest';
 import type { EndpointName, Trust } from '../../types/transport';
 
@@ -25,3 +32,12 @@ export const protectionOf = (endpoint: EndpointSettings): Protection =>
 
 export const isVerified = (protection: Protection): boolean =>
   protection === 'system' || protection === 'pinned';
+
+const WHOLE_ENDPOINT = v.object({
+  ...ENDPOINT_SETTINGS.entries,
+  ...ENDPOINT_SECRETS.entries,
+});
+
+/** Every setting and secret and nothing else, in a fixed order, with defaults for those not given. */
+export const wholeEndpoint = (parts: Partial<Endpoint> = {}): Endpoint =>
+  v.parse(WHOLE_ENDPOINT, { url: '', username: '', password: '', ...parts });

@@ -4,20 +4,11 @@ import type {
   Endpoint,
 } from '../../types/connection';
 import type { EndpointName } from '../../types/transport';
-import { partsOf } from './endpoint';
+import { partsOf, wholeEndpoint } from './endpoint';
 
-const identityOf = ({
-  url,
-  username,
-  password,
-  headers = [],
-}: Partial<Endpoint>) =>
-  JSON.stringify([
-    url,
-    username,
-    password,
-    headers.map(({ name, value }) => [name, value]),
-  ]);
+/** Everything but the trust settings. */
+const identityOf = (endpoint: Partial<Endpoint>) =>
+  JSON.stringify(wholeEndpoint({ ...endpoint, insecure: false, pins: [] }));
 
 /** `stricter` means that the only change is "Allow insecure" turned off, or pins forgotten. */
 export function changeBetween(

@@ -15,12 +15,14 @@ export const AGENT_STATUSES: readonly AgentStatus[] = [
 /** Agents check in every 20 s, but the manager calls a dead one active for 15 minutes or more. */
 const QUIET_AFTER_MS = 5 * millisecondsInMinute;
 
-/** How old the agent's last keep-alive was when it was read, on the server's clock. */
-export const silenceOf = ({
-  lastKeepAlive,
-  readAt,
-}: Agent): number | undefined =>
-  lastKeepAlive === undefined ? undefined : Math.max(0, readAt - lastKeepAlive);
+/** The age of the agent's last known keep-alive: at `now` if given, and otherwise when it was read. */
+export const silenceOf = (
+  { lastKeepAlive, readAt }: Agent,
+  now = readAt,
+): number | undefined =>
+  lastKeepAlive === undefined
+    ? undefined
+    : Math.max(lastKeepAlive, readAt, now) - lastKeepAlive;
 
 export function attentionGroupOf(agent: Agent): AttentionGroup {
   switch (agent.status) {

@@ -2,7 +2,6 @@ import type { Alert, AlertPair, AlertRef } from '../../types/alert';
 import type { InboxFacts } from '../../types/inbox';
 import type { PackageKey, Severity } from '../../types/vulnerability';
 import { excerpt } from '../../utils/text';
-import { bandOf } from '../severity';
 import { packageRefKey } from '../vulnerabilities';
 
 /** A description can quote an event's values, which have no limit. */
@@ -18,7 +17,7 @@ export function alertFacts(alert: Alert): InboxFacts {
     kind: 'alert',
     refKey: docId,
     title: excerpt(alert.description ?? '', LONGEST_TITLE),
-    severity: bandOf(level),
+    severity: alert.band,
     subject: { alert: { docId, index }, ruleId, level, host },
     rowKey: pairRowKey(alert),
     happenedAt: alert.timestamp,

@@ -8,7 +8,7 @@ import { formatExact, joinFacts } from '../../utils/format';
 const AlertFacts: React.FC<{ alert: AlertDetail }> = ({ alert }) => {
   const { t } = useTranslation();
   const open = useOpen();
-  const { timestamp, ruleId, level, groups, agentId, agentName } = alert;
+  const { timestamp, ruleId, band, level, groups, agentId, agentName } = alert;
 
   return (
     <>
@@ -23,7 +23,10 @@ const AlertFacts: React.FC<{ alert: AlertDetail }> = ({ alert }) => {
         }
       />
       <FactRow label={t('alerts.rule.label')} value={ruleId} />
-      <FactRow label={t('alerts.detail.level')} value={String(level)} />
+      <FactRow
+        label={t('alerts.detail.level')}
+        value={level?.toString() ?? t(`common.severity.${band}`)}
+      />
       <FactRow label={t('alerts.detail.groups')} value={groups.join(', ')} />
     </>
   );

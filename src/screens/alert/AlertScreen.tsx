@@ -7,9 +7,9 @@ import SeverityPill from '../../components/SeverityPill';
 import AppText from '../../components/ui/AppText';
 import ButtonRow from '../../components/ui/ButtonRow';
 import SectionHeading from '../../components/ui/SectionHeading';
+import { withData } from '../../hooks/query/queryResult';
 import { useScreenQuery } from '../../hooks/query/useScreenQuery';
 import { type EventField, eventFields } from '../../rules/alerts';
-import { bandOf } from '../../rules/severity';
 import { useAlertDetailQuery } from '../../store/alertsApi';
 import type { ScreenProps } from '../../types/routes';
 import { excerpt } from '../../utils/text';
@@ -22,10 +22,10 @@ const rowOf = ({ item }: { item: EventField }) => <EventFieldRow {...item} />;
 
 const AlertScreen: React.FC<ScreenProps<'Alert'>> = ({ route }) => {
   const { t } = useTranslation();
-  // An alert never changes once it is written.
-  const result = useScreenQuery(useAlertDetailQuery(route.params), {
-    staleAfterMs: Infinity,
-  });
+  const result = useScreenQuery(
+    useAlertDetailQuery(route.params),
+    'alertDetail',
+  );
   const alert = result.data;
   const fields = useMemo(
     () => (alert === undefined ? undefined : eventFields(alert?.full ?? {})),
@@ -35,7 +35,7 @@ const AlertScreen: React.FC<ScreenProps<'Alert'>> = ({ route }) => {
   return (
     <DetailPage
       title={t('alerts.detail.title')}
-      result={{ ...result, data: fields }}
+      result={withData(result, fields)}
       renderItem={rowOf}
       empty={{
         glyph: 'archive-clock-outline',
@@ -53,7 +53,7 @@ const AlertScreen: React.FC<ScreenProps<'Alert'>> = ({ route }) => {
                 )}
               </AppText>
               <ButtonRow>
-                <SeverityPill severity={bandOf(alert.level)} />
+                <SeverityPill severity={alert.band} />
               </ButtonRow>
             </DetailBlock>
           )}

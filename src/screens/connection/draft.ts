@@ -1,11 +1,11 @@
 import { addressOf, sameOrigin } from '../../rules/connection/address';
+import { wholeEndpoint } from '../../rules/connection/endpoint';
 import type { SavedEndpoint } from '../../services/workflows/connection/load';
 import type {
   Connection,
   ConnectionWithSecrets,
   Endpoint,
   ExtraHeader,
-  Login,
 } from '../../types/connection';
 
 /** `kept` is the saved value. It is never shown, and is used while the field is empty. */
@@ -18,8 +18,9 @@ interface ServerOptions {
 }
 
 /** An endpoint as it stands in the form. */
-export interface EndpointDraft extends Login, ServerOptions {
-  url: string;
+export interface EndpointDraft
+  extends Omit<Endpoint, 'pins' | keyof ServerOptions>,
+    ServerOptions {
   /**
    * The options of the server that the address does not name now, so that typing its address again
    * restores them.
@@ -47,21 +48,20 @@ export const pinsFor = (
   }));
 
 /** A saved secret is never put in a field, so nobody holding the device can reveal it. */
-const endpointDraft = ({
-  url = '',
-  username = '',
-  insecure = false,
-  pins = [],
-  headers = [],
-}: Partial<Endpoint> = {}): EndpointDraft => ({
-  url,
-  username,
-  password: '',
-  insecure,
-  pins: pinsFor(url, pins),
-  headers: headers.map(({ name, value }) => ({ name, value: '', kept: value })),
-  aside: { insecure: false, headers: [] },
-});
+function endpointDraft(saved?: SavedEndpoint): EndpointDraft {
+  const endpoint = wholeEndpoint(saved);
+  return {
+    ...endpoint,
+    password: '',
+    pins: pinsFor(endpoint.url, endpoint.pins),
+    headers: endpoint.headers.map(({ name, value }) => ({
+      name,
+      value: '',
+      kept: value,
+    })),
+    aside: { insecure: false, headers: [] },
+  };
+}
 
 export const draftOf = (saved: Saved, addIndexer: boolean): Draft => ({
   manager: endpointDraft(saved?.manager),
@@ -75,11 +75,11 @@ export const keptPassword = (url: string, saved?: SavedEndpoint): string =>
 
 function endpointOf(draft: EndpointDraft, saved?: SavedEndpoint): Endpoint {
   const address = addressOf(draft.url);
-  return {
+  return wholeEndpoint({
+    ...draft,
     url: address?.url ?? '',
     username: draft.username.trim(),
     password: draft.password || keptPassword(draft.url, saved),
-    insecure: draft.insecure,
     pins: draft.pins
       .filter(({ origin }) => origin === address?.origin)
       .map(({ sha256 }) => sha256),
@@ -87,7 +87,7 @@ function endpointOf(draft: EndpointDraft, saved?: SavedEndpoint): Endpoint {
       name: name.trim(),
       value: value.trim() || kept,
     })),
-  };
+  });
 }
 
 /** What the form's values mean. An endpoint may be used only once its fields are valid. */

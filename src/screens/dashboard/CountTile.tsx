@@ -1,13 +1,11 @@
 import React from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FailureNotice from '../../components/query/FailureNotice';
+import OldData from '../../components/query/OldData';
 import AppText from '../../components/ui/AppText';
 import { space } from '../../styles/tokens';
-import { formatMoment } from '../../utils/format';
 import CountCell, { type Count } from './CountCell';
 import { TileCard } from './TileRow';
-import TimeNote from './TimeNote';
 import type { Tile } from './useTiles';
 
 interface CountTileProps {
@@ -22,13 +20,13 @@ interface CountTileProps {
 
 /** A card of counts, each of which opens what it counts. */
 const CountTile: React.FC<CountTileProps> = ({
-  tile: { data, failure, unexplained, oldSince },
+  tile,
   counts,
   caveat,
   onRetry,
   ...card
 }) => {
-  const { t } = useTranslation();
+  const { data, failure, unexplained, old } = tile;
 
   return (
     <TileCard {...card}>
@@ -38,7 +36,7 @@ const CountTile: React.FC<CountTileProps> = ({
             key={count.label}
             {...count}
             loading={data === undefined && !failure}
-            old={oldSince !== undefined}
+            old={old}
           />
         ))}
       </View>
@@ -47,9 +45,7 @@ const CountTile: React.FC<CountTileProps> = ({
           {caveat}
         </AppText>
       ) : null}
-      {oldSince !== undefined && (
-        <TimeNote text={t('dashboard.old', { time: formatMoment(oldSince) })} />
-      )}
+      <OldData result={tile} />
       {unexplained && <FailureNotice failure={unexplained} onRetry={onRetry} />}
     </TileCard>
   );

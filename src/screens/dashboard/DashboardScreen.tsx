@@ -5,13 +5,13 @@ import FailureNotice from '../../components/query/FailureNotice';
 import RefreshButton from '../../components/query/RefreshButton';
 import { usePullToRefresh } from '../../components/query/usePullToRefresh';
 import Page from '../../components/ui/Page';
+import { alsoOnRefresh, joinResults } from '../../hooks/query/queryResult';
+import { useClock } from '../../hooks/query/useClock';
 import { useInboxRefresh } from '../../hooks/query/useInbox';
 import { usePreferences } from '../../hooks/query/usePreferences';
 import { useScreenQuery } from '../../hooks/query/useScreenQuery';
-import { dayKeyOf } from '../../rules/time';
 import { useAccessQuery } from '../../store/dashboardApi';
 import { GUTTER, space } from '../../styles/tokens';
-import { formatMoment } from '../../utils/format';
 import CountTile from './CountTile';
 import HealthCard from './HealthCard';
 import HistoryNotSaved from './HistoryNotSaved';
@@ -26,21 +26,26 @@ const DashboardScreen: React.FC = () => {
   const { t } = useTranslation();
   const { defaultRange: range } = usePreferences();
   const tiles = useTiles(range);
-  const all = Object.values(tiles);
+  const { moment } = useClock();
   const counts = useCounts(tiles, range);
-  const access = useScreenQuery(useAccessQuery());
+  const access = useScreenQuery(useAccessQuery(), 'managerStatus');
   const inbox = useInboxRefresh();
   const notSaved = useHistoryWriter(tiles);
-  const updatedAt = useLastUpdate(all);
+  const { updatedAt, countsReadAt } = useLastUpdate(tiles);
 
-  const refresh = () => [...all, access, inbox].forEach(one => one.refresh());
-  const result = { refresh, fetching: all.some(({ fetching }) => fetching) };
-  const { failure } = tiles.daemons;
+  const { daemons, ...others } = tiles;
+  const result = alsoOnRefresh(
+    joinResults(daemons, ...Object.values(others)),
+    access.refresh,
+    inbox.refresh,
+  );
+  const { refresh } = result;
+  const { failure } = daemons;
   const offline = failure?.kind === 'offline' ? failure : undefined;
   const updated =
     updatedAt === undefined
       ? undefined
-      : t('dashboard.lastUpdated', { time: formatMoment(updatedAt) });
+      : t('dashboard.lastUpdated', { time: moment(updatedAt) });
 
   const countTile = (name: keyof typeof counts, caveat?: string) => (
     <CountTile
@@ -78,9 +83,9 @@ const DashboardScreen: React.FC = () => {
         </TileRow>
         <TileRow>
           {countTile('alerts')}
-          {countTile('findings')}
+          {countTile('vulnerabilities')}
         </TileRow>
-        <TrendCard today={dayKeyOf(Date.now())} note={offline && updated} />
+        <TrendCard tiles={tiles} readAt={countsReadAt} />
       </ScrollView>
     </Page>
   );

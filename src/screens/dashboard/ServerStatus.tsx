@@ -1,13 +1,13 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { OldDataNote } from '../../components/query/OldData';
 import { useFailureView } from '../../components/query/useFailureView';
 import ActionButtons from '../../components/ui/ActionButtons';
 import type { StatusStyle } from '../../components/ui/Pill';
 import StatusLine, { STATUS_STYLES } from '../../components/ui/StatusLine';
+import { useClock } from '../../hooks/query/useClock';
 import type { Failure } from '../../types/failure';
 import type { EndpointName } from '../../types/transport';
-import { formatMoment } from '../../utils/format';
-import TimeNote from './TimeNote';
 import type { Tile } from './useTiles';
 
 /** A server's health in words. */
@@ -64,23 +64,25 @@ const Failed: React.FC<
 /** One server's part of the health card. An old verdict is never shown as the present one. */
 const ServerStatus: React.FC<ServerStatusProps> = ({
   server,
-  tile: { failure, unexplained, oldSince },
+  tile: { failure, unexplained, old, fetchedAt, fetching },
   verdict,
   onRetry,
   children,
 }) => {
   const { t } = useTranslation();
-  if (verdict && oldSince === undefined) {
+  const { moment } = useClock();
+  if (verdict && !old) {
     return <StatusLine {...verdict}>{children}</StatusLine>;
   }
 
+  const checking = !failure && (fetching || !verdict);
   const notes = (
     <>
       {children}
-      {verdict && oldSince !== undefined && (
-        <TimeNote
-          text={t('dashboard.before', {
-            time: formatMoment(oldSince),
+      {verdict && fetchedAt !== undefined && (
+        <OldDataNote
+          text={t('common.before', {
+            time: moment(fetchedAt),
             what: verdict.gist,
           })}
         />
@@ -93,8 +95,8 @@ const ServerStatus: React.FC<ServerStatusProps> = ({
     </Failed>
   ) : (
     <StatusLine
-      mark={failure && STATUS_STYLES.unknown}
-      title={t(`dashboard.${server}.${failure ? 'unknown' : 'checking'}`)}
+      mark={checking ? undefined : STATUS_STYLES.unknown}
+      title={t(`dashboard.${server}.${checking ? 'checking' : 'unknown'}`)}
     >
       {notes}
     </StatusLine>

@@ -1,33 +1,37 @@
-import React, { useState } from 'react';
+import React, { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FailureNotice from '../../components/query/FailureNotice';
+import { OldDataNote } from '../../components/query/OldData';
 import AppText from '../../components/ui/AppText';
 import ButtonRow from '../../components/ui/ButtonRow';
 import Card from '../../components/ui/Card';
 import Chip from '../../components/ui/Chip';
 import Glyph from '../../components/ui/Glyph';
 import GlyphButton from '../../components/ui/GlyphButton';
+import type { QueryResult } from '../../hooks/query/queryResult';
+import { useClock } from '../../hooks/query/useClock';
 import { daysWith, TREND_DAYS, trendDays } from '../../rules/dashboard/trend';
-import { daysBefore } from '../../rules/time';
+import { dayKeyOf, daysBefore } from '../../rules/time';
 import { queryFailure } from '../../store/fromWorkflow';
 import { useSnapshotsQuery } from '../../store/historyApi';
 import { space } from '../../styles/tokens';
-import type { DayKey } from '../../types/history';
-import TimeNote from './TimeNote';
+import type { TrendSubject } from '../../types/history';
+import type { Preferences } from '../../types/preferences';
 import TrendChart from './TrendChart';
 import TrendLegend from './TrendLegend';
-import { SERIES, TREND_SUBJECTS, type TrendSubject } from './trendSeries';
+import { dayLabel, SERIES, TREND_SUBJECTS } from './trendSeries';
 import TrendTable from './TrendTable';
 
 interface TrendCardProps {
-  today: DayKey;
-  /** When the history was last updated, for as long as it cannot be. */
-  note?: string;
+  tiles: Record<TrendSubject, QueryResult<unknown>>;
+  readAt: Preferences['countsReadAt'];
 }
 
 /** The last 30 days, from what this device has recorded. */
-const TrendCard: React.FC<TrendCardProps> = ({ today, note }) => {
+const TrendCard: React.FC<TrendCardProps> = ({ tiles, readAt }) => {
+  const { now, moment } = useClock();
+  const today = dayKeyOf(now);
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<TrendSubject>();
   const [asTable, setAsTable] = useState(false);
@@ -35,11 +39,16 @@ const TrendCard: React.FC<TrendCardProps> = ({ today, note }) => {
     first: daysBefore(today, TREND_DAYS - 1),
     last: today,
   });
-  const days = trendDays(today, data ?? []);
+  const days = useMemo(() => trendDays(today, data ?? []), [today, data]);
   const drawable = TREND_SUBJECTS.filter(
     one => daysWith(days, SERIES[one]).length >= 2,
   );
   const subject = chosen ?? drawable[0] ?? 'alerts';
+
+  const time = readAt[subject];
+  const lastDay = daysWith(days, SERIES[subject]).at(-1);
+  const updated = time ? moment(time) : lastDay && dayLabel(lastDay.date);
+  const { old, failure } = tiles[subject];
 
   return (
     <Card title={t('dashboard.trend.title')} testID="trend">
@@ -95,7 +104,9 @@ const TrendCard: React.FC<TrendCardProps> = ({ today, note }) => {
           </View>
         )
       )}
-      {note ? <TimeNote text={note} /> : null}
+      {updated && (old || failure) ? (
+        <OldDataNote text={t('dashboard.lastUpdated', { time: updated })} />
+      ) : null}
       {asTable && (
         <TrendTable
           subject={subject}
@@ -115,5 +126,4 @@ const styles = StyleSheet.create({
   centred: { maxWidth: space(75), textAlign: 'center' },
 });
 
-// The screen draws again as each tile arrives, and the chart need not.
-export default React.memo(TrendCard);
+export default TrendCard;

@@ -10,9 +10,10 @@ import {
   type TrendDay,
 } from '../../rules/dashboard/trend';
 import { space } from '../../styles/tokens';
+import type { TrendSubject } from '../../types/history';
 import { shortCount } from '../../utils/format';
 import TrendPlot from './TrendPlot';
-import { dayLabel, SERIES, type TrendSubject } from './trendSeries';
+import { dayLabel, SERIES } from './trendSeries';
 
 const labels = (texts: string[]) =>
   texts.map(text => (
@@ -90,4 +91,5 @@ const styles = StyleSheet.create({
   dates: { flexDirection: 'row', justifyContent: 'space-between' },
 });
 
-export default TrendChart;
+// The screen draws again as each tile arrives, and the chart need not.
+export default React.memo(TrendChart);

@@ -5,7 +5,8 @@ import Svg, { Line } from 'react-native-svg';
 import AppText from '../../components/ui/AppText';
 import { usePalette } from '../../contexts/PaletteContext';
 import { space } from '../../styles/tokens';
-import { SERIES, strokeOf, type TrendSubject } from './trendSeries';
+import type { TrendSubject } from '../../types/history';
+import { SERIES, strokeOf } from './trendSeries';
 
 const TrendLegend: React.FC<{ subject: TrendSubject }> = ({ subject }) => {
   const { t } = useTranslation();

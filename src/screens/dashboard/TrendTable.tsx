@@ -7,9 +7,9 @@ import { usePaletteStyles } from '../../contexts/PaletteContext';
 import { daysWith, type TrendDay } from '../../rules/dashboard/trend';
 import type { Palette } from '../../styles/palettes';
 import { HAIRLINE, space } from '../../styles/tokens';
-import type { SnapshotCount } from '../../types/history';
+import type { SnapshotCount, TrendSubject } from '../../types/history';
 import { formatCount } from '../../utils/format';
-import { dayLabel, SERIES, type TrendSubject } from './trendSeries';
+import { dayLabel, SERIES } from './trendSeries';
 
 interface TrendTableProps {
   subject: TrendSubject;

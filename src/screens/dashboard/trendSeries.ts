@@ -1,11 +1,9 @@
 import { format } from 'date-fns/format';
 import { noonOf } from '../../rules/time';
 import type { Palette, Tone } from '../../styles/palettes';
-import type { DayKey, SnapshotCount } from '../../types/history';
+import type { DayKey, SnapshotCount, TrendSubject } from '../../types/history';
 
 export const TREND_SUBJECTS = ['alerts', 'vulnerabilities', 'agents'] as const;
-
-export type TrendSubject = (typeof TREND_SUBJECTS)[number];
 
 /** The lines of each chart. */
 export const SERIES: Record<TrendSubject, SnapshotCount[]> = {

@@ -36,6 +36,6 @@ export function useHistoryWriter(tiles: Tiles): Failure | undefined {
   return [
     useRecorder(recordAgents, tiles.agents),
     useRecorder(recordAlerts, tiles.alerts),
-    useRecorder(recordVulnerabilities, tiles.findings),
+    useRecorder(recordVulnerabilities, tiles.vulnerabilities),
   ].find(Boolean);
 }

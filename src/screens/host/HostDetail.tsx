@@ -1,11 +1,11 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import HostAlerts from '../../components/alerts/HostAlerts';
+import AlertList from '../../components/alerts/AlertList';
 import AgentStatusPill from '../../components/hosts/AgentStatusPill';
 import Page from '../../components/ui/Page';
 import UnderlineTabs from '../../components/ui/UnderlineTabs';
-import HostVulnerabilities from '../../components/vulnerabilities/HostVulnerabilities';
+import VulnList from '../../components/vulnerabilities/VulnList';
 import { space } from '../../styles/tokens';
 import type { DetailParams } from '../../types/routes';
 import HostInventory from './HostInventory';
@@ -24,9 +24,8 @@ const HostDetail: React.FC<HostDetailProps> = ({ id, name, onBack }) => {
   const [expanded, setExpanded] = useState(false);
   const agent = result.data;
 
+  const host = { agentId: id, agentName: agent?.name ?? name };
   const shared = {
-    agentId: id,
-    agentName: agent?.name ?? name,
     onRefresh: result.refresh,
     header: (
       <>
@@ -46,21 +45,21 @@ const HostDetail: React.FC<HostDetailProps> = ({ id, name, onBack }) => {
 
   return (
     <Page
-      title={shared.agentName ?? t('host.unnamed', { id })}
+      title={host.agentName ?? t('host.unnamed', { id })}
       onBack={onBack}
       actions={
         agent && (
           <View style={styles.status}>
-            <AgentStatusPill status={agent.status} />
+            <AgentStatusPill status={agent.status} old={result.old} />
           </View>
         )
       }
     >
       {tab === 'inventory' && (
-        <HostInventory {...shared} gone={agent === null} />
+        <HostInventory {...shared} agentId={id} gone={agent === null} />
       )}
-      {tab === 'alerts' && <HostAlerts {...shared} />}
-      {tab === 'vulnerabilities' && <HostVulnerabilities {...shared} />}
+      {tab === 'alerts' && <AlertList {...shared} host={host} />}
+      {tab === 'vulnerabilities' && <VulnList {...shared} host={host} />}
     </Page>
   );
 };

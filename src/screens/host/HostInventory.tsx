@@ -7,6 +7,7 @@ import AppText from '../../components/ui/AppText';
 import FactRow from '../../components/ui/FactRow';
 import RowBody from '../../components/ui/RowBody';
 import type { StatePanelProps } from '../../components/ui/StatePanel';
+import { alsoOnRefresh, withData } from '../../hooks/query/queryResult';
 import { useScreenQuery } from '../../hooks/query/useScreenQuery';
 import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
 import { useInventoryQuery } from '../../store/hostsApi';
@@ -55,7 +56,10 @@ const HostInventory: React.FC<HostInventoryProps> = ({
   const [text, setText] = useState('');
   const term = searchTermOf(text);
 
-  const scan = useScreenQuery(useInventoryQuery({ id: agentId, kind }));
+  const scan = useScreenQuery(
+    useInventoryQuery({ id: agentId, kind }),
+    'inventory',
+  );
   const lines = useMemo(
     () => scan.data && inventoryLines(t, scan.data),
     [scan.data, t],
@@ -64,13 +68,7 @@ const HostInventory: React.FC<HostInventoryProps> = ({
     () => lines?.filter(line => line.searchText.includes(term)),
     [lines, term],
   );
-  const result = {
-    ...scan,
-    refresh() {
-      scan.refresh();
-      onRefresh();
-    },
-  };
+  const result = alsoOnRefresh(scan, onRefresh);
 
   // A search lifts its field to the top, clear of the keyboard, and keeps it there however few rows match.
   const scroller = useRef<FlashListRef<Line>>(null);
@@ -102,7 +100,7 @@ const HostInventory: React.FC<HostInventoryProps> = ({
   return (
     <QueryList<Line>
       ref={scroller}
-      result={{ ...result, data: found }}
+      result={withData(result, found)}
       empty={whyEmpty()}
       renderItem={isList(kind) ? renderEntry : renderFact}
       onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AGENT_STYLES } from '../../components/hosts/AgentStatusPill';
 import Notice from '../../components/ui/Notice';
 import type { StatusStyle } from '../../components/ui/Pill';
+import { useClock } from '../../hooks/query/useClock';
 import { formatAge } from '../../localization/format';
 import {
   attentionGroupOf,
@@ -10,7 +11,6 @@ import {
   silenceOf,
 } from '../../rules/hosts/status';
 import type { Agent } from '../../types/agent';
-import { formatMoment } from '../../utils/format';
 
 const STYLES = {
   ...AGENT_STYLES,
@@ -33,11 +33,15 @@ function situationOf(agent: Agent): keyof typeof STYLES {
 }
 
 /** The host's status, since when it has had it, and the reason. */
-const HostStatusNotice: React.FC<{ agent: Agent }> = ({ agent }) => {
+const HostStatusNotice: React.FC<{ agent: Agent; old: boolean }> = ({
+  agent,
+  old,
+}) => {
+  const { now, moment } = useClock();
   const { t } = useTranslation();
   const { lastKeepAlive, disconnectedAt } = agent;
   const situation = situationOf(agent);
-  const silence = silenceOf(agent);
+  const silence = silenceOf(agent, now);
   const words: { title: string; since?: string; note?: string } = t(
     `host.situation.${situation}`,
     {
@@ -46,9 +50,8 @@ const HostStatusNotice: React.FC<{ agent: Agent }> = ({ agent }) => {
     },
   );
   const sentences = [
-    lastKeepAlive &&
-      t('host.lastKeepAlive', { time: formatMoment(lastKeepAlive) }),
-    disconnectedAt && t('host.marked', { time: formatMoment(disconnectedAt) }),
+    lastKeepAlive && t('host.lastKeepAlive', { time: moment(lastKeepAlive) }),
+    disconnectedAt && t('host.marked', { time: moment(disconnectedAt) }),
     words.note,
   ];
 
@@ -57,6 +60,14 @@ const HostStatusNotice: React.FC<{ agent: Agent }> = ({ agent }) => {
       inset
       {...STYLES[situation]}
       title={(silence !== undefined && words.since) || words.title}
+      {...(old && {
+        tone: 'caution',
+        glyph: 'history',
+        title: t('common.before', {
+          time: moment(agent.readAt),
+          what: words.title,
+        }),
+      })}
       body={sentences.filter(Boolean).join(' ')}
     />
   );

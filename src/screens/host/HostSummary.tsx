@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import FailureNotice from '../../components/query/FailureNotice';
 import Notice from '../../components/ui/Notice';
 import StatePanel from '../../components/ui/StatePanel';
-import type { QueryResult } from '../../hooks/query/useScreenQuery';
+import type { QueryResult } from '../../hooks/query/queryResult';
 import type { AgentDetail } from '../../types/agent';
 import HostFacts, { type Expansion } from './HostFacts';
 import HostStatusNotice from './HostStatusNotice';
@@ -19,12 +19,7 @@ const HostSummary: React.FC<HostSummaryProps> = ({ result, ...expansion }) => {
   return (
     <>
       {failure && (
-        <FailureNotice
-          inset
-          failure={failure}
-          onRetry={result.refresh}
-          shownFrom={result.fetchedAt}
-        />
+        <FailureNotice inset failure={failure} onRetry={result.refresh} />
       )}
       {agent === undefined && !failure && (
         <StatePanel title={t('common.loading')} />
@@ -40,7 +35,7 @@ const HostSummary: React.FC<HostSummaryProps> = ({ result, ...expansion }) => {
       )}
       {agent && (
         <>
-          <HostStatusNotice agent={agent} />
+          <HostStatusNotice agent={agent} old={result.old} />
           <HostFacts agent={agent} {...expansion} />
         </>
       )}

@@ -6,10 +6,10 @@ import AppText from '../../components/ui/AppText';
 import Chip from '../../components/ui/Chip';
 import ChipRow from '../../components/ui/ChipRow';
 import SearchField from '../../components/ui/SearchField';
-import type { QueryResult } from '../../hooks/query/useScreenQuery';
+import type { QueryResult } from '../../hooks/query/queryResult';
+import { useClock } from '../../hooks/query/useClock';
 import { GUTTER, space } from '../../styles/tokens';
 import type { Inventory, InventoryKind } from '../../types/inventory';
-import { formatMoment } from '../../utils/format';
 
 const KINDS: InventoryKind[] = [
   'os',
@@ -38,6 +38,7 @@ const InventoryControls: React.FC<InventoryControlsProps> = ({
   onText,
 }) => {
   const { t } = useTranslation();
+  const { moment } = useClock();
   const { items = [], scannedAt } = result.data ?? {};
   const prompt =
     isList(kind) && t(`host.search.${kind}`, { count: items.length });
@@ -72,7 +73,7 @@ const InventoryControls: React.FC<InventoryControlsProps> = ({
               style={styles.time}
             >
               {scannedAt
-                ? t('host.scanned', { time: formatMoment(scannedAt) })
+                ? t('host.scanned', { time: moment(scannedAt) })
                 : t('host.scanTimeUnknown')}
             </AppText>
             <RefreshButton result={result} />

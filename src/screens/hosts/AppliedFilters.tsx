@@ -5,19 +5,19 @@ import type { FilterControl } from '../../components/hosts/HostSearch';
 import Button from '../../components/ui/Button';
 import ButtonRow from '../../components/ui/ButtonRow';
 import Chip from '../../components/ui/Chip';
+import { useClock } from '../../hooks/query/useClock';
 import { HOST_FACETS } from '../../rules/hosts/filter';
 import { GUTTER, space } from '../../styles/tokens';
-import { formatMoment } from '../../utils/format';
 
 /** The filters that have no control of their own on the screen. A tap removes one, or all. */
 const AppliedFilters: React.FC<FilterControl> = ({ filter, onChange }) => {
   const { t } = useTranslation();
+  const { moment } = useClock();
   const { outage, outdated } = filter;
   const applied = [
     {
       key: 'outage',
-      label:
-        outage && t('hosts.outage.chip', { time: formatMoment(outage.at) }),
+      label: outage && t('hosts.outage.chip', { time: moment(outage.at) }),
     },
     ...HOST_FACETS.map(key => ({
       key,

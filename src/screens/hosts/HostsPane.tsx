@@ -7,8 +7,9 @@ import { type HostList, useHostList } from '../../components/hosts/useHostList';
 import RefreshButton from '../../components/query/RefreshButton';
 import GlyphButton from '../../components/ui/GlyphButton';
 import Page from '../../components/ui/Page';
-import { useCatchUp } from '../../hooks/query/useCatchUp';
+import { useClock } from '../../hooks/query/useClock';
 import { usePreferences } from '../../hooks/query/usePreferences';
+import { usePresetState } from '../../hooks/ui/usePreset';
 import { HOST_FACETS } from '../../rules/hosts/filter';
 import type { HostRef } from '../../types/agent';
 import type { HostFilter } from '../../types/fleet';
@@ -27,21 +28,22 @@ interface HostsPaneProps {
   onPick(host: HostRef): void;
 }
 
-function subtitleOf(t: TFunction, { fleet, result }: HostList) {
-  if (!fleet) {
+function subtitleOf(t: TFunction, { fleet, result }: HostList, now: number) {
+  if (!fleet || result.fetchedAt === undefined) {
     return undefined;
   }
-  const { total, next, fetchedAt } = fleet;
+  const { total, next } = fleet;
   if (next) {
     return t(result.failure ? 'hosts.partial' : 'hosts.progress', {
       read: next.read,
       total,
     });
   }
-  const time = formatMoment(fetchedAt);
-  return result.failure
-    ? t('hosts.old', { time })
-    : joinFacts(t('hosts.count', { count: total }), t('hosts.asOf', { time }));
+  const time = formatMoment(result.fetchedAt, now);
+  return joinFacts(
+    t('hosts.count', { count: total }),
+    t('views.asOf', { time }),
+  );
 }
 
 const HostsPane: React.FC<HostsPaneProps> = ({
@@ -51,16 +53,16 @@ const HostsPane: React.FC<HostsPaneProps> = ({
 }) => {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'filter' | 'sort'>();
-  const [filter, setFilter] = useState<HostFilter>({ ...params?.preset });
-  const list = useHostList(filter, usePreferences().hostSort);
-  useCatchUp(list.result, params?.countedAt);
-
-  // Each arrival brings a new object, even when it asks for the same preset as the last.
-  const [arrived, setArrived] = useState(params);
-  if (params && params !== arrived) {
-    setArrived(params);
-    setFilter(params.preset);
-  }
+  const { now } = useClock();
+  const [filter, setFilter] = usePresetState(
+    params?.preset,
+    (preset): HostFilter => ({ ...preset }),
+  );
+  const list = useHostList(
+    filter,
+    usePreferences().hostSort,
+    params?.countedAt,
+  );
 
   const control = { filter, onChange: setFilter };
   const hasHosts = (list.fleet?.hosts.length ?? 0) > 0;
@@ -69,7 +71,7 @@ const HostsPane: React.FC<HostsPaneProps> = ({
   return (
     <Page
       title={t('common.tabs.Hosts')}
-      subtitle={subtitleOf(t, list)}
+      subtitle={subtitleOf(t, list, now)}
       actions={
         <>
           <CopyHostsButton list={list} />

@@ -5,9 +5,9 @@ import type { FilterControl } from '../../components/hosts/HostSearch';
 import type { HostList } from '../../components/hosts/useHostList';
 import Button from '../../components/ui/Button';
 import Notice from '../../components/ui/Notice';
+import { useClock } from '../../hooks/query/useClock';
 import { findOutages } from '../../rules/hosts/outages';
 import type { Outage } from '../../types/fleet';
-import { formatMoment } from '../../utils/format';
 
 function inCommon(
   t: TFunction,
@@ -40,6 +40,7 @@ const OutageNotices: React.FC<FilterControl & { list: HostList }> = ({
   onChange,
 }) => {
   const { t } = useTranslation();
+  const { moment } = useClock();
   const [unfolded, setUnfolded] = useState(false);
   const outages = useMemo(() => (fleet ? findOutages(fleet) : []), [fleet]);
   const relevant = useMemo(
@@ -69,7 +70,7 @@ const OutageNotices: React.FC<FilterControl & { list: HostList }> = ({
           glyph="lan-disconnect"
           title={t('hosts.outage.title', {
             count: outage.ids.size,
-            time: formatMoment(outage.at),
+            time: moment(outage.at),
           })}
           body={inCommon(t, outage)}
           onPress={() => onChange({ outage })}

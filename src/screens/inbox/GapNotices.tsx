@@ -1,17 +1,18 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/ui/Notice';
+import { useClock } from '../../hooks/query/useClock';
 import { useOpen } from '../../hooks/ui/useOpen';
 import { useWorkflow } from '../../hooks/ui/useWorkflow';
 import { INTAKE_LIMIT } from '../../rules/inbox/intake';
 import { dismissUnchecked } from '../../services/workflows/inbox/review';
 import type { TimeWindow } from '../../types/alert';
 import type { InboxProgress } from '../../types/inbox';
-import { formatMoment } from '../../utils/format';
 
 /** Says which alerts the Inbox lacks, and leads to them. */
 const GapNotices: React.FC<{ progress: InboxProgress }> = ({ progress }) => {
   const { t } = useTranslation();
+  const { moment } = useClock();
   const open = useOpen();
   const run = useWorkflow();
   const { remaining, unchecked } = progress;
@@ -38,8 +39,8 @@ const GapNotices: React.FC<{ progress: InboxProgress }> = ({ progress }) => {
           glyph="clock-alert-outline"
           title={t('inbox.unchecked.title')}
           body={t('inbox.unchecked.body', {
-            from: formatMoment(unchecked.from),
-            to: formatMoment(unchecked.to),
+            from: moment(unchecked.from),
+            to: moment(unchecked.to),
           })}
           actions={[
             {

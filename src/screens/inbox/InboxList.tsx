@@ -1,11 +1,10 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import React, { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import FailurePanel from '../../components/query/FailurePanel';
-import { usePullToRefresh } from '../../components/query/usePullToRefresh';
+import QueryList from '../../components/query/QueryList';
 import SectionHeading from '../../components/ui/SectionHeading';
-import StatePanel from '../../components/ui/StatePanel';
-import type { QueryResult } from '../../hooks/query/useScreenQuery';
+import type { StatePanelProps } from '../../components/ui/StatePanel';
+import { type QueryResult, withData } from '../../hooks/query/queryResult';
 import { meaningOfEmpty } from '../../rules/inbox/intake';
 import type { InboxListing, InboxRefresh, InboxRow } from '../../types/inbox';
 import GapNotices from './GapNotices';
@@ -27,9 +26,6 @@ const EMPTY_STYLES = {
   incomplete: { glyph: 'inbox-outline' },
   noReviews: { glyph: 'check-all' },
 } as const;
-
-/** With scroll anchoring on, new and restored rows would appear above the visible area. */
-const UNANCHORED = { disabled: true };
 
 const keyOf = (entry: Entry) =>
   typeof entry === 'string' ? entry : entry.rowKey;
@@ -61,44 +57,37 @@ const InboxList: React.FC<InboxListProps> = ({
       ),
     [isOpen, rows, t],
   );
-  const failsInPlace = isOpen && rows.length === 0 && result.failure;
-
-  function standIn() {
-    if (failsInPlace) {
-      return <FailurePanel failure={failsInPlace} onRetry={result.refresh} />;
-    }
+  function empty(): StatePanelProps {
     const settled = !result.fetching && !reloading && result.data;
-    const meaning = isOpen
-      ? settled && meaningOfEmpty(settled, progress)
-      : 'noReviews';
-    return meaning && meaning !== 'outdated' ? (
-      <StatePanel
-        {...EMPTY_STYLES[meaning]}
-        title={t(`inbox.${meaning}.title`)}
-        body={t(`inbox.${meaning}.body`)}
-      />
-    ) : (
-      <StatePanel title={t('inbox.checking')} />
-    );
+    const checked =
+      result.old || result.failure
+        ? 'incomplete'
+        : settled && meaningOfEmpty(settled, progress);
+    const meaning = isOpen ? checked : 'noReviews';
+    return meaning && meaning !== 'outdated'
+      ? {
+          ...EMPTY_STYLES[meaning],
+          ...t(`inbox.${meaning}`, { returnObjects: true }),
+        }
+      : { title: t('inbox.checking') };
   }
 
   return (
-    <FlashList
-      data={entries}
+    <QueryList
+      result={withData(result, entries)}
+      filteredOnDevice
+      empty={empty()}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderEntry}
-      maintainVisibleContentPosition={UNANCHORED}
-      refreshControl={usePullToRefresh(result)}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      ListHeaderComponent={
+      header={
         <>
-          {!failsInPlace && <RefreshNotice result={result} />}
+          <RefreshNotice result={result} />
           {isOpen && <GapNotices progress={progress} />}
         </>
       }
-      ListEmptyComponent={standIn()}
     />
   );
 };

@@ -5,11 +5,11 @@ import RefreshButton from '../../components/query/RefreshButton';
 import Page from '../../components/ui/Page';
 import StatePanel from '../../components/ui/StatePanel';
 import UnderlineTabs from '../../components/ui/UnderlineTabs';
+import { useClock } from '../../hooks/query/useClock';
 import { useInboxRefresh } from '../../hooks/query/useInbox';
 import { queryFailure } from '../../store/fromWorkflow';
 import { useInboxListingQuery } from '../../store/inboxApi';
 import type { InboxState } from '../../types/inbox';
-import { formatMoment } from '../../utils/format';
 import InboxList from './InboxList';
 
 const SEGMENTS: InboxState[] = ['open', 'reviewed'];
@@ -18,6 +18,7 @@ const startOf = (state: InboxState) => ({ state, limit: 50 });
 
 const InboxScreen: React.FC = () => {
   const { t } = useTranslation();
+  const { moment } = useClock();
   const result = useInboxRefresh();
   const [wanted, setWanted] = useState(startOf('open'));
   const { data, error, isFetching, refetch } = useInboxListingQuery(wanted);
@@ -52,7 +53,7 @@ const InboxScreen: React.FC = () => {
       title={t('common.tabs.Inbox')}
       subtitle={
         checkedAt
-          ? t('inbox.lastChecked', { time: formatMoment(checkedAt) })
+          ? t('inbox.lastChecked', { time: moment(checkedAt) })
           : data && t('inbox.neverChecked')
       }
       actions={<RefreshButton result={result} />}

@@ -6,8 +6,8 @@ import AppText from '../../components/ui/AppText';
 import Pill from '../../components/ui/Pill';
 import RoundGlyph from '../../components/ui/RoundGlyph';
 import RowBody from '../../components/ui/RowBody';
+import { useClock } from '../../hooks/query/useClock';
 import { useOpen } from '../../hooks/ui/useOpen';
-import { useRedrawEachDay } from '../../hooks/ui/useRedrawEachDay';
 import { useSetReviewState } from '../../hooks/ui/useSetReviewState';
 import { space } from '../../styles/tokens';
 import type { InboxRow } from '../../types/inbox';
@@ -34,9 +34,9 @@ const ItemRow: React.FC<{ row: InboxRow }> = ({ row }) => {
   const { t } = useTranslation();
   const open = useOpen();
   const move = useSetReviewState();
-  useRedrawEachDay();
+  const { now } = useClock();
   const { subject, severity, count } = row;
-  const { title, detail, when } = rowWords(t, row);
+  const { title, detail, when } = rowWords(t, row, now);
   const { to, words, ...mark } = MOVES[row.state];
   const label = t(words);
 

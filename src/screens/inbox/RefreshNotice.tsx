@@ -1,9 +1,8 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import FailureNotice from '../../components/query/FailureNotice';
 import { useFailureView } from '../../components/query/useFailureView';
 import Notice from '../../components/ui/Notice';
-import type { QueryResult } from '../../hooks/query/useScreenQuery';
+import type { QueryResult } from '../../hooks/query/queryResult';
 import type { InboxRefresh } from '../../types/inbox';
 
 const SkippedNotice: React.FC<
@@ -28,10 +27,7 @@ const RefreshNotice: React.FC<{ result: QueryResult<InboxRefresh> }> = ({
 }) => {
   const { failure, data, refresh } = result;
 
-  if (failure) {
-    return <FailureNotice inset failure={failure} onRetry={refresh} />;
-  }
-  return data?.skipped ? (
+  return data?.skipped && !failure ? (
     <SkippedNotice {...data.skipped} onRetry={refresh} />
   ) : null;
 };

@@ -2,8 +2,9 @@ import type { TFunction } from 'i18next';
 import type { InboxRow } from '../../types/inbox';
 import { formatMoment, joinFacts } from '../../utils/format';
 
-function whenOf(t: TFunction, row: InboxRow): string {
-  const at = (iso: string) => ({ time: formatMoment(Date.parse(iso)) });
+function whenOf(t: TFunction, row: InboxRow, now: number): string {
+  const moment = (time: number) => formatMoment(time, now);
+  const at = (iso: string) => ({ time: moment(Date.parse(iso)) });
   if (row.reviewedAt) {
     return t('inbox.reviewedAt', at(row.reviewedAt));
   }
@@ -13,12 +14,12 @@ function whenOf(t: TFunction, row: InboxRow): string {
   if (row.kind === 'cveGroup') {
     return t('inbox.row.addedAt', at(row.createdAt));
   }
-  const time = formatMoment(row.happenedAt);
+  const time = moment(row.happenedAt);
   return row.count > 1 ? t('inbox.row.latestAt', { time }) : time;
 }
 
 /** The three lines of a row. */
-export function rowWords(t: TFunction, row: InboxRow) {
+export function rowWords(t: TFunction, row: InboxRow, now: number) {
   const { subject } = row;
 
   return {
@@ -32,6 +33,6 @@ export function rowWords(t: TFunction, row: InboxRow) {
             subject.level !== undefined &&
               t('inbox.row.level', { level: subject.level }),
           ),
-    when: whenOf(t, row),
+    when: whenOf(t, row, now),
   };
 }

@@ -1,5 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import CopyTraceButton from '../../components/CopyTraceButton';
+import { CrashPage } from '../../components/CrashBoundary';
 import ResetDefaultsButton from '../../components/ResetDefaultsButton';
 import Button from '../../components/ui/Button';
 import MessagePage from '../../components/ui/MessagePage';
@@ -22,7 +24,11 @@ const isForeseen = (kind: string): kind is keyof typeof STYLES =>
 const LaunchFailureScreen: React.FC<{ failure: Failure }> = ({ failure }) => {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const cause = isForeseen(failure.kind) ? failure.kind : 'storage';
+  const { kind: cause, trace } = failure;
+  const retry = () => dispatch(launch({ reset: false }));
+  if (!isForeseen(cause)) {
+    return <CrashPage trace={trace} onRestart={retry} />;
+  }
 
   return (
     <MessagePage
@@ -30,12 +36,9 @@ const LaunchFailureScreen: React.FC<{ failure: Failure }> = ({ failure }) => {
       title={t(`settings.launch.${cause}.title`)}
       body={t(`settings.launch.${cause}.body`)}
     >
-      <Button
-        look="filled"
-        label={t('common.retry')}
-        onPress={() => dispatch(launch({ reset: false }))}
-      />
+      <Button look="filled" label={t('common.retry')} onPress={retry} />
       <ResetDefaultsButton />
+      <CopyTraceButton trace={trace} />
     </MessagePage>
   );
 };

@@ -1,9 +1,9 @@
-import { isToday } from 'date-fns/isToday';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/ui/Notice';
 import type { StatusStyle } from '../../components/ui/Pill';
-import { noonOf } from '../../rules/time';
+import { useClock } from '../../hooks/query/useClock';
+import { dayKeyOf, noonOf } from '../../rules/time';
 import { useLastGroupHistoryQuery } from '../../store/historyApi';
 import type { PackageGroup } from '../../types/vulnerability';
 import { formatDay } from '../../utils/format';
@@ -17,7 +17,11 @@ const STYLES = {
 /** How the group's CVE count differs from its last history row, if it has one. */
 const GroupChange: React.FC<{ group: PackageGroup }> = ({ group }) => {
   const { t } = useTranslation();
-  const { currentData: last } = useLastGroupHistoryQuery(group.key);
+  const today = dayKeyOf(useClock().now);
+  const { currentData: last } = useLastGroupHistoryQuery({
+    key: group.key,
+    today,
+  });
   if (!last) {
     return null;
   }
@@ -25,9 +29,10 @@ const GroupChange: React.FC<{ group: PackageGroup }> = ({ group }) => {
   const gained = group.cveCount - last.cveCount;
   const direction = gained > 0 ? 'more' : 'fewer';
   const day = noonOf(last.date);
-  const when = isToday(day)
-    ? t('vulnerabilities.change.today')
-    : t('vulnerabilities.change.day', { day: formatDay(day) });
+  const when =
+    last.date === today
+      ? t('vulnerabilities.change.today')
+      : t('vulnerabilities.change.day', { day: formatDay(day) });
 
   return gained === 0 ? (
     <Notice

@@ -7,8 +7,10 @@ import SeverityPill from '../../components/SeverityPill';
 import AppText from '../../components/ui/AppText';
 import ButtonRow from '../../components/ui/ButtonRow';
 import VulnDetail from '../../components/vulnerabilities/VulnDetail';
-import { usePagedQuery } from '../../hooks/query/usePagedQuery';
-import { useScreenQuery } from '../../hooks/query/useScreenQuery';
+import {
+  usePagedQuery,
+  useScreenQuery,
+} from '../../hooks/query/useScreenQuery';
 import {
   usePackageCvesInfiniteQuery,
   usePackageGroupQuery,
@@ -22,8 +24,9 @@ const PackageGroupScreen: React.FC<ScreenProps<'PackageGroup'>> = ({
 }) => {
   const { t } = useTranslation();
   const key = route.params.group;
-  const summary = useScreenQuery(usePackageGroupQuery(key));
-  const cves = usePagedQuery(usePackageCvesInfiniteQuery(key));
+  const summary = useScreenQuery(usePackageGroupQuery(key), 'vulnerabilities');
+  const cvePages = usePackageCvesInfiniteQuery(key);
+  const cves = usePagedQuery(cvePages, 'vulnerabilities');
   const group = summary.data;
 
   return (

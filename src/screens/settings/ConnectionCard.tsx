@@ -17,8 +17,8 @@ const ConnectionCard: React.FC = () => {
   const open = useOpen();
   const { data: connection } = useConnectionQuery();
   const states = {
-    manager: useScreenQuery(useManagerStateQuery()),
-    indexer: useScreenQuery(useIndexerStateQuery()),
+    manager: useScreenQuery(useManagerStateQuery(), 'managerStatus'),
+    indexer: useScreenQuery(useIndexerStateQuery(), 'indexerStatus'),
   };
 
   return (

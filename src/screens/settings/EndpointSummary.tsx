@@ -1,8 +1,9 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import OldData from '../../components/query/OldData';
 import AppText from '../../components/ui/AppText';
 import StatusLine, { STATUS_STYLES } from '../../components/ui/StatusLine';
-import type { QueryResult } from '../../hooks/query/useScreenQuery';
+import type { QueryResult } from '../../hooks/query/queryResult';
 import { describeFailure } from '../../localization/describeFailure';
 import { shortFingerprint } from '../../rules/connection/certificate';
 import { isVerified, protectionOf } from '../../rules/connection/endpoint';
@@ -21,8 +22,9 @@ interface EndpointSummaryProps {
 const EndpointSummary: React.FC<EndpointSummaryProps> = ({
   name,
   settings,
-  state: { data, failure },
+  state,
 }) => {
+  const { data, failure, old } = state;
   const { t } = useTranslation();
   const title = t(`connection.${name}.title`);
 
@@ -43,7 +45,10 @@ const EndpointSummary: React.FC<EndpointSummaryProps> = ({
       };
     }
     return data
-      ? { mark: STATUS_STYLES.good, words: t('connection.card.connected') }
+      ? {
+          mark: STATUS_STYLES[old ? 'unknown' : 'good'],
+          words: t('connection.card.connected'),
+        }
       : { words: t('connection.card.checking') };
   }
   const { mark, words } = verdict();
@@ -73,6 +78,7 @@ const EndpointSummary: React.FC<EndpointSummaryProps> = ({
             {shortFingerprint(pin)}
           </AppText>
         ))}
+      {!failure && <OldData result={state} />}
     </StatusLine>
   );
 };

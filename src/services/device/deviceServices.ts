@@ -19,5 +19,8 @@ export const createDeviceServices = (): DeviceServices => ({
   uptimeMs: () => NativePrivacy.uptimeMs(),
   hideInSwitcher: hidden => NativePrivacy.hideInSwitcher(hidden),
   copyText,
+  // React Native passes the console on to logcat and to Apple's unified log.
+  // eslint-disable-next-line no-console
+  logError: trace => console.error(trace),
   openSystemSettings: () => Linking.openSettings(),
 });

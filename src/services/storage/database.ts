@@ -1,7 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import type { DatabaseFile, SqlConnection } from '../../types/device';
-import { FailureError, stopIfCancelled } from '../../utils/failure';
+import type {
+  DatabaseFile,
+  DeviceServices,
+  SqlConnection,
+} from '../../types/device';
+import { FailureError, reported, stopIfCancelled } from '../../utils/failure';
 import { watched } from '../../utils/watched';
 import { MIGRATIONS } from './migrations';
 
@@ -17,6 +21,8 @@ export const TOPICS = [
   'inbox',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
+
+type StorageDevice = Pick<DeviceServices, 'databaseFile' | 'logError'>;
 
 export type Database = ReturnType<typeof createDatabase>;
 
@@ -64,26 +70,49 @@ async function formatVersion(sql: SqlConnection): Promise<number> {
   return version;
 }
 
-function storageError(error: unknown): FailureError {
-  if (error instanceof FailureError) {
-    return error;
-  }
-  const cause =
-    error instanceof Error && 'cause' in error ? error.cause : error;
-  return new FailureError({
-    kind: /disk is full/i.test(String(cause)) ? 'storageFull' : 'storage',
-  });
+/** SQLite's words for a statement that is wrong, whatever the state of the file. */
+const OUR_MISTAKE = /constraint failed|syntax error/i;
+
+/** Only errors that come from SQLite are storage faults. Any other is a bug, and must not suggest a reset. */
+function withStorageFaults(device: StorageDevice): DatabaseFile {
+  const fault = (error: unknown): never => {
+    const kind = /disk is full/i.test(String(error))
+      ? 'storageFull'
+      : 'storage';
+    throw reported(
+      device,
+      error,
+      OUR_MISTAKE.test(String(error)) ? 'unexpected' : kind,
+    );
+  };
+  return {
+    erase: () => device.databaseFile.erase().catch(fault),
+    async open() {
+      const sql = await device.databaseFile.open().catch(fault);
+      return {
+        execute: (...given) => sql.execute(...given).catch(fault),
+        query: (...given) => sql.query(...given).catch(fault),
+        close: () => sql.close().catch(fault),
+      };
+    },
+  };
 }
 
 /** The app's database. All work goes through one queue, because transactions cannot overlap. */
-export function createDatabase(file: DatabaseFile) {
+export function createDatabase(device: StorageDevice) {
+  const file = withStorageFaults(device);
   const queue = new Mutex();
   const changes = watched<Topic[]>([]);
   let opened: { sql: SqlConnection; db: Db } | undefined;
 
   const enqueue = <T>(work: () => Promise<T>) =>
     queue.runExclusive(work).catch(error => {
-      throw storageError(error);
+      // Drizzle wraps the driver's errors. Its `SyntaxError` means that a JSON column is damaged.
+      throw reported(
+        device,
+        error?.cause ?? error,
+        error instanceof SyntaxError ? 'storage' : 'unexpected',
+      );
     });
 
   function current() {
@@ -149,6 +178,8 @@ export function createDatabase(file: DatabaseFile) {
       changes.set([...topics]);
       return result;
     },
+
+    close: () => enqueue(close),
 
     /** Closes the database and deletes its file. */
     erase: () =>

@@ -1,5 +1,6 @@
+import * as v from 'valibot';
 import { partsOf } from '../../rules/connection/endpoint';
-import type { Connection } from '../../types/connection';
+import { type Connection, ENDPOINT_SETTINGS } from '../../types/connection';
 import type { EndpointName } from '../../types/transport';
 import type { Db } from './database';
 import { endpoints } from './schema';
@@ -8,7 +9,7 @@ export async function readConnection(db: Db): Promise<Connection | undefined> {
   const rows = await db.select().from(endpoints);
   const settingsOf = (name: EndpointName) => {
     const row = rows.find(each => each.name === name);
-    return row && { url: row.url, insecure: row.insecure, pins: row.pins };
+    return row && v.parse(ENDPOINT_SETTINGS, row);
   };
   const manager = settingsOf('manager');
   return manager && { manager, indexer: settingsOf('indexer') };
@@ -21,11 +22,9 @@ export async function writeConnection(
   const updatedAt = new Date().toISOString();
   await db.delete(endpoints);
   await db.insert(endpoints).values(
-    partsOf(connection).map(([name, { url, insecure, pins }]) => ({
+    partsOf(connection).map(([name, endpoint]) => ({
+      ...v.parse(ENDPOINT_SETTINGS, endpoint),
       name,
-      url,
-      insecure,
-      pins,
       updatedAt,
     })),
   );

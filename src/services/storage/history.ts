@@ -1,5 +1,5 @@
-import { and, between, desc, eq, gte, lt } from 'drizzle-orm';
-import { dayKeyOf } from '../../rules/time';
+import { and, between, desc, eq, gt, gte, notInArray } from 'drizzle-orm';
+import { daysBefore } from '../../rules/time';
 import type {
   DailySnapshot,
   DayKey,
@@ -49,17 +49,11 @@ export async function fillSnapshot(
     .onConflictDoUpdate({ target: dailySnapshots.date, set: row });
 }
 
-export async function removeSnapshotsBefore(
-  db: Db,
-  date: DayKey,
-): Promise<void> {
-  await db.delete(dailySnapshots).where(lt(dailySnapshots.date, date));
-}
-
 /** Today's row is usually minutes old and would hide what came overnight, so it is the last resort. */
 export async function readLastGroupHistory(
   db: Db,
   { name, version = '' }: PackageKey,
+  today: DayKey,
 ): Promise<GroupHistoryRow | null> {
   const { date, cveCount, hostNames, packageName, packageVersion } =
     groupHistory;
@@ -67,7 +61,7 @@ export async function readLastGroupHistory(
     .select({ date, cveCount, hostNames })
     .from(groupHistory)
     .where(and(eq(packageName, name), eq(packageVersion, version)))
-    .orderBy(gte(date, dayKeyOf(Date.now())), desc(date))
+    .orderBy(gte(date, today), desc(date))
     .limit(1);
   return row ?? null;
 }
@@ -95,9 +89,20 @@ export async function addGroupHistory(
   );
 }
 
-export async function removeGroupHistoryBefore(
-  db: Db,
-  date: DayKey,
-): Promise<void> {
-  await db.delete(groupHistory).where(lt(groupHistory.date, date));
+const KEPT_DAYS = 365;
+
+/**
+ * Keeps at most 365 days of each kind of history. Rows are removed for their age only when `today`
+ * is given, so that a wrong clock cannot erase them.
+ */
+export async function pruneHistory(db: Db, today?: DayKey): Promise<void> {
+  for (const table of [dailySnapshots, groupHistory]) {
+    const kept = db
+      .selectDistinct({ date: table.date })
+      .from(table)
+      .where(today ? gt(table.date, daysBefore(today, KEPT_DAYS)) : undefined)
+      .orderBy(desc(table.date))
+      .limit(KEPT_DAYS);
+    await db.delete(table).where(notInArray(table.date, kept));
+  }
 }

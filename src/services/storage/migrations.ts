@@ -81,4 +81,5 @@ export const MIGRATIONS: string[][] = [
       findings_until INTEGER
     ) STRICT`,
   ],
+  [`ALTER TABLE preferences ADD counts_read_at TEXT NOT NULL DEFAULT '{}'`],
 ];

@@ -23,6 +23,9 @@ export const preferences = sqliteTable('preferences', {
   inboxMinSeverity: text().$type<Preferences['inboxMinSeverity']>().notNull(),
   hostSort: text({ mode: 'json' }).$type<Preferences['hostSort']>().notNull(),
   lastRefresh: text(),
+  countsReadAt: text({ mode: 'json' })
+    .$type<Preferences['countsReadAt']>()
+    .notNull(),
 });
 
 /** A null count could not be read that day. */

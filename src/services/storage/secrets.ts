@@ -1,9 +1,13 @@
 import { Mutex } from 'async-mutex';
 import * as v from 'valibot';
 import { addressOf } from '../../rules/connection/address';
-import type { EndpointSecrets, ManagerSession } from '../../types/connection';
-import type { Keychain } from '../../types/device';
-import { FailureError } from '../../utils/failure';
+import {
+  ENDPOINT_SECRETS,
+  type EndpointSecrets,
+  type ManagerSession,
+} from '../../types/connection';
+import type { DeviceServices } from '../../types/device';
+import { reported } from '../../utils/failure';
 
 interface Items {
   manager: EndpointSecrets;
@@ -11,16 +15,10 @@ interface Items {
   session: ManagerSession;
 }
 
-const Login = v.object({
-  username: v.string(),
-  password: v.string(),
-  headers: v.array(v.object({ name: v.string(), value: v.string() })),
-});
-
 const SHAPES: { [Kind in keyof Items]: v.GenericSchema<unknown, Items[Kind]> } =
   {
-    manager: Login,
-    indexer: Login,
+    manager: ENDPOINT_SECRETS,
+    indexer: ENDPOINT_SECRETS,
     session: v.object({
       token: v.optional(v.object({ value: v.string(), refreshAt: v.number() })),
       version: v.optional(v.string()),
@@ -35,12 +33,15 @@ export type Secrets = ReturnType<typeof createSecrets>;
  * The app's keychain items. Each is filed under its server's origin, so no crash or failed save
  * can ever pair a secret with another server.
  */
-export function createSecrets(keychain: Keychain) {
+export function createSecrets(
+  device: Pick<DeviceServices, 'keychain' | 'logError'>,
+) {
+  const { keychain } = device;
   // In order, so that a write under way cannot land after a clear.
   const queue = new Mutex();
   const enqueue = <T>(work: () => Promise<T>) =>
-    queue.runExclusive(work).catch(() => {
-      throw new FailureError({ kind: 'keychain' });
+    queue.runExclusive(work).catch(error => {
+      throw reported(device, error, 'keychain');
     });
   const nameOf = (kind: keyof Items, url: string) =>
     `${kind} ${addressOf(url)?.origin}`;

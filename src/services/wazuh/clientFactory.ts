@@ -1,5 +1,10 @@
-import type { ClientFactory, SessionHolder } from '../../types/connection';
+import type {
+  ClientFactory,
+  Endpoint,
+  SessionHolder,
+} from '../../types/connection';
 import type { ManagerClient } from '../../types/managerClient';
+import type { EndpointName } from '../../types/transport';
 import { delay } from '../../utils/async';
 import { msSince } from '../../utils/clock';
 import type { HttpTarget } from './http/adapter';
@@ -38,15 +43,30 @@ export function createClientFactory(
   // A manager's budget outlives its clients, so connection tests count against it too.
   const budgets = new Map<string, RateLimiter>();
 
-  return (setup, session, guardFor) => {
+  return (setup, { session, guardFor, clock, onAnswer }) => {
+    const targetOf = (
+      endpoint: EndpointName,
+      server: Endpoint,
+    ): HttpTarget => ({
+      endpoint,
+      server,
+      device,
+      onReply({ status, headers }, sentAt) {
+        if (endpoint === 'manager') {
+          clock.observe(headers.date, sentAt);
+        }
+        // The indexer's 403 is about one permission. The manager's can be a block on the address.
+        if (status === 200 || (status === 403 && endpoint === 'indexer')) {
+          onAnswer?.(endpoint);
+        }
+      },
+    });
     const budget = budgets.get(setup.manager.url) ?? createRateLimiter();
     budgets.set(setup.manager.url, budget);
 
     const manager = createManagerClient({
-      http: createHttp(
-        { endpoint: 'manager', server: setup.manager, device },
-        budget,
-      ),
+      http: createHttp(targetOf('manager', setup.manager), budget),
+      clock,
       login: setup.manager,
       guard: guardFor('manager'),
       session,
@@ -54,13 +74,10 @@ export function createClientFactory(
     const indexer =
       setup.indexer &&
       createIndexerClient({
-        http: createHttp({
-          endpoint: 'indexer',
-          server: setup.indexer,
-          device,
-        }),
+        http: createHttp(targetOf('indexer', setup.indexer)),
         login: setup.indexer,
         guard: guardFor('indexer'),
+        session,
         platformVersion: platformVersionOf(manager, session),
       });
     return { manager, indexer };

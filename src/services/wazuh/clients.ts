@@ -3,6 +3,7 @@ import type {
   Clients,
   ConnectionWithSecrets,
   ManagerSession,
+  ServerClock,
 } from '../../types/connection';
 import type { Failure } from '../../types/failure';
 import type { IndexerClient } from '../../types/indexerClient';
@@ -12,6 +13,7 @@ import { watched } from '../../utils/watched';
 import type { Secrets } from '../storage/secrets';
 import { createLoginGuards, sessionHolder } from './logins';
 import type { RequestScope } from './requestScope';
+import { createServerStates } from './serverStates';
 
 type Work<Client, T> = (client: Client, signal: AbortSignal) => Promise<T>;
 
@@ -20,7 +22,9 @@ export function createClientHolder(
   createClients: ClientFactory,
   secrets: Secrets,
   requestScope: RequestScope,
+  clock: ServerClock,
 ) {
+  const states = createServerStates();
   const { rejected, guardFor } = createLoginGuards();
   const clients = watched<Clients | undefined>(undefined);
 
@@ -35,8 +39,15 @@ export function createClientHolder(
           kind: clients.current() ? 'noIndexer' : 'cancelled',
         });
       }
-      return work(client, inner);
+      return states.watch(() => work(client, inner));
     }, signal);
+
+  function replace(next?: Clients) {
+    rejected.set([]);
+    states.failures.set({});
+    clock.lead.set(undefined);
+    clients.set(next);
+  }
 
   return {
     /** If the failure is a rejected login, lets it be tried once more. Only for what the user did. */
@@ -47,6 +58,7 @@ export function createClientHolder(
         );
       }
     },
+    onServerFailures: states.failures.subscribe,
     onRejection: rejected.subscribe,
     onChange: (listener: (connected: boolean) => void) =>
       clients.subscribe(now => listener(now !== undefined)),
@@ -55,14 +67,16 @@ export function createClientHolder(
       // A token that could not be kept costs one more login at the next launch, and nothing else.
       const keep = (next: ManagerSession) =>
         secrets.write('session', setup.manager.url, next).catch(() => {});
-      rejected.set([]);
-      clients.set(createClients(setup, sessionHolder(session, keep), guardFor));
+      replace(
+        createClients(setup, {
+          session: sessionHolder(session, keep),
+          guardFor,
+          clock,
+          onAnswer: states.answered,
+        }),
+      );
     },
-
-    disconnect() {
-      rejected.set([]);
-      clients.set(undefined);
-    },
+    disconnect: () => replace(),
 
     withManager: <T>(work: Work<ManagerClient, T>, signal?: AbortSignal) =>
       lend(clients.current()?.manager, work, signal),

@@ -1,5 +1,6 @@
+import type { DeviceServices } from '../../types/device';
 import { cancellable } from '../../utils/async';
-import { FailureError } from '../../utils/failure';
+import { FailureError, reported } from '../../utils/failure';
 import { watched } from '../../utils/watched';
 
 export type RequestScope = ReturnType<typeof createRequestScope>;
@@ -8,7 +9,7 @@ export type RequestScope = ReturnType<typeof createRequestScope>;
  * All work that talks to a server passes here. The lock, a reset and a change of connection close
  * the request scope, which cancels that work, discards late replies and lets nothing new start.
  */
-export function createRequestScope() {
+export function createRequestScope(device: Pick<DeviceServices, 'logError'>) {
   const running = new Set<AbortController>();
   const holders = new Set<object>();
   const closed = watched(false);
@@ -33,6 +34,8 @@ export function createRequestScope() {
           () => cancellable(job.signal, () => work(job.signal), stop),
           stop,
         );
+      } catch (error) {
+        throw reported(device, error);
       } finally {
         // Cancels whatever the work left running, which the scope could not cancel later.
         stop();

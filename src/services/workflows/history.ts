@@ -1,10 +1,12 @@
 import { isReturningFromRestart } from '../../rules/hosts/status';
-import { dayKeyOf, daysBefore, windowEndingAt } from '../../rules/time';
+import { dayKeyOf, windowEndingAt } from '../../rules/time';
 import type { AgentCounts } from '../../types/agent';
+import type { ServerClock } from '../../types/connection';
 import type { AlertTally, Reading } from '../../types/dashboard';
 import type { DayKey, SnapshotValues } from '../../types/history';
 import type { IndexerClient } from '../../types/indexerClient';
 import type { ManagerClient } from '../../types/managerClient';
+import type { Preferences } from '../../types/preferences';
 import type { Severity } from '../../types/vulnerability';
 import { failureOf } from '../../utils/failure';
 import type { Db } from '../storage/database';
@@ -12,14 +14,13 @@ import {
   addGroupHistory,
   fillSnapshot,
   hasGroupHistory,
+  pruneHistory,
   readSnapshot,
-  removeGroupHistoryBefore,
-  removeSnapshotsBefore,
 } from '../storage/history';
 import { writePreferences } from '../storage/preferences';
 import type { Runtime } from './runtime';
 
-const KEPT_DAYS = 365;
+const HIGH_LEVEL = 12;
 const HOST_NAMES = 10;
 const LATEST_DROPS = 20;
 
@@ -41,15 +42,19 @@ function leaveUnknown(error: unknown): void {
   }
 }
 
-function historyOf({ database }: Runtime, date: DayKey) {
+/** The earlier of the device's day and the server's. With only one clock to go by, there is none. */
+const certainDay = (clock: ServerClock) =>
+  clock.lead.current() === undefined
+    ? undefined
+    : dayKeyOf(Math.min(clock.now(), Date.now()));
+
+function historyOf({ database, clock }: Runtime, date: DayKey) {
   const write = (add: (db: Db) => Promise<void>, signal: AbortSignal) =>
     database.write(
       ['history'],
       async db => {
-        const oldest = daysBefore(date, KEPT_DAYS - 1);
-        await removeSnapshotsBefore(db, oldest);
-        await removeGroupHistoryBefore(db, oldest);
         await add(db);
+        await pruneHistory(db, certainDay(clock));
       },
       signal,
     );
@@ -108,17 +113,21 @@ export const recordAlerts: Recorder<AlertTally> = async (
   outer,
 ) => {
   const day = historyOf(runtime, dayKeyOf(at));
-  const period = windowEndingAt(tally.window.to, '24h');
+  const period = windowEndingAt(at, '24h');
   await runtime.clients
     .withIndexer(async (indexer, signal) => {
       if (await day.lacks('alertsTotal')) {
-        const { Critical, High, Medium, Low } =
+        const { bands } =
           tally.range === '24h'
-            ? tally.counts
+            ? tally
             : await indexer.alertCounts(period, signal);
-        const alertsHigh = Critical + High;
+        const from = (level: number) =>
+          bands.reduce(
+            (sum, { minLevel, count }) => sum + (minLevel >= level ? count : 0),
+            0,
+          );
         await day.fill(
-          { alertsHigh, alertsTotal: alertsHigh + Medium + Low },
+          { alertsTotal: from(0), alertsHigh: from(HIGH_LEVEL) },
           signal,
         );
       }
@@ -178,11 +187,11 @@ export const recordVulnerabilities: Recorder<Record<Severity, number>> = async (
     .catch(leaveUnknown);
 };
 
-export const noteRefresh = ({ requestScope, database }: Runtime, at: number) =>
+/** Stores when each kind of count was last read, for the trend to show in a later launch. */
+export const noteRefresh = (
+  { requestScope, database }: Runtime,
+  times: Pick<Preferences, 'lastRefresh' | 'countsReadAt'>,
+) =>
   requestScope.run(signal =>
-    database.write(
-      ['preferences'],
-      db => writePreferences(db, { lastRefresh: new Date(at).toISOString() }),
-      signal,
-    ),
+    database.write(['preferences'], db => writePreferences(db, times), signal),
   );

@@ -1,5 +1,6 @@
 import type { ClientFactory } from '../../types/connection';
 import type { DeviceServices } from '../../types/device';
+import { createServerClock } from '../../utils/clock';
 import { createDatabase } from '../storage/database';
 import { createSecrets } from '../storage/secrets';
 import { createClientHolder } from '../wazuh/clients';
@@ -12,15 +13,17 @@ export function createRuntime(
   device: DeviceServices,
   createClients: ClientFactory,
 ) {
-  const secrets = createSecrets(device.keychain);
-  const requestScope = createRequestScope();
+  const secrets = createSecrets(device);
+  const requestScope = createRequestScope(device);
 
+  const clock = createServerClock();
   return {
     device,
+    clock,
     createClients,
     secrets,
     requestScope,
-    database: createDatabase(device.databaseFile),
-    clients: createClientHolder(createClients, secrets, requestScope),
+    database: createDatabase(device),
+    clients: createClientHolder(createClients, secrets, requestScope, clock),
   };
 }

@@ -41,3 +41,9 @@ export async function resetDefaults(runtime: Runtime): Promise<void> {
     reopen();
   }
 }
+
+/** Ends a runtime for good: its requests stop, and its database closes once queued work is done. */
+export function shutDown({ requestScope, database }: Runtime): Promise<void> {
+  requestScope.close();
+  return database.close().catch(() => {});
+}

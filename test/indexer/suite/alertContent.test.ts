@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { alertDocument } from '../../../dev/environment/alerts';
 import { indexerUnderTest, NOW } from '../indexerUnderTest';
-import { alertRow } from '../tallies';
+import { alertRow, perBand } from '../tallies';
 
 const HOUR = 3_600_000;
 const window = { from: NOW - HOUR, to: NOW };
@@ -159,14 +159,14 @@ test("a device whose clock is behind the manager's still sees the newest alerts"
   expect(idsOf(await page({ window: untilNow, minLevel: 15 }))).toEqual([
     'ahead',
   ]);
-  expect((await indexer.client.alertCounts(untilNow)).Critical).toBe(1);
+  expect(perBand(await indexer.client.alertCounts(untilNow)).Critical).toBe(1);
   expect(await indexer.client.newestAlertAt()).toBe(NOW + HOUR / 2);
 });
 
 test('a quiet period is zero, not a failure', async () => {
   const quiet = { from: 0, to: 1000 };
 
-  expect(await indexer.client.alertCounts(quiet)).toEqual({
+  expect(perBand(await indexer.client.alertCounts(quiet))).toEqual({
     Critical: 0,
     High: 0,
     Medium: 0,

@@ -1,8 +1,15 @@
 import { alertDocument, seedAlerts } from '../../../dev/environment/alerts';
-import { BAND_LEVELS } from '../../../src/rules/severity';
 import { TIME_RANGES, windowEndingAt } from '../../../src/rules/time';
 import { everyRow, HOSTS, indexerUnderTest, NOW } from '../indexerUnderTest';
-import { alertRow, alertRows, countBy, groupBy, sortBy } from '../tallies';
+import {
+  alertRow,
+  alertRows,
+  BAND_LEVELS,
+  countBy,
+  groupBy,
+  perBand,
+  sortBy,
+} from '../tallies';
 
 const alerts = seedAlerts({ seed: 5, count: 12_000, now: NOW, hosts: HOSTS });
 const indexer = indexerUnderTest();
@@ -58,7 +65,7 @@ describe('totals', () => {
     async range => {
       const window = windowEndingAt(NOW, range);
       const expected = countBy(alertRows(alerts, { window }), bandOf);
-      const counts = await indexer.client.alertCounts(window);
+      const counts = perBand(await indexer.client.alertCounts(window));
 
       expect(counts).toEqual({
         Critical: 0,

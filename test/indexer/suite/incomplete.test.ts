@@ -8,7 +8,7 @@ import {
   NOW,
   REAL_URL,
 } from '../indexerUnderTest';
-import { alertRow, findingRow } from '../tallies';
+import { alertRow, findingRow, perBand } from '../tallies';
 
 const DOCUMENTS = {
   alerts: alertDocument({ timestamp: NOW - 1000 }),
@@ -128,7 +128,7 @@ if (REAL_URL) {
       ruleId: row.ruleId,
     };
 
-    expect((await indexer.client.alertCounts(window)).Low).toBe(2);
+    expect(perBand(await indexer.client.alertCounts(window)).Low).toBe(2);
     expect(
       (
         await indexer.client.searchAlerts(filter, {

@@ -1,9 +1,9 @@
 import axios, { type AxiosAdapter } from 'axios';
 import { nanoid } from 'nanoid/non-secure';
 import { trustOf } from '../../../rules/connection/endpoint';
-import type { Endpoint } from '../../../types/connection';
+import type { Endpoint, Login } from '../../../types/connection';
 import type { DeviceServices } from '../../../types/device';
-import type { EndpointName } from '../../../types/transport';
+import type { EndpointName, HttpReply } from '../../../types/transport';
 import { cancellable } from '../../../utils/async';
 import { FailureError } from '../../../utils/failure';
 import { isAllowed } from './allowList';
@@ -14,8 +14,10 @@ const MAX_REPLY_BYTES = 32 * 1024 * 1024;
 /** The server that an HTTP client talks to, and the device services that it needs. */
 export interface HttpTarget {
   endpoint: EndpointName;
-  server: Pick<Endpoint, 'url' | 'insecure' | 'pins' | 'headers'>;
+  server: Omit<Endpoint, keyof Login>;
   device: Pick<DeviceServices, 'transport' | 'network'>;
+  /** Sees every reply that came from the API itself. */
+  onReply?(reply: HttpReply, sentAt: number): void;
 }
 
 /** Hands axios's request to the transport. Nothing else calls the transport's `request`. */

@@ -63,7 +63,9 @@ export function createHttp(
     if (device.network.current() === 'none') {
       throw new FailureError({ kind: 'offline' });
     }
+    let sentAt = 0;
     const reply = await pace(async () => {
+      sentAt = Date.now();
       const { data } = await client.request<HttpReply>({
         adapter: transportAdapter(route, signal),
         method,
@@ -82,6 +84,7 @@ export function createHttp(
     if (failure) {
       throw new FailureError({ ...failure, endpoint });
     }
+    route.onReply?.(reply, sentAt);
     return reply;
   }
 

@@ -1,11 +1,15 @@
 import * as v from 'valibot';
-import { requireSupport } from '../../../rules/versions';
-import type { Login, LoginGuard } from '../../../types/connection';
+import type {
+  Login,
+  LoginGuard,
+  SessionHolder,
+} from '../../../types/connection';
+import { withAssumption } from '../../../utils/async';
 import { FailureError, stopIfCancelled } from '../../../utils/failure';
 import type { Http, HttpRequest } from '../http/createHttp';
 import { readJson } from '../http/replies';
 import { refusalOf } from './refusals';
-import { type IndexedSubject, INDICES } from './schema';
+import { type IndexedSubject, type Schema, schemaFor } from './schema';
 import { withBasicAuth } from './withBasicAuth';
 
 const endpoint = 'indexer';
@@ -14,6 +18,7 @@ export interface IndexerAccess {
   http: Http;
   login: Login;
   guard: LoginGuard;
+  session: SessionHolder;
   /** The manager's version, if it is known. The indexer does not tell Wazuh's. */
   platformVersion(signal?: AbortSignal): Promise<string | undefined>;
 }
@@ -30,10 +35,10 @@ export interface Aggregation<Value> {
  * Searches one kind of data for one caller, and gives a whole result or rejects. There are no
  * hits and no total unless the body asks for them.
  */
-export type Search = <Result>(
-  body: object,
-  measure: Aggregation<Result>,
-) => Promise<Result>;
+export interface Search {
+  <Result>(body: object, aggregation: Aggregation<Result>): Promise<Result>;
+  schema: Schema;
+}
 
 const Coverage = v.looseObject({
   timed_out: v.boolean(),
@@ -51,6 +56,7 @@ export function createApi({
   http,
   login,
   guard,
+  session,
   platformVersion,
 }: IndexerAccess) {
   const send = withBasicAuth(http, login, guard);
@@ -68,6 +74,7 @@ export function createApi({
   }
 
   async function wholeResult<Result>(
+    schema: Schema,
     subject: IndexedSubject,
     body: object,
     { aggs, keep, read }: Aggregation<Result>,
@@ -75,7 +82,7 @@ export function createApi({
   ) {
     const request: HttpRequest = {
       method: 'POST',
-      path: `/${INDICES[subject]}/_search`,
+      path: `/${schema.indices[subject]}/_search`,
       query: {
         allow_partial_search_results: false,
         filter_path: Array.from(new Set([...ALWAYS_KEPT, ...keep])).join(),
@@ -101,19 +108,24 @@ export function createApi({
     return result.output;
   }
 
-  const searcher =
-    (subject: IndexedSubject, signal?: AbortSignal): Search =>
-    async (body, measure) => {
-      const result = wholeResult(subject, body, measure, signal);
-      // Its failure waits for the verdict on the version, which is the more useful to hear.
-      result.catch(() => {});
-      const version = await platformVersion(signal);
-      stopIfCancelled(signal);
-      if (version) {
-        requireSupport(version, subject);
-      }
-      return result;
-    };
+  /** Runs a read of one kind of data, with the schema of the manager's version. */
+  const reading = <T>(
+    subject: IndexedSubject,
+    read: (search: Search) => Promise<T>,
+    signal?: AbortSignal,
+  ) =>
+    withAssumption(
+      session.read().version,
+      () => platformVersion(signal),
+      async version => {
+        const schema = schemaFor(version, subject);
+        const search = <Result>(
+          body: object,
+          aggregation: Aggregation<Result>,
+        ) => wholeResult(schema, subject, body, aggregation, signal);
+        return read(Object.assign(search, { schema }));
+      },
+    ).finally(() => stopIfCancelled(signal));
 
-  return { ask, searcher };
+  return { ask, reading };
 }

@@ -32,10 +32,7 @@ const Health = v.object({
 });
 
 export function createIndexerClient(access: IndexerAccess): IndexerClient {
-  const { ask, searcher } = createApi(access);
-  const alerts = (signal?: AbortSignal) => searcher('alerts', signal);
-  const findings = (signal?: AbortSignal) =>
-    searcher('vulnerabilities', signal);
+  const { ask, reading } = createApi(access);
 
   return {
     identify: signal => identify(access.http, signal),
@@ -49,36 +46,85 @@ export function createIndexerClient(access: IndexerAccess): IndexerClient {
       return { status: health.status, dataNodes: health.number_of_data_nodes };
     },
     async holds(subject, signal) {
-      const search = searcher(subject, signal);
-      return (await findHits(search, { size: 1, _source: false })).length > 0;
+      const hits = await reading(
+        subject,
+        search => findHits(search, { size: 1, _source: false }),
+        signal,
+      );
+      return hits.length > 0;
     },
 
-    alertCounts: (period, signal) => readAlertCounts(alerts(signal), period),
-    newestAlertAt: signal => readNewestTime(alerts(signal)),
-    topHosts: (period, signal) => readTopHosts(alerts(signal), period),
+    alertCounts: (period, signal) =>
+      reading('alerts', search => readAlertCounts(search, period), signal),
+    newestAlertAt: signal => reading('alerts', readNewestTime, signal),
+    topHosts: (period, signal) =>
+      reading('alerts', search => readTopHosts(search, period), signal),
     searchAlerts: (filter, sort, from, signal) =>
-      readAlertPage(alerts(signal), filter, sort, from),
-    alert: (ref, signal) => readAlert(alerts(signal), ref),
-    alertPairs: (filter, signal) => readAlertPairs(alerts(signal), filter),
+      reading(
+        'alerts',
+        search => readAlertPage(search, filter, sort, from),
+        signal,
+      ),
+    alert: (ref, signal) =>
+      reading('alerts', search => readAlert(search, ref), signal),
+    alertPairs: (filter, signal) =>
+      reading('alerts', search => readAlertPairs(search, filter), signal),
     unseenAlerts: (filter, wanted, signal) =>
-      readUnseenAlerts(alerts(signal), filter, wanted),
+      reading(
+        'alerts',
+        search => readUnseenAlerts(search, filter, wanted),
+        signal,
+      ),
 
-    vulnerabilityCounts: signal => readVulnerabilityCounts(findings(signal)),
-    newestDetectionAt: signal => readNewestDetection(findings(signal)),
+    vulnerabilityCounts: signal =>
+      reading('vulnerabilities', readVulnerabilityCounts, signal),
+    newestDetectionAt: signal =>
+      reading('vulnerabilities', readNewestDetection, signal),
     searchVulns: (filter, from, signal) =>
-      readVulnPage(findings(signal), filter, from),
-    packageGroup: (key, signal) => readPackageGroup(findings(signal), key),
+      reading(
+        'vulnerabilities',
+        search => readVulnPage(search, filter, from),
+        signal,
+      ),
+    packageGroup: (key, signal) =>
+      reading(
+        'vulnerabilities',
+        search => readPackageGroup(search, key),
+        signal,
+      ),
     packageCves: (key, from, signal) =>
-      readPackageCves(findings(signal), key, from),
-    cve: (cveId, signal) => readCve(findings(signal), cveId),
+      reading(
+        'vulnerabilities',
+        search => readPackageCves(search, key, from),
+        signal,
+      ),
+    cve: (cveId, signal) =>
+      reading('vulnerabilities', search => readCve(search, cveId), signal),
     affectedHosts: (of, from, signal) =>
-      readAffectedHosts(findings(signal), of, from),
+      reading(
+        'vulnerabilities',
+        search => readAffectedHosts(search, of, from),
+        signal,
+      ),
     hostNames: (keys, limit, signal) =>
-      readHostNames(findings(signal), keys, limit),
+      reading(
+        'vulnerabilities',
+        search => readHostNames(search, keys, limit),
+        signal,
+      ),
     severeGroups: (atLeast, signal) =>
-      readSevereGroups(findings(signal), atLeast),
+      reading(
+        'vulnerabilities',
+        search => readSevereGroups(search, atLeast),
+        signal,
+      ),
     groupFingerprints: (keys, signal) =>
-      readGroupFingerprints(findings(signal), keys),
-    groupCves: (key, signal) => readGroupCves(findings(signal), key),
+      reading(
+        'vulnerabilities',
+        search => readGroupFingerprints(search, keys),
+        signal,
+      ),
+    groupCves: (key, signal) =>
+      reading('vulnerabilities', search => readGroupCves(search, key), signal),
   };
 }

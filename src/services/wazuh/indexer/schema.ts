@@ -1,39 +1,25 @@
-/**
- * Where Wazuh 4 keeps each kind of data, less the web dashboard's demo data. Neither pattern
- * matches an index of Wazuh 5, whose fields differ and would give wrong numbers.
- */
-export const INDICES = {
-  alerts: 'wazuh-alerts-*,-wazuh-alerts-*sample-*',
-  vulnerabilities:
-    'wazuh-states-vulnerabilities-*,-wazuh-states-vulnerabilities-*sample-*',
-};
+import { requireSupport } from '../../../rules/versions';
+import { type AlertLevels, numericLevels } from './alerts/levels';
 
-export type IndexedSubject = keyof typeof INDICES;
+export type IndexedSubject = 'alerts' | 'vulnerabilities';
 
-export const ALERT = {
-  time: 'timestamp',
-  level: 'rule.level',
-  ruleId: 'rule.id',
-  description: 'rule.description',
-  groups: 'rule.groups',
-  agentId: 'agent.id',
-  agentName: 'agent.name',
-};
+/** Where one generation of Wazuh keeps its data, and what its fields are called. */
+export interface Schema {
+  indices: Record<IndexedSubject, string>;
+  agent: { id: string; name: string };
+  alert: {
+    time: string;
+    ruleId: string;
+    description: string;
+    groups: string;
+    /** Where the text filter looks for whole words or whole values. */
+    text: string[];
+  };
+  levels: AlertLevels;
+}
 
-/** Where the text filter looks for whole words or whole values. */
-export const ALERT_TEXT_FIELDS = [
-  ALERT.description,
-  ALERT.agentName,
-  'full_log',
-  'data.srcip',
-  'data.srcuser',
-  'data.dstuser',
-  'data.win.eventdata.ipAddress',
-  'data.win.eventdata.targetUserName',
-  'syscheck.path',
-];
-
-export const FINDING = {
+/** These are the same in every generation. */
+export const VULNERABILITY = {
   cveId: 'vulnerability.id',
   severity: 'vulnerability.severity',
   score: 'vulnerability.score.base',
@@ -41,6 +27,43 @@ export const FINDING = {
   detectedAt: 'vulnerability.detected_at',
   packageName: 'package.name',
   packageVersion: 'package.version',
-  agentId: 'agent.id',
-  agentName: 'agent.name',
 };
+
+const WAZUH_4: Schema = {
+  // The exclusions leave out the web dashboard's demo data.
+  indices: {
+    alerts: 'wazuh-alerts-*,-wazuh-alerts-*sample-*',
+    vulnerabilities:
+      'wazuh-states-vulnerabilities-*,-wazuh-states-vulnerabilities-*sample-*',
+  },
+  agent: { id: 'agent.id', name: 'agent.name' },
+  alert: {
+    time: 'timestamp',
+    ruleId: 'rule.id',
+    description: 'rule.description',
+    groups: 'rule.groups',
+    text: [
+      'rule.description',
+      'agent.name',
+      'full_log',
+      'data.srcip',
+      'data.srcuser',
+      'data.dstuser',
+      'data.win.eventdata.ipAddress',
+      'data.win.eventdata.targetUserName',
+      'syscheck.path',
+    ],
+  },
+  levels: numericLevels('rule.level'),
+};
+
+/** The schema of a Wazuh version. Throws if that version has no such data. */
+export function schemaFor(
+  version: string | undefined,
+  subject: IndexedSubject,
+): Schema {
+  if (version) {
+    requireSupport(version, subject);
+  }
+  return WAZUH_4;
+}

@@ -53,11 +53,13 @@ function readAgents(api: ManagerApi, query: Query, signal?: AbortSignal) {
   return api.byVersion(
     'agents',
     async version => {
+      const requestedAt = Date.now();
       const rows = await api.get(
         { ...AGENTS, query: { ...query, select: listFields(version) } },
         signal,
       );
-      const readAt = api.serverTime();
+      // Not the time of arrival: a slow download would make every host look silent for that long.
+      const readAt = api.clock.at(requestedAt);
       const items = await mapRows(
         rows,
         AgentRow,
@@ -116,7 +118,7 @@ export async function readAgent(
         return null;
       }
       const [agent = null] = await mapRows(rows, DetailRow, row =>
-        toAgentDetail(row, version, api.serverTime()),
+        toAgentDetail(row, version, api.clock.now()),
       );
       return agent;
     },

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { bareVersion, requireSupport } from '../../../rules/versions';
 import type { Subject } from '../../../types/failure';
-import { shared } from '../../../utils/async';
+import { shared, withAssumption } from '../../../utils/async';
 import { msSince } from '../../../utils/clock';
 import { stopIfCancelled } from '../../../utils/failure';
 import type { Query } from '../http/createHttp';
@@ -31,7 +31,6 @@ export function createManagerApi(options: ManagerOptions) {
   const { http, guard, session } = options;
   const tokens = createTokens(options);
   let versionReadAt = -Infinity;
-  let clockLead = 0;
 
   async function get<Schema extends v.GenericSchema>(
     { path, query, subject, schema }: Read<Schema>,
@@ -54,8 +53,6 @@ export function createManagerApi(options: ManagerOptions) {
     if (reply.status !== 200) {
       throw refusalOf(reply, subject);
     }
-    const sentAt = Date.parse(reply.headers.date ?? '');
-    clockLead = Number.isNaN(sentAt) ? clockLead : sentAt - Date.now();
     return readJson(
       v.pipe(
         v.object({ data: v.unknown() }),
@@ -84,10 +81,7 @@ export function createManagerApi(options: ManagerOptions) {
       : readVersion(signal);
   }
 
-  /**
-   * Runs a read whose form depends on the version. It starts at once with the remembered one, so
-   * that checking costs no round trip, and runs again if the manager turns out to have changed.
-   */
+  /** Runs a read whose form depends on the version, starting with the remembered one. */
   async function byVersion<T>(
     subject: Subject,
     read: (version: string) => Promise<T>,
@@ -98,11 +92,7 @@ export function createManagerApi(options: ManagerOptions) {
       return read(of);
     };
     const assumed = session.read().version ?? (await version(signal));
-    const early = attempt(assumed);
-    const [actual] = await Promise.allSettled([version(signal), early]);
-    return actual.status === 'fulfilled' && actual.value !== assumed
-      ? attempt(actual.value)
-      : early;
+    return withAssumption(assumed, () => version(signal), attempt);
   }
 
   return {
@@ -110,7 +100,6 @@ export function createManagerApi(options: ManagerOptions) {
     version,
     byVersion,
     signIn: tokens.signIn,
-    /** The time on the server's clock, going by its latest reply. */
-    serverTime: () => Date.now() + clockLead,
+    clock: options.clock,
   };
 }

@@ -4,6 +4,7 @@ import { refreshTime } from '../../../rules/connection/credentials';
 import type {
   Login,
   LoginGuard,
+  ServerClock,
   SessionHolder,
 } from '../../../types/connection';
 import { shared } from '../../../utils/async';
@@ -18,6 +19,7 @@ export interface ManagerOptions {
   login: Login;
   guard: LoginGuard;
   session: SessionHolder;
+  clock: ServerClock;
 }
 
 const LoginReply = v.object({

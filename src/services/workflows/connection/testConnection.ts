@@ -4,6 +4,7 @@ import type {
 } from '../../../types/connection';
 import type { TestReport } from '../../../types/connectionTest';
 import type { EndpointName } from '../../../types/transport';
+import { createServerClock } from '../../../utils/clock';
 import { FailureError, failureOf } from '../../../utils/failure';
 import { createLoginGuards, sessionHolder } from '../../wazuh/logins';
 import type { Runtime } from '../runtime';
@@ -37,7 +38,11 @@ export function testConnection(
       guardFor(name).check();
     },
   });
-  const { manager, indexer } = createClients(setup, session, afterIdentifying);
+  const { manager, indexer } = createClients(setup, {
+    session,
+    guardFor: afterIdentifying,
+    clock: createServerClock(),
+  });
 
   async function steps(name: EndpointName, progress: Progress) {
     if (name === 'manager') {

@@ -10,9 +10,9 @@ import { all, hasId, not } from '../query/clauses';
 import { findHits, type Hit, HITS, TOTAL } from '../query/hits';
 import { cursorStateOf, PAGE_SIZE, pageOf } from '../query/paging';
 import { hitLimit } from '../refusals';
-import { ALERT } from '../schema';
+import type { Schema } from '../schema';
 import { alertOrder, alertsMatching } from './query';
-import { ROW_FIELDS, toAlert } from './record';
+import { rowFields, toAlert } from './record';
 
 /** What the first page fixes for all later pages. */
 interface Listing {
@@ -29,13 +29,14 @@ interface CursorState extends Listing {
 }
 
 /** The extra row tells whether another page follows. */
-const rowsBy = (sort: AlertSort) => ({
+const rowsBy = (schema: Schema, sort: AlertSort) => ({
   size: PAGE_SIZE + 1,
-  sort: alertOrder(sort),
-  _source: ROW_FIELDS,
+  sort: alertOrder(schema, sort),
+  _source: rowFields(schema),
 });
 
 function toPage(
+  search: Search,
   hits: Hit[],
   earlier: Listing & Partial<CursorState>,
 ): AlertPage {
@@ -49,7 +50,10 @@ function toPage(
   const next: CursorState = { ...earlier, after, tied };
 
   return {
-    ...pageOf(rows.map(toAlert), hits.length > PAGE_SIZE ? next : undefined),
+    ...pageOf(
+      rows.map(hit => toAlert(search.schema, hit)),
+      hits.length > PAGE_SIZE ? next : undefined,
+    ),
     ...(!earlier.insideDescriptions && { descriptionsSkipped: true }),
   };
 }
@@ -63,8 +67,8 @@ async function firstPage(
   const startsWithNewest = sort.field === 'time' && sort.dir === 'desc';
   const { hits, total, newest } = await search(
     {
-      ...rowsBy(sort),
-      query: alertsMatching(filter, insideDescriptions),
+      ...rowsBy(search.schema, sort),
+      query: alertsMatching(search.schema, filter, insideDescriptions),
       track_total_hits: true,
     },
     together({
@@ -72,11 +76,11 @@ async function firstPage(
       total: TOTAL,
       newest: startsWithNewest
         ? mapped(HITS, ([first]) => first?.sort[0])
-        : ofAllMatches(extreme('max', ALERT.time)),
+        : ofAllMatches(extreme('max', search.schema.alert.time)),
     }),
   );
   const to = Math.max(filter.window.to, newest ?? 0);
-  return { ...toPage(hits, { to, insideDescriptions }), total };
+  return { ...toPage(search, hits, { to, insideDescriptions }), total };
 }
 
 /**
@@ -93,13 +97,16 @@ async function laterPage(
   const fixed = { ...filter, window: { from: filter.window.from, to } };
   const stepBack = sort.field === 'time' && sort.dir === 'asc' ? -1 : 1;
   const hits = await findHits(search, {
-    ...rowsBy(sort),
-    query: all(alertsMatching(fixed, insideDescriptions), not(hasId(tied))),
+    ...rowsBy(search.schema, sort),
+    query: all(
+      alertsMatching(search.schema, fixed, insideDescriptions),
+      not(hasId(tied)),
+    ),
     search_after: after.map((value, index) =>
       index === after.length - 1 ? value + stepBack : value,
     ),
   });
-  return toPage(hits, place);
+  return toPage(search, hits, place);
 }
 
 export async function readAlertPage(

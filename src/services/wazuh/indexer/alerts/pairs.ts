@@ -5,42 +5,46 @@ import type {
   AlertPairTally,
 } from '../../../../types/alert';
 import type { Search } from '../api';
-import { aggregation, DOCUMENTS, together } from '../query/aggregations';
+import { DOCUMENTS, namedAggregation, together } from '../query/aggregations';
 import { all, either, hasId, isOneOf, not } from '../query/clauses';
 import { allGroups, type Dimension, textOf } from '../query/groups';
 import { findHits, HITS } from '../query/hits';
 import { inParts } from '../query/paging';
-import { ALERT } from '../schema';
-import { alertsMatching, NEWEST_FIRST } from './query';
-import { ROW_FIELDS, toAlert } from './record';
+import type { Schema } from '../schema';
+import { alertsMatching, byTime } from './query';
+import { rowFields, toAlert } from './record';
 
 const PAIRS_PER_REQUEST = 1000;
 
 /** An older indexer counts up to 20 clauses for a rule and its hosts, and allows 1,024. */
 const RULES_PER_REQUEST = 50;
 
-const NEWEST_ROWS = { sort: NEWEST_FIRST, _source: ROW_FIELDS };
+const newestRows = (schema: Schema) => ({
+  sort: byTime(schema),
+  _source: rowFields(schema),
+});
 
-const BY_PAIR: Dimension<AlertPair> = {
+const byPair = (schema: Schema): Dimension<AlertPair> => ({
   sources: {
-    rule: { field: ALERT.ruleId, missing_bucket: true },
-    agent: { field: ALERT.agentId, missing_bucket: true },
+    rule: { field: schema.alert.ruleId, missing_bucket: true },
+    agent: { field: schema.agent.id, missing_bucket: true },
   },
   keyAt: ({ rule, agent }) => ({
     ruleId: textOf(rule),
     agentId: textOf(agent),
   }),
-};
-
-const TALLY = together({
-  count: DOCUMENTS,
-  hits: aggregation(
-    'last',
-    { top_hits: { size: 1, ...NEWEST_ROWS } },
-    HITS.keep,
-    HITS.read,
-  ),
 });
+
+const tally = (schema: Schema) =>
+  together({
+    count: DOCUMENTS,
+    hits: namedAggregation(
+      'last',
+      { top_hits: { size: 1, ...newestRows(schema) } },
+      HITS.keep,
+      HITS.read,
+    ),
+  });
 
 export async function readAlertPairs(
   search: Search,
@@ -48,16 +52,20 @@ export async function readAlertPairs(
 ): Promise<AlertPairTally[]> {
   const pairs = await allGroups(
     search,
-    { query: alertsMatching(filter), by: BY_PAIR, measure: TALLY },
+    {
+      query: alertsMatching(search.schema, filter),
+      by: byPair(search.schema),
+      aggregation: tally(search.schema),
+    },
     PAIRS_PER_REQUEST,
   );
   return pairs.flatMap(({ value: { hits, count } }) =>
-    hits.map(hit => ({ newest: toAlert(hit), count })),
+    hits.map(hit => ({ newest: toAlert(search.schema, hit), count })),
   );
 }
 
 /** One clause for each rule, however many hosts it fired on. */
-function ruleClauses(pairs: AlertPair[]) {
+function ruleClauses(schema: Schema, pairs: AlertPair[]) {
   const agents = new Map<AlertPair['ruleId'], Set<AlertPair['agentId']>>();
   for (const { ruleId, agentId } of pairs) {
     agents.set(
@@ -67,8 +75,8 @@ function ruleClauses(pairs: AlertPair[]) {
   }
   return Array.from(agents, ([ruleId, agentIds]) =>
     all(
-      isOneOf(ALERT.ruleId, [ruleId]),
-      isOneOf(ALERT.agentId, Array.from(agentIds)),
+      isOneOf(schema.alert.ruleId, [ruleId]),
+      isOneOf(schema.agent.id, Array.from(agentIds)),
     ),
   );
 }
@@ -79,15 +87,22 @@ export async function readUnseenAlerts(
   wanted: { pairs: AlertPair[]; knownIds: string[]; limit: number },
 ): Promise<Alert[]> {
   const { pairs, knownIds, limit } = wanted;
-  const hits = await inParts(ruleClauses(pairs), RULES_PER_REQUEST, rules =>
-    findHits(search, {
-      ...NEWEST_ROWS,
-      size: limit,
-      query: all(alertsMatching(filter), either(rules), not(hasId(knownIds))),
-    }),
+  const hits = await inParts(
+    ruleClauses(search.schema, pairs),
+    RULES_PER_REQUEST,
+    rules =>
+      findHits(search, {
+        ...newestRows(search.schema),
+        size: limit,
+        query: all(
+          alertsMatching(search.schema, filter),
+          either(rules),
+          not(hasId(knownIds)),
+        ),
+      }),
   );
   return hits
-    .map(toAlert)
+    .map(hit => toAlert(search.schema, hit))
     .sort((a, b) => b.timestamp - a.timestamp)
     .slice(0, limit);
 }

@@ -4,15 +4,18 @@ import type {
   AlertSort,
   TimeWindow,
 } from '../../../../types/alert';
-import { all, type Clause, either, is, not } from '../query/clauses';
-import { ALERT, ALERT_TEXT_FIELDS } from '../schema';
+import { all, type Clause, either, is } from '../query/clauses';
+import type { Schema } from '../schema';
 
 /** Enough for a clock that was set by hand in the wrong time zone. */
 const MOST_CLOCK_LEAD_MS = hoursToMilliseconds(24);
 
-export const within = ({ from, to, endsNow }: TimeWindow): Clause => ({
+export const within = (
+  { alert }: Schema,
+  { from, to, endsNow }: TimeWindow,
+): Clause => ({
   range: {
-    [ALERT.time]: {
+    [alert.time]: {
       gte: from,
       lte: endsNow ? to + MOST_CLOCK_LEAD_MS : to,
       format: 'epoch_millis',
@@ -31,13 +34,17 @@ function literal(character: string): string {
   return cases.length > 1 ? `[${cases.join('')}]` : `\\${character}`;
 }
 
-function mentions(text: string, insideDescriptions: boolean): Clause {
+function mentions(
+  { alert }: Schema,
+  text: string,
+  insideDescriptions: boolean,
+): Clause {
   const whole = {
     multi_match: {
       query: text,
       type: 'phrase',
       lenient: true,
-      fields: ALERT_TEXT_FIELDS,
+      fields: alert.text,
     },
   };
   // A description is indexed as one value, so only a pattern finds words inside it.
@@ -46,11 +53,12 @@ function mentions(text: string, insideDescriptions: boolean): Clause {
     .map(word => Array.from(word, literal).join(''));
   const pattern = `.*${words.join(' +')}.*`;
   return insideDescriptions
-    ? either([whole, { regexp: { [ALERT.description]: pattern } }])
+    ? either([whole, { regexp: { [alert.description]: pattern } }])
     : whole;
 }
 
 export function alertsMatching(
+  schema: Schema,
   filter: AlertFilter,
   insideDescriptions = true,
 ): Clause {
@@ -58,29 +66,24 @@ export function alertsMatching(
   const ruleId = filter.ruleId?.trim();
   const text = filter.text?.trim();
 
-  // An alert of level 0 has no level, which both bounds must let through.
   return all(
-    within(filter.window),
-    minLevel > 0 && { range: { [ALERT.level]: { gte: minLevel } } },
-    maxLevel !== undefined &&
-      not({ range: { [ALERT.level]: { gt: maxLevel } } }),
-    agentId && is(ALERT.agentId, agentId),
-    ruleId && is(ALERT.ruleId, ruleId),
-    text && mentions(text, insideDescriptions),
+    within(schema, filter.window),
+    schema.levels.between(minLevel, maxLevel),
+    agentId && is(schema.agent.id, agentId),
+    ruleId && is(schema.alert.ruleId, ruleId),
+    text && mentions(schema, text, insideDescriptions),
   );
 }
 
-const byTime = (order: AlertSort['dir']) => ({
-  [ALERT.time]: { order, unmapped_type: 'date' },
-});
-
-export const NEWEST_FIRST = [byTime('desc')];
+export const byTime = ({ alert }: Schema, order: AlertSort['dir'] = 'desc') => [
+  { [alert.time]: { order, unmapped_type: 'date' } },
+];
 
 /** The time is always the last sort value. */
-export const alertOrder = ({ field, dir }: AlertSort): object[] =>
+export const alertOrder = (
+  schema: Schema,
+  { field, dir }: AlertSort,
+): object[] =>
   field === 'time'
-    ? [byTime(dir)]
-    : [
-        { [ALERT.level]: { order: dir, missing: 0, unmapped_type: 'long' } },
-        ...NEWEST_FIRST,
-      ];
+    ? byTime(schema, dir)
+    : [schema.levels.sort(dir), ...byTime(schema)];

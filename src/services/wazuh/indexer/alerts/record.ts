@@ -4,39 +4,38 @@ import { FailureError } from '../../../../utils/failure';
 import type { Search } from '../api';
 import { all, hasId, is } from '../query/clauses';
 import { findHits, type Hit, textAt, valueAt } from '../query/hits';
-import { ALERT } from '../schema';
-import { NEWEST_FIRST } from './query';
+import type { Schema } from '../schema';
+import { byTime } from './query';
 
 /** What a row needs of an alert. Its time comes with the sort values. */
-export const ROW_FIELDS = [
-  ALERT.ruleId,
-  ALERT.level,
-  ALERT.description,
-  ALERT.agentId,
-  ALERT.agentName,
+export const rowFields = ({ alert, agent, levels }: Schema) => [
+  alert.ruleId,
+  ...levels.fields,
+  alert.description,
+  agent.id,
+  agent.name,
 ];
 
-export function toAlert(hit: Hit): Alert {
+export function toAlert({ alert, agent, levels }: Schema, hit: Hit): Alert {
   const timestamp = hit.sort.at(-1);
-  const level = Number(valueAt(hit, ALERT.level) ?? 0);
-  if (timestamp === undefined || Number.isNaN(level)) {
+  if (timestamp === undefined) {
     throw new FailureError({ kind: 'malformed', endpoint: 'indexer' });
   }
   return {
     docId: hit._id,
     index: hit._index,
     timestamp,
-    level,
-    ruleId: textAt(hit, ALERT.ruleId),
-    description: textAt(hit, ALERT.description),
-    agentId: textAt(hit, ALERT.agentId),
-    agentName: textAt(hit, ALERT.agentName),
+    ...levels.read(hit),
+    ruleId: textAt(hit, alert.ruleId),
+    description: textAt(hit, alert.description),
+    agentId: textAt(hit, agent.id),
+    agentName: textAt(hit, agent.name),
   };
 }
 
 /** Rule files list groups with stray spaces, and sometimes twice. */
-function groupsOf(hit: Hit): string[] {
-  const names = [valueAt(hit, ALERT.groups)]
+function groupsOf({ alert }: Schema, hit: Hit): string[] {
+  const names = [valueAt(hit, alert.groups)]
     .flat()
     .filter(name => v.is(v.string(), name))
     .map(name => name.trim());
@@ -51,7 +50,13 @@ export async function readAlert(
   const [hit] = await findHits(search, {
     size: 1,
     query: all(is('_index', index), hasId([docId])),
-    sort: NEWEST_FIRST,
+    sort: byTime(search.schema),
   });
-  return hit && { ...toAlert(hit), groups: groupsOf(hit), full: hit._source };
+  return (
+    hit && {
+      ...toAlert(search.schema, hit),
+      groups: groupsOf(search.schema, hit),
+      full: hit._source,
+    }
+  );
 }

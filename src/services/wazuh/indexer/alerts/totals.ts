@@ -1,50 +1,58 @@
-import * as v from 'valibot';
-import { ALERT_BANDS, BAND_LEVELS } from '../../../../rules/severity';
-import type { AlertBand, TimeWindow } from '../../../../types/alert';
+import type { AlertCounts, TimeWindow } from '../../../../types/alert';
 import type { Search } from '../api';
 import {
   aggregateAll,
-  aggregation,
   DOCUMENTS,
+  extreme,
+  perFilter,
+  together,
   valuesOf,
 } from '../query/aggregations';
 import { has } from '../query/clauses';
 import { findHits } from '../query/hits';
-import { ALERT } from '../schema';
-import { NEWEST_FIRST, within } from './query';
+import { byTime, within } from './query';
 
-const ranges = ALERT_BANDS.map(key => {
-  const { minLevel, maxLevel } = BAND_LEVELS[key];
-  return { key, from: minLevel, to: maxLevel && maxLevel + 1 };
-});
-
-const BANDS = aggregation(
-  'bands',
-  { range: { field: ALERT.level, missing: 0, keyed: true, ranges } },
-  ['buckets.*.doc_count'],
-  v.object({
-    buckets: v.object(v.entriesFromList(ALERT_BANDS, DOCUMENTS.read)),
-  }),
-);
-
-/** Each shard reports far more than five hosts, or one that is sixth everywhere would be missed. */
-const BUSIEST_HOSTS = valuesOf(ALERT.agentName, 5, { shard_size: 5000 });
-
-export const readAlertCounts = async (
+export async function readAlertCounts(
   search: Search,
   period: TimeWindow,
-): Promise<Record<AlertBand, number>> =>
-  (await aggregateAll(search, BANDS, within(period))).buckets;
+): Promise<AlertCounts> {
+  const { schema } = search;
+  const { bands, between } = schema.levels;
+  const { counts, newest = 0 } = await aggregateAll(
+    search,
+    together({
+      counts: perFilter(
+        bands.map(band => between(band.minLevel, band.maxLevel)),
+        DOCUMENTS,
+      ),
+      newest: extreme('max', schema.alert.time),
+    }),
+    within(schema, period),
+  );
+  return {
+    bands: bands.map((band, place) => ({ ...band, count: counts[place] ?? 0 })),
+    window: {
+      from: period.from,
+      to: Math.max(period.to, newest),
+      counted: true,
+    },
+  };
+}
 
+/** Each shard reports far more than five hosts, or one that is sixth everywhere would be missed. */
 export const readTopHosts = (search: Search, period: TimeWindow) =>
-  aggregateAll(search, BUSIEST_HOSTS, within(period));
+  aggregateAll(
+    search,
+    valuesOf(search.schema.agent.name, 5, { shard_size: 5000 }),
+    within(search.schema, period),
+  );
 
 /** A sort lets the indexer skip the older indices, where a `max` would visit them all. */
 export async function readNewestTime(search: Search) {
   const [hit] = await findHits(search, {
     size: 1,
-    query: has(ALERT.time),
-    sort: NEWEST_FIRST,
+    query: has(search.schema.alert.time),
+    sort: byTime(search.schema),
     _source: false,
   });
   return hit?.sort[0];

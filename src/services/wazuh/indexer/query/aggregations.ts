@@ -17,7 +17,7 @@ export const DOCUMENTS: Aggregation<number> = {
 };
 
 /** Defines one aggregation. Its name is repeated in every bucket of a reply, so keep it short. */
-export const aggregation = <Value>(
+export const namedAggregation = <Value>(
   name: string,
   definition: object,
   keep: string[],
@@ -33,11 +33,11 @@ export const aggregation = <Value>(
 });
 
 export const mapped = <From, To>(
-  measure: Aggregation<From>,
+  aggregation: Aggregation<From>,
   change: (value: From) => To,
 ): Aggregation<To> => ({
-  ...measure,
-  read: v.pipe(measure.read, v.transform(change)),
+  ...aggregation,
+  read: v.pipe(aggregation.read, v.transform(change)),
 });
 
 /** A constant in place of an aggregation, for a value that the query already determines. */
@@ -45,10 +45,10 @@ export const known = <Value>(value: Value) =>
   mapped(NO_AGGREGATION, () => value);
 
 /** Combines aggregations into one request. Each result is read into the key that it has here. */
-export function together<Values extends object>(measures: {
+export function together<Values extends object>(aggregations: {
   [Key in keyof Values]: Aggregation<Values[Key]>;
 }): Aggregation<Values> {
-  const parts = Object.entries<Aggregation<unknown>>(measures);
+  const parts = Object.entries<Aggregation<unknown>>(aggregations);
   const byKey = <T>(make: (part: Aggregation<unknown>) => T) =>
     Object.fromEntries(parts.map(([key, part]) => [key, make(part)]));
   return {
@@ -65,7 +65,7 @@ export function together<Values extends object>(measures: {
 
 /** Undefined when no document has the field. */
 export const extreme = (end: 'min' | 'max', field: string) =>
-  aggregation(
+  namedAggregation(
     end,
     { [end]: { field } },
     ['value'],
@@ -85,7 +85,7 @@ export const bucketsOf = <Bucket>(bucket: v.GenericSchema<unknown, Bucket>) =>
 /** Up to `size` values of a field, the commonest first unless the options say otherwise. */
 export const valuesOf = (field: string, size: number, options?: object) =>
   mapped(
-    aggregation(
+    namedAggregation(
       'of',
       { terms: { field, size, ...options } },
       ['buckets.key'],
@@ -111,6 +111,18 @@ export const ofAllMatches = <Value>({
 
 export const aggregateAll = <Value>(
   search: Search,
-  measure: Aggregation<Value>,
+  aggregation: Aggregation<Value>,
   query?: Clause,
-): Promise<Value> => search({ query }, ofAllMatches(measure));
+): Promise<Value> => search({ query }, ofAllMatches(aggregation));
+
+/** One result for each filter, in their order. The filters have no names, which keeps the reply small. */
+export const perFilter = <Value>(
+  filters: Clause[],
+  { aggs, keep, read }: Aggregation<Value>,
+) =>
+  namedAggregation(
+    'each',
+    { filters: { filters }, aggs },
+    keep.map(path => `buckets.${path}`),
+    v.pipe(bucketsOf(read), v.length(filters.length)),
+  );

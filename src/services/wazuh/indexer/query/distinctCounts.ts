@@ -3,11 +3,11 @@ import type { Aggregation, Search } from '../api';
 import { hitLimit } from '../refusals';
 import {
   aggregateAll,
-  aggregation,
-  bucketsOf,
   DOCUMENTS,
   known,
+  namedAggregation,
   NO_AGGREGATION,
+  perFilter,
   together,
 } from './aggregations';
 import { all, type Clause } from './clauses';
@@ -23,7 +23,7 @@ const EVERY_VALUE = 1_000_000;
  */
 function distinct(name: string, field: string): Aggregation<number> {
   const list = `_${name}`;
-  const count = aggregation(
+  const count = namedAggregation(
     name,
     { stats_bucket: { buckets_path: `${list}>_count` } },
     ['count'],
@@ -39,7 +39,7 @@ function distinct(name: string, field: string): Aggregation<number> {
 /** Pages through the values and counts them here. */
 async function countOnDevice(search: Search, query: Clause, field: string) {
   const by = { sources: { counted: { field } }, keyAt: () => undefined };
-  return (await allGroups(search, { query, by, measure: NO_AGGREGATION }))
+  return (await allGroups(search, { query, by, aggregation: NO_AGGREGATION }))
     .length;
 }
 
@@ -47,7 +47,7 @@ interface Counting<Item, Value, Name extends string> {
   /** The documents of some of the items. It has to be exact for a single one. */
   documentsOf(items: Item[]): Clause;
   scope?: Clause;
-  measure: Aggregation<Value>;
+  aggregation: Aggregation<Value>;
   /** The fields whose different values are counted. */
   fields: Record<Name, string>;
 }
@@ -64,23 +64,20 @@ export async function countEach<Item, Value, Name extends string>(
   items: Item[],
   counting: Counting<NoInfer<Item>, Value, Name>,
 ): Promise<Counted<Item, Value, Name>[]> {
-  const { documentsOf, scope, measure, fields } = counting;
+  const { documentsOf, scope, aggregation, fields } = counting;
   const query = all(scope, documentsOf(items));
 
-  // Anonymous filters are returned in order, which keeps the items' names out of the reply.
   async function ask(counts: [string, Aggregation<number>][]) {
-    const { aggs, keep, read } = together({
+    const ofOne = together({
       documents: DOCUMENTS,
-      value: measure,
+      value: aggregation,
       counts: together(Object.fromEntries(counts)) as Aggregation<
         Record<Name, number>
       >,
     });
-    const each = aggregation(
-      'each',
-      { filters: { filters: items.map(item => documentsOf([item])) }, aggs },
-      keep.map(path => `buckets.${path}`),
-      v.pipe(bucketsOf(read), v.length(items.length)),
+    const each = perFilter(
+      items.map(item => documentsOf([item])),
+      ofOne,
     );
     const buckets = await aggregateAll(search, each, query);
     return items.flatMap((item, place) => {

@@ -1,7 +1,12 @@
 import * as v from 'valibot';
 import type { Aggregation, Search } from '../api';
 import { hitLimit } from '../refusals';
-import { aggregateAll, aggregation, bucketsOf, together } from './aggregations';
+import {
+  aggregateAll,
+  bucketsOf,
+  namedAggregation,
+  together,
+} from './aggregations';
 import type { Clause } from './clauses';
 
 export const GROUPS_PER_REQUEST = 5000;
@@ -46,7 +51,7 @@ export interface Dimension<Key> {
 export interface Grouping<Key, Value> {
   query: Clause;
   by: Dimension<Key>;
-  measure: Aggregation<Value>;
+  aggregation: Aggregation<Value>;
 }
 
 export interface Group<Key, Value> {
@@ -73,11 +78,11 @@ export async function someGroups<Key, Value>(
   size: number,
   after?: Position,
 ): Promise<Batch<Key, Value>> {
-  const { query, by, measure } = grouping;
+  const { query, by, aggregation } = grouping;
   const sources = Object.entries(by.sources).map(([name, terms]) => ({
     [name]: { terms },
   }));
-  const bucket = together({ position: POSITION, value: measure });
+  const bucket = together({ position: POSITION, value: aggregation });
   const reply = together({
     end: END,
     buckets: {
@@ -85,7 +90,7 @@ export async function someGroups<Key, Value>(
       read: bucketsOf(bucket.read),
     },
   });
-  const composite = aggregation(
+  const composite = namedAggregation(
     'by',
     { composite: { size, sources, after }, aggs: bucket.aggs },
     reply.keep,

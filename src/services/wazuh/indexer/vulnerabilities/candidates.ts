@@ -1,7 +1,7 @@
 import { SEVERITIES } from '../../../../rules/severity';
 import type { Severity, VulnFilter } from '../../../../types/vulnerability';
 import type { Search } from '../api';
-import { aggregation, DOCUMENTS, known } from '../query/aggregations';
+import { DOCUMENTS, known, namedAggregation } from '../query/aggregations';
 import { all, type Clause, either, isOneOf } from '../query/clauses';
 import {
   type Batch,
@@ -11,7 +11,7 @@ import {
   someGroups,
 } from '../query/groups';
 import { PAGE_SIZE } from '../query/paging';
-import { FINDING } from '../schema';
+import { VULNERABILITY } from '../schema';
 import { HIGHEST_SEVERITY, ofSeverity } from './query';
 
 /** The size of the first request: all groups of a typical host, or enough to fill a page. */
@@ -40,10 +40,10 @@ async function sift<Key>(
   { tier, size, after }: Look & { tier: Severity },
 ): Promise<Batch<Key, Severity>> {
   const higher = isOneOf(
-    FINDING.severity,
+    VULNERABILITY.severity,
     SEVERITIES.slice(0, SEVERITIES.indexOf(tier)),
   );
-  const above = aggregation(
+  const above = namedAggregation(
     'above',
     { filter: higher },
     DOCUMENTS.keep,
@@ -56,7 +56,7 @@ async function sift<Key>(
     {
       query: all(scope, either([higher, ofSeverity(tier)])),
       by,
-      measure: { ...above, aggs: { ...above.aggs, front } },
+      aggregation: { ...above, aggs: { ...above.aggs, front } },
     },
     GROUPS_PER_REQUEST,
     after,
@@ -73,7 +73,7 @@ async function sift<Key>(
 /** For one page: each call gives the next groups that may be in a tier, with their highest severity. */
 export function candidatesOf<Key>(search: Search, listing: GroupListing<Key>) {
   const { filter, scope, by } = listing;
-  const rated = { query: scope, by, measure: HIGHEST_SEVERITY };
+  const rated = { query: scope, by, aggregation: HIGHEST_SEVERITY };
   let isLong = false;
   let everyGroup: Batch<Key, Severity> | undefined;
 
@@ -86,7 +86,7 @@ export function candidatesOf<Key>(search: Search, listing: GroupListing<Key>) {
       const query = all(scope, ofSeverity(tier));
       return someGroups(
         search,
-        { query, by, measure: known(tier) },
+        { query, by, aggregation: known(tier) },
         size,
         after,
       );

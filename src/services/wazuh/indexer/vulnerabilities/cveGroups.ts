@@ -10,21 +10,21 @@ import type { Clause } from '../query/clauses';
 import { countEach } from '../query/distinctCounts';
 import { allGroups } from '../query/groups';
 import { findHits, textAt } from '../query/hits';
-import { FINDING } from '../schema';
+import { VULNERABILITY } from '../schema';
 import { BY_CVE, BY_PACKAGE, CVE_RATING, HIGHEST_SCORE, ofCves } from './query';
 
-const COUNTING = {
+const counting = ({ schema }: Search) => ({
   documentsOf: (items: { key: string }[]) =>
     ofCves(items.map(({ key }) => key)),
-  fields: { hosts: FINDING.agentId },
-};
+  fields: { hosts: schema.agent.id },
+});
 
 /** Every package of each CVE, on any host. */
 export async function packagesOf(search: Search, cveIds: string[]) {
   const pairs = await allGroups(search, {
     query: ofCves(cveIds),
     by: { ...BY_CVE, sources: { ...BY_CVE.sources, ...BY_PACKAGE.sources } },
-    measure: NO_AGGREGATION,
+    aggregation: NO_AGGREGATION,
   });
   const packages = new Map<string, PackageKey[]>(cveIds.map(id => [id, []]));
   for (const { key, position } of pairs) {
@@ -42,7 +42,11 @@ export async function countCves(
   const cveIds = cves.map(({ key }) => key);
   const [packages, counted] = await Promise.all([
     packagesOf(search, cveIds),
-    countEach(search, cves, { ...COUNTING, scope, measure: HIGHEST_SCORE }),
+    countEach(search, cves, {
+      ...counting(search),
+      scope,
+      aggregation: HIGHEST_SCORE,
+    }),
   ]);
   return counted.map(
     ({ item: { key: cveId, severity }, value: score, counts }) => ({
@@ -63,8 +67,11 @@ export async function readCve(
   const query = ofCves([cveId]);
   const [packages, [found], [hit]] = await Promise.all([
     packagesOf(search, [cveId]),
-    countEach(search, [{ key: cveId }], { ...COUNTING, measure: CVE_RATING }),
-    findHits(search, { size: 1, query, _source: [FINDING.description] }),
+    countEach(search, [{ key: cveId }], {
+      ...counting(search),
+      aggregation: CVE_RATING,
+    }),
+    findHits(search, { size: 1, query, _source: [VULNERABILITY.description] }),
   ]);
   return (
     found && {
@@ -73,7 +80,7 @@ export async function readCve(
       ...found.value,
       packages: packages(cveId),
       hostCount: found.counts.hosts,
-      description: hit && textAt(hit, FINDING.description),
+      description: hit && textAt(hit, VULNERABILITY.description),
     }
   );
 }

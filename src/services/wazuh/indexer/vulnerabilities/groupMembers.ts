@@ -20,34 +20,34 @@ import {
   PAGE_SIZE,
   pageOf,
 } from '../query/paging';
-import { FINDING } from '../schema';
+import { VULNERABILITY } from '../schema';
 import { BY_CVE, CVE_RATING, ofCves, ofPackages, toScore } from './query';
 
 const BY_SCORE: Dimension<string> = {
   ...BY_CVE,
   sources: {
-    score: { field: FINDING.score, order: 'desc', missing_bucket: true },
+    score: { field: VULNERABILITY.score, order: 'desc', missing_bucket: true },
     ...BY_CVE.sources,
   },
 };
 
-const BY_HOST: Dimension<string> = {
-  sources: { agent: { field: FINDING.agentId } },
+const byHost = ({ schema }: Search): Dimension<string> => ({
+  sources: { agent: { field: schema.agent.id } },
   keyAt: ({ agent }) => String(agent),
-};
+});
 
 async function cvesByScore(search: Search, key: PackageKey, from?: Cursor) {
   const query = ofPackages([key]);
   const { groups, next } = await someGroups(
     search,
-    { query, by: BY_SCORE, measure: NO_AGGREGATION },
+    { query, by: BY_SCORE, aggregation: NO_AGGREGATION },
     PAGE_SIZE,
     cursorStateOf<Position>(from),
   );
   const ratings = await allGroups(search, {
     query: all(query, ofCves(groups.map(group => group.key))),
     by: BY_CVE,
-    measure: CVE_RATING,
+    aggregation: CVE_RATING,
   });
   // A CVE with several scores comes up at each of them, and is listed at the highest.
   const cves = groups.flatMap(({ key: cveId, position }) => {
@@ -76,8 +76,8 @@ export async function readAffectedHosts(
     search,
     {
       query: 'key' in of ? ofPackages([of.key]) : ofCves([of.cveId]),
-      by: BY_HOST,
-      measure: valuesOf(FINDING.agentName, 1),
+      by: byHost(search),
+      aggregation: valuesOf(search.schema.agent.name, 1),
     },
     PAGE_SIZE,
     cursorStateOf<Position>(from),
@@ -95,7 +95,7 @@ export async function readGroupCves(
   const cves = await allGroups(search, {
     query: ofPackages([key]),
     by: BY_CVE,
-    measure: extreme('min', FINDING.detectedAt),
+    aggregation: extreme('min', VULNERABILITY.detectedAt),
   });
   return cves.map(cve => ({ cveId: cve.key, firstDetectedAt: cve.value }));
 }

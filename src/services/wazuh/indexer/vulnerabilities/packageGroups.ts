@@ -20,20 +20,20 @@ import { type Clause, isOneOf } from '../query/clauses';
 import { countEach } from '../query/distinctCounts';
 import { allGroups } from '../query/groups';
 import { inParts } from '../query/paging';
-import { FINDING } from '../schema';
+import { VULNERABILITY } from '../schema';
 import { BY_PACKAGE, HIGHEST_SEVERITY, ofPackages } from './query';
 
 const KEYS_PER_REQUEST = 2000;
 
-const COUNTING = {
+const counting = ({ schema }: Search) => ({
   documentsOf: (items: { key: PackageKey }[]) =>
     ofPackages(items.map(({ key }) => key)),
-  fields: { cves: FINDING.cveId, hosts: FINDING.agentId },
-};
+  fields: { cves: VULNERABILITY.cveId, hosts: schema.agent.id },
+});
 
 const FINGERPRINT = together({
   findings: DOCUMENTS,
-  lastDetectedAt: extreme('max', FINDING.detectedAt),
+  lastDetectedAt: extreme('max', VULNERABILITY.detectedAt),
 });
 
 function finderIn<Found extends { key: PackageKey }>(groups: Found[]) {
@@ -43,7 +43,7 @@ function finderIn<Found extends { key: PackageKey }>(groups: Found[]) {
 
 const toGroup = (
   { key, severity }: RatedPackage,
-  counts: Record<keyof typeof COUNTING.fields, number>,
+  counts: Record<'cves' | 'hosts', number>,
 ): PackageGroup => ({
   by: 'package',
   key,
@@ -59,9 +59,9 @@ export async function countPackages(
   scope: Clause,
 ): Promise<PackageGroup[]> {
   const counted = await countEach(search, packages, {
-    ...COUNTING,
+    ...counting(search),
     scope,
-    measure: NO_AGGREGATION,
+    aggregation: NO_AGGREGATION,
   });
   return counted.map(({ item, counts }) => toGroup(item, counts));
 }
@@ -71,8 +71,8 @@ export async function readPackageGroup(
   key: PackageKey,
 ): Promise<PackageGroup | undefined> {
   const [found] = await countEach(search, [{ key }], {
-    ...COUNTING,
-    measure: HIGHEST_SEVERITY,
+    ...counting(search),
+    aggregation: HIGHEST_SEVERITY,
   });
   return found && toGroup({ key, severity: found.value }, found.counts);
 }
@@ -80,11 +80,15 @@ export async function readPackageGroup(
 const aggregateEach = async <Value>(
   search: Search,
   keys: PackageKey[],
-  measure: Aggregation<Value>,
+  aggregation: Aggregation<Value>,
 ) =>
   finderIn(
     await inParts(keys, KEYS_PER_REQUEST, part =>
-      allGroups(search, { query: ofPackages(part), by: BY_PACKAGE, measure }),
+      allGroups(search, {
+        query: ofPackages(part),
+        by: BY_PACKAGE,
+        aggregation,
+      }),
     ),
   );
 
@@ -93,7 +97,9 @@ export async function readHostNames(
   keys: PackageKey[],
   limit: number,
 ): Promise<string[][]> {
-  const names = valuesOf(FINDING.agentName, limit, { order: { _key: 'asc' } });
+  const names = valuesOf(search.schema.agent.name, limit, {
+    order: { _key: 'asc' },
+  });
   const find = await aggregateEach(search, keys, names);
   return keys.map(key => find(key)?.value ?? []);
 }
@@ -115,9 +121,9 @@ export async function readSevereGroups(
 ): Promise<RatedPackage[]> {
   const severe = SEVERITIES.slice(0, SEVERITIES.indexOf(atLeast) + 1);
   const groups = await allGroups(search, {
-    query: isOneOf(FINDING.severity, severe),
+    query: isOneOf(VULNERABILITY.severity, severe),
     by: BY_PACKAGE,
-    measure: severe.length === 1 ? known(atLeast) : HIGHEST_SEVERITY,
+    aggregation: severe.length === 1 ? known(atLeast) : HIGHEST_SEVERITY,
   });
   return groups.map(({ key, value }) => ({ key, severity: value }));
 }

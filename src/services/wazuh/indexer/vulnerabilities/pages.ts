@@ -9,7 +9,6 @@ import type { Search } from '../api';
 import { all, type Clause, is } from '../query/clauses';
 import type { Dimension } from '../query/groups';
 import { cursorStateOf, firstFilledPage, pageOf } from '../query/paging';
-import { FINDING } from '../schema';
 import { countCves, packagesOf } from './cveGroups';
 import { type CursorState, findKeys, type RatedKey } from './keys';
 import { countPackages } from './packageGroups';
@@ -44,7 +43,7 @@ async function readPage<Key>(
   const { severity, agentId, review, reviewed = [] } = filter;
   const scope = all(
     severity && ofSeverity(severity),
-    agentId && is(FINDING.agentId, agentId),
+    agentId && is(search.schema.agent.id, agentId),
   );
 
   // A row is reviewed when all its packages are.

@@ -3,7 +3,7 @@ import type { PackageKey, Severity } from '../../../../types/vulnerability';
 import { extreme, mapped, together, valuesOf } from '../query/aggregations';
 import { all, type Clause, is, isOneOf, not } from '../query/clauses';
 import { type Dimension, textOf } from '../query/groups';
-import { FINDING } from '../schema';
+import { VULNERABILITY } from '../schema';
 
 /** Wazuh has several ways of saying that a CVE is unrated, so that is everything but these. */
 const RATED = SEVERITIES.filter(severity => severity !== 'Unrated');
@@ -13,8 +13,8 @@ export const SEVERITY_WORDS = 50;
 
 export const ofSeverity = (severity: Severity): Clause =>
   severity === 'Unrated'
-    ? not(isOneOf(FINDING.severity, RATED))
-    : is(FINDING.severity, severity);
+    ? not(isOneOf(VULNERABILITY.severity, RATED))
+    : is(VULNERABILITY.severity, severity);
 
 /**
  * Two clauses for any number of keys. With several keys it also lets through one's name with
@@ -23,22 +23,22 @@ export const ofSeverity = (severity: Severity): Clause =>
 export const ofPackages = (keys: PackageKey[]): Clause =>
   all(
     isOneOf(
-      FINDING.packageName,
+      VULNERABILITY.packageName,
       keys.map(key => key.name),
     ),
     isOneOf(
-      FINDING.packageVersion,
+      VULNERABILITY.packageVersion,
       keys.map(key => key.version),
     ),
   );
 
 export const ofCves = (cveIds: string[]): Clause =>
-  isOneOf(FINDING.cveId, cveIds);
+  isOneOf(VULNERABILITY.cveId, cveIds);
 
 export const BY_PACKAGE: Dimension<PackageKey> = {
   sources: {
-    n: { field: FINDING.packageName },
-    v: { field: FINDING.packageVersion, missing_bucket: true },
+    n: { field: VULNERABILITY.packageName },
+    v: { field: VULNERABILITY.packageVersion, missing_bucket: true },
   },
   keyAt({ n, v }) {
     const version = textOf(v);
@@ -47,12 +47,12 @@ export const BY_PACKAGE: Dimension<PackageKey> = {
 };
 
 export const BY_CVE: Dimension<string> = {
-  sources: { id: { field: FINDING.cveId } },
+  sources: { id: { field: VULNERABILITY.cveId } },
   keyAt: ({ id }) => String(id),
 };
 
 export const HIGHEST_SEVERITY = mapped(
-  valuesOf(FINDING.severity, SEVERITY_WORDS),
+  valuesOf(VULNERABILITY.severity, SEVERITY_WORDS),
   (words): Severity =>
     RATED.find(severity => words.includes(severity)) ?? 'Unrated',
 );
@@ -63,7 +63,10 @@ export const toScore = (value: unknown): number | undefined =>
     ? Number(value.toFixed(2))
     : undefined;
 
-export const HIGHEST_SCORE = mapped(extreme('max', FINDING.score), toScore);
+export const HIGHEST_SCORE = mapped(
+  extreme('max', VULNERABILITY.score),
+  toScore,
+);
 
 /** Hosts that were scanned at different times can rate one CVE differently. The highest counts. */
 export const CVE_RATING = together({

@@ -3,25 +3,25 @@ import type { Severity } from '../../../../types/vulnerability';
 import type { Search } from '../api';
 import {
   aggregateAll,
-  aggregation,
   bucketsOf,
   extreme,
+  namedAggregation,
   ofAllMatches,
   together,
 } from '../query/aggregations';
 import { TOTAL } from '../query/hits';
-import { FINDING } from '../schema';
+import { VULNERABILITY } from '../schema';
 import { SEVERITY_WORDS } from './query';
 
-const PER_SEVERITY = aggregation(
+const PER_SEVERITY = namedAggregation(
   'severities',
-  { terms: { field: FINDING.severity, size: SEVERITY_WORDS } },
+  { terms: { field: VULNERABILITY.severity, size: SEVERITY_WORDS } },
   ['buckets'],
   bucketsOf(v.object({ key: v.string(), doc_count: v.number() })),
 );
 
 export const readNewestDetection = (search: Search) =>
-  aggregateAll(search, extreme('max', FINDING.detectedAt));
+  aggregateAll(search, extreme('max', VULNERABILITY.detectedAt));
 
 export async function readVulnerabilityCounts(
   search: Search,
