@@ -14,6 +14,13 @@ module.exports = {
       transformIgnorePatterns,
     },
     {
+      displayName: 'Wazuh 5',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/indexer/suite/*.test.ts'],
+      globals: { WAZUH_GENERATION: 5 },
+      transformIgnorePatterns,
+    },
+    {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',

@@ -1,5 +1,6 @@
 import type { Stage } from './bridge/protocol';
 import { CURRENT_VERSION } from './environment/agent';
+import { alertDocument } from './environment/alerts';
 import type { Fault } from './servers/faults';
 import { healthyIndexer, type IndexerState } from './servers/indexer/state';
 import { healthyManager, type ManagerState } from './servers/manager/state';
@@ -51,7 +52,20 @@ const SCENARIOS: Record<string, Scenario> = {
   'Manager stalls': { manager: { fault: 'stall' } },
   'Indexer drops connections': { indexer: { fault: 'drop' } },
   'Indexer lost a shard': {
-    indexer: { state: { status: 'red', failedShard: true } },
+    indexer: {
+      state: {
+        status: 'red',
+        broken: { [alertDocument()._index]: 'unassigned' },
+      },
+    },
+  },
+  'A broken old index': {
+    indexer: {
+      state: {
+        status: 'red',
+        broken: { 'wazuh-alerts-4.x-2026.06.21': 'unassigned' },
+      },
+    },
   },
 };
 

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { MANAGER_NAME } from './agent';
 import { DEFAULT_HOST, type SeedHost, type SeedOptions } from './alerts';
 import { createDice, type Dice } from './dice';
 import { catalogueCve, cataloguePackage } from './findingsCatalogue';
@@ -18,6 +19,12 @@ export interface FindingFacts {
   version?: string;
   architecture?: string;
   host?: SeedHost;
+  /** The manager's cluster, or without one its host name. */
+  cluster?: string;
+  /** Like `Package less than 3.0.8`. */
+  condition?: string;
+  type?: string;
+  path?: string;
   /** Epoch milliseconds. The present unless given. */
   detectedAt?: number;
 }
@@ -41,14 +48,18 @@ export function vulnerabilityDocument({
   version = '3.0.2-0ubuntu1.10',
   architecture = 'amd64',
   host = DEFAULT_HOST,
+  cluster = MANAGER_NAME,
+  condition = 'Package default status',
+  type = 'deb',
+  path,
   detectedAt = Date.now(),
 }: FindingFacts = {}) {
   const copy = createHash('sha1')
-    .update(JSON.stringify([name, version, architecture]))
+    .update(JSON.stringify([name, version, architecture, path, cluster]))
     .digest('hex');
 
   return {
-    _index: 'wazuh-states-vulnerabilities-manager-1',
+    _index: `wazuh-states-vulnerabilities-${cluster.toLowerCase()}`,
     _id: `${host.id}_${copy}_${cveId}`,
     _source: {
       agent: {
@@ -72,7 +83,8 @@ export function vulnerabilityDocument({
         ...(version && { version }),
         architecture,
         description: `Programs and shared files of ${name}`,
-        type: 'deb',
+        type,
+        ...(path && { path }),
         size: 1843200,
       },
       vulnerability: {
@@ -89,11 +101,12 @@ export function vulnerabilityDocument({
         scanner: {
           vendor: 'Wazuh',
           source: 'Example Tracker',
-          condition: 'Package default status',
+          condition,
+          reference: `https://cti.example.org/cves/${cveId}`,
         },
         under_evaluation: severity === '-',
       },
-      wazuh: { cluster: { name: 'manager-1' }, schema: { version: '1.0.0' } },
+      wazuh: { cluster: { name: cluster }, schema: { version: '1.0.0' } },
     },
   };
 }
@@ -141,7 +154,13 @@ function* endlessFindings({ seed, count, now, hosts }: SeedOptions) {
     );
 
     for (let offset = 0; offset < cveCount; offset++) {
-      const cve = catalogueCve(firstCve + offset);
+      const cve = {
+        ...catalogueCve(firstCve + offset),
+        ...(key.version &&
+          offset % 4 < 3 && {
+            condition: `Package less than ${key.version}.${1 + (offset % 9)}`,
+          }),
+      };
       // A host that has not been scanned since the CVE came out lacks it.
       for (const copy of copies.slice(0, dice.chance(5) ? 1 : undefined)) {
         const detectedAt = now - hoursToMilliseconds(dice.between(1, 60 * 24));

@@ -1,5 +1,5 @@
 import { type IndexLayout, layoutOf } from './indexLayout';
-import type { IndexedDocument } from './mapping';
+import { type IndexedDocument, publicName } from './mapping';
 
 const BULK_SIZE = 4000;
 
@@ -9,6 +9,8 @@ type Mappings = Record<
 >;
 
 export type Dataset = Awaited<ReturnType<typeof openDataset>>;
+
+const isBacking = (index: string) => publicName(index) !== index;
 
 const callerOf =
   (url: string) =>
@@ -59,8 +61,9 @@ export async function openDataset(url: string, name: string) {
   }
 
   const own = new Set(indicesOf(dataset => dataset === name));
+  // The write index of a data stream cannot be closed. Only the suite makes any, and it drops them.
   await each(
-    indicesOf(dataset => dataset !== name),
+    indicesOf(dataset => dataset !== name).filter(index => !isBacking(index)),
     'POST',
     '/_close',
   );
@@ -71,10 +74,21 @@ export async function openDataset(url: string, name: string) {
     { settings, mappings }: IndexLayout,
     query = '',
   ) {
-    await call('PUT', `/${index}${query}`, {
-      settings: { 'index.number_of_replicas': 0, ...settings },
+    const template = {
+      settings,
       mappings: { ...mappings, _meta: { bartizanDataset: name } },
-    });
+    };
+    if (isBacking(index)) {
+      const stream = publicName(index);
+      await call('PUT', `/_index_template/${stream}`, {
+        index_patterns: [stream],
+        data_stream: {},
+        template,
+      });
+      await call('PUT', `/_data_stream/${stream}`);
+    } else {
+      await call('PUT', `/${index}${query}`, template);
+    }
     own.add(index);
   }
 
@@ -92,7 +106,8 @@ export async function openDataset(url: string, name: string) {
     }
   }
 
-  const refresh = () => each([...own], 'POST', '/_refresh');
+  const refresh = (indices: Iterable<string>) =>
+    each([...new Set(indices)], 'POST', '/_refresh');
 
   return {
     call,
@@ -100,29 +115,46 @@ export async function openDataset(url: string, name: string) {
 
     async add(documents: Iterable<IndexedDocument>) {
       const lines: object[] = [];
+      const touched = new Set<string>();
       for (const { _index, _id, _source } of documents) {
+        touched.add(_index);
         if (!own.has(_index)) {
           await create(_index, layoutOf(_index));
         }
-        if (lines.push({ index: { _index, _id } }, _source) >= 2 * BULK_SIZE) {
+        const action = isBacking(_index) ? 'create' : 'index';
+        if (
+          lines.push(
+            { [action]: { _index: publicName(_index), _id } },
+            _source,
+          ) >=
+          2 * BULK_SIZE
+        ) {
           await bulk(lines.splice(0));
         }
       }
       await bulk(lines);
-      await refresh();
+      await refresh(touched);
     },
 
     async remove(documents: IndexedDocument[]) {
       await bulk(
         documents.map(({ _index, _id }) => ({ delete: { _index, _id } })),
       );
-      await refresh();
+      await refresh(documents.map(({ _index }) => _index));
     },
 
     /** Deletes this set's indices, or those of them whose names start with the prefix. */
     async drop(prefix = '') {
-      const doomed = [...own].filter(index => index.startsWith(prefix));
-      await each(doomed, 'DELETE');
+      const doomed = [...own].filter(index =>
+        publicName(index).startsWith(prefix),
+      );
+      await each(
+        doomed.filter(index => !isBacking(index)),
+        'DELETE',
+      );
+      for (const stream of doomed.filter(isBacking).map(publicName)) {
+        await call('DELETE', `/_data_stream/${stream}`);
+      }
       doomed.forEach(index => own.delete(index));
     },
 

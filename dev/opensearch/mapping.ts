@@ -1,4 +1,11 @@
-export type FieldType = 'keyword' | 'text' | 'date' | 'long' | 'float';
+export type FieldType =
+  | 'keyword'
+  | 'text'
+  | 'date'
+  | 'date_nanos'
+  | 'long'
+  | 'float'
+  | 'ip';
 
 export interface IndexedDocument {
   _index: string;
@@ -6,43 +13,104 @@ export interface IndexedDocument {
   _source: object;
 }
 
-/**
- * The type of each field that the app searches, sorts or groups by. It is written apart from the
- * app's own field names, so that a wrong name there fails a test.
- */
-export const FIELD_TYPES = {
-  alerts: {
-    timestamp: 'date',
-    'rule.id': 'keyword',
-    'rule.level': 'long',
-    'rule.description': 'keyword',
-    'agent.id': 'keyword',
-    'agent.name': 'keyword',
-    full_log: 'text',
-    'data.srcip': 'keyword',
-    'data.srcuser': 'keyword',
-    'data.dstuser': 'keyword',
-    'data.win.eventdata.ipAddress': 'keyword',
-    'data.win.eventdata.targetUserName': 'keyword',
-    'syscheck.path': 'keyword',
-  },
-  vulnerabilities: {
-    'agent.id': 'keyword',
-    'agent.name': 'keyword',
-    'package.name': 'keyword',
-    'package.version': 'keyword',
-    'vulnerability.id': 'keyword',
-    'vulnerability.severity': 'keyword',
-    'vulnerability.score.base': 'float',
-    'vulnerability.detected_at': 'date',
-  },
-} satisfies Record<string, Record<string, FieldType>>;
+interface IndexKind {
+  /** The start of its indices' names. */
+  prefix: string;
+  /** The file that holds Wazuh's own mapping, without `.json`. */
+  template?: string;
+  shards: number;
+  /** The fields that the app uses and that are not keywords. Any other text is a keyword. */
+  types: Record<string, FieldType>;
+}
 
-export type IndexSubject = keyof typeof FIELD_TYPES;
-
-export const INDEX_PREFIXES: Record<IndexSubject, string> = {
-  alerts: 'wazuh-alerts-',
-  vulnerabilities: 'wazuh-states-vulnerabilities-',
+const VULNERABILITY: IndexKind['types'] = {
+  'vulnerability.score.base': 'float',
+  'vulnerability.detected_at': 'date',
+  'vulnerability.published_at': 'date',
 };
 
-export const INDEX_SUBJECTS = Object.keys(FIELD_TYPES) as IndexSubject[];
+export const INVENTORY_INDICES = [
+  'system',
+  'hardware',
+  'packages',
+  'ports',
+  'processes',
+].map(kind => `wazuh-states-inventory-${kind}`);
+
+/** Written apart from the app's own schema, so that a wrong name or type there fails a test. */
+const KINDS: IndexKind[] = [
+  {
+    prefix: 'wazuh-findings-v5',
+    template: '5.0-findings',
+    shards: 1,
+    types: {
+      '@timestamp': 'date_nanos',
+      message: 'text',
+      'source.ip': 'ip',
+      'destination.ip': 'ip',
+    },
+  },
+  {
+    prefix: 'wazuh-states-vulnerabilities-',
+    template: '4.14-vulnerabilities',
+    shards: 1,
+    types: VULNERABILITY,
+  },
+  {
+    prefix: 'wazuh-states-vulnerabilities',
+    template: '5.0-vulnerabilities',
+    shards: 1,
+    types: VULNERABILITY,
+  },
+  ...INVENTORY_INDICES.map(prefix => ({
+    prefix,
+    template: prefix.replace('wazuh-states', '5.0'),
+    shards: 1,
+    types: { 'state.modified_at': 'date' as const },
+  })),
+  {
+    prefix: 'wazuh-metrics-agents',
+    template: '5.0-metrics-agents',
+    shards: 1,
+    types: {
+      '@timestamp': 'date_nanos',
+      'wazuh.agent.last_seen': 'date',
+      'wazuh.agent.disconnected_at': 'date',
+      'wazuh.agent.status_code': 'long',
+    },
+  },
+  { prefix: 'wazuh-monitoring-', shards: 1, types: { timestamp: 'date' } },
+];
+
+/** Alerts can be under any name. */
+const ALERTS: IndexKind = {
+  prefix: '',
+  template: '4.14-alerts',
+  shards: 3,
+  types: {
+    timestamp: 'date',
+    '@timestamp': 'date',
+    'rule.level': 'long',
+    full_log: 'text',
+  },
+};
+
+/** The data stream of a backing index, or else the index itself. */
+export const publicName = (index: string) =>
+  index.replace(/^\.ds-(.*)-\d{6}$/, '$1');
+
+const kinds = new Map<string, IndexKind>();
+
+export function kindOf(index: string): IndexKind {
+  if (!kinds.has(index)) {
+    kinds.set(
+      index,
+      KINDS.find(({ prefix }) => publicName(index).startsWith(prefix)) ??
+        ALERTS,
+    );
+  }
+  return kinds.get(index)!;
+}
+
+/** Stored, but not searchable. */
+export const UNINDEXED = 'event.original';

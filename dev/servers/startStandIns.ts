@@ -13,6 +13,7 @@
  *   setup({ manager: LOGINS.manager.noRole });         // what the app saves to connect
  */
 import { wholeEndpoint } from '../../src/rules/connection/endpoint';
+import { generationOf } from '../../src/rules/versions';
 import type {
   ConnectionWithSecrets,
   Endpoint,
@@ -23,9 +24,11 @@ import {
   seedVulnerabilities,
   type VulnerabilityDocument,
 } from '../environment/findings';
+import { inventoryDocuments } from '../environment/wazuh5';
 import { LOGINS } from '../logins';
 import { makeCertificates } from './certificates';
 import { createIndexerStandIn } from './indexer';
+import type { IndexerContents } from './indexer/state';
 import { type ServerOptions, startServer } from './server';
 import { type FleetOptions, startManager } from './startManager';
 
@@ -47,18 +50,33 @@ export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
 /** What an indexer holds about these agents. */
 export function documentsFor(
   agents: FleetAgent[],
-  { alerts = 1500, findings = 800, seed = 1 }: StandInOptions,
-) {
+  { alerts = 1500, findings = 800, seed = 1, version }: StandInOptions,
+): IndexerContents {
+  const generation = generationOf(version);
   const hosts = agents.filter(({ os }) => os);
   const common = { seed, now: Date.now(), hosts };
   const itself = { id: MANAGER_AGENT.id, name: MANAGER_AGENT.name };
+  const scanned = hosts.filter(
+    host => generation === 4 || generationOf(host.version) === 5,
+  );
   return {
+    generation,
+    documents:
+      generation === 5
+        ? hosts.flatMap(host =>
+            inventoryDocuments(host, common.now - 3_600_000),
+          )
+        : [],
     alerts: Array.isArray(alerts)
       ? alerts
-      : seedAlerts({ ...common, count: alerts, hosts: [...hosts, itself] }),
+      : seedAlerts({
+          ...common,
+          count: alerts,
+          hosts: generation === 4 ? [...hosts, itself] : hosts,
+        }),
     findings: Array.isArray(findings)
       ? findings
-      : seedVulnerabilities({ ...common, count: findings }),
+      : seedVulnerabilities({ ...common, count: findings, hosts: scanned }),
   };
 }
 

@@ -3,8 +3,8 @@ import {
   certificateProblems,
   looksStock,
 } from '../rules/connection/certificate';
-import { isAtLeast, oldestSupported } from '../rules/versions';
-import type { Failure } from '../types/failure';
+import { oldestSupported } from '../rules/versions';
+import type { Failure, Subject } from '../types/failure';
 import type { Daemon } from '../types/health';
 import type { Certificate } from '../types/transport';
 import { formatDay } from '../utils/format';
@@ -22,6 +22,11 @@ const FOUND = {
   dashboard: 'foundDashboard',
   other: 'foundOther',
 } as const;
+
+const NO_INDEX: Partial<Record<Subject, MessageKey>> = {
+  alerts: 'noAlertsIndex',
+  vulnerabilities: 'noVulnerabilityIndex',
+};
 
 const MOST_NAMES = 3;
 
@@ -76,17 +81,31 @@ function messageFor(
     case 'wrongService':
       return [FOUND[failure.found]];
     case 'missingIndex':
+      return [NO_INDEX[failure.subject] ?? 'noIndex'];
+    case 'unsupportedVersion':
+      return ['versionTooOld', { oldest: oldestSupported(failure.subject) }];
+    case 'brokenIndex': {
+      const { index, others, cause } = failure;
       return [
-        failure.subject === 'alerts' ? 'noAlertsIndex' : 'noVulnerabilityIndex',
-      ];
-    case 'unsupportedVersion': {
-      const { version } = failure;
-      const oldest = oldestSupported(failure.subject);
-      return [
-        isAtLeast(version, oldest) ? 'versionTooNew' : 'versionTooOld',
-        { version, oldest },
+        failure.kind,
+        {
+          indices: t('failures.indices', { index, count: others }),
+          why: t(`failures.indexFault.${cause}`),
+        },
       ];
     }
+    case 'foreignFormat':
+      return [
+        failure.kind,
+        { records: t('failures.records', { count: failure.count ?? 0 }) },
+      ];
+    case 'severalClusters':
+      return [failure.kind, { names: failure.names.join(', ') }];
+    case 'unscannedAgents':
+      return [
+        failure.kind,
+        { agents: t('failures.oldAgents', { count: failure.count }) },
+      ];
     case 'untrustedCertificate':
       return [
         failure.kind,

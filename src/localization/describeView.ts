@@ -1,4 +1,7 @@
 import type { TFunction } from 'i18next';
+import { shortRuleId } from '../rules/alerts';
+import { bandOf } from '../rules/severity';
+import type { Capabilities } from '../rules/versions';
 import type { HostChoice, ListView, ViewScreen } from '../types/savedView';
 import { joinFacts } from '../utils/format';
 
@@ -9,17 +12,37 @@ export const hostLabel = (
 ): string | undefined =>
   agentName || (agentId && t('views.hostById', { id: agentId }));
 
+export const ruleLabel = (t: TFunction, ruleId: string): string =>
+  t('alerts.rule.named', { id: shortRuleId(ruleId) });
+
+/** A bound on the level: `Level 12+`, or `High and above` where levels are words. */
+export const levelLabel = (
+  t: TFunction,
+  bound: 'from' | 'upTo',
+  level: number,
+  { numbered, bands }: Capabilities,
+): string =>
+  numbered
+    ? t(`alerts.level.${bound}`, { level })
+    : t(`alerts.band.${bound}`, {
+        band: t(`common.severity.${bandOf(level, bands)}`),
+      });
+
 const DESCRIBERS: {
-  [Screen in ViewScreen]: (t: TFunction, view: ListView<Screen>) => string;
+  [Screen in ViewScreen]: (
+    t: TFunction,
+    view: ListView<Screen>,
+    capabilities: Capabilities,
+  ) => string;
 } = {
-  alerts(t, { filters, sort }) {
+  alerts(t, { filters, sort }, capabilities) {
     const { range, minLevel, maxLevel, ruleId, text } = filters;
     return joinFacts(
       t('alerts.inRange', { range: t(`common.rangeInWords.${range}`) }),
-      !!minLevel && t('alerts.level.from', { level: minLevel }),
-      maxLevel !== undefined && t('alerts.level.upTo', { level: maxLevel }),
+      !!minLevel && levelLabel(t, 'from', minLevel, capabilities),
+      maxLevel !== undefined && levelLabel(t, 'upTo', maxLevel, capabilities),
       hostLabel(t, filters),
-      ruleId && t('alerts.rule.named', { id: ruleId }),
+      ruleId && ruleLabel(t, ruleId),
       text && t('alerts.search.quoted', { text }),
       t(`alerts.sort.${sort.field}.${sort.dir}`),
     );
@@ -40,4 +63,5 @@ const DESCRIBERS: {
 export const describeView = <Screen extends ViewScreen>(
   t: TFunction,
   view: ListView<Screen>,
-): string => DESCRIBERS[view.screen](t, view);
+  capabilities: Capabilities,
+): string => DESCRIBERS[view.screen](t, view, capabilities);

@@ -1,23 +1,50 @@
+import type { AlertCriteria } from '../types/alert';
+import { tidyPasted } from '../utils/text';
+import type { Capabilities } from './versions';
+
 /** The indexer refuses patterns that are much longer. */
 export const LONGEST_ALERT_TEXT = 100;
 
 /** The text to search for, which is none when nothing is typed. Undefined when it is too long. */
 export function parseAlertText(typed: string): { text?: string } | undefined {
-  const text = typed.trim();
+  const text = tidyPasted(typed);
   return Array.from(text).length > LONGEST_ALERT_TEXT
     ? undefined
     : { text: text || undefined };
 }
 
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
 /** The rule ID as alerts carry it, which is none when nothing is typed. Undefined when it is not one. */
-export function parseRuleId(typed: string): { ruleId?: string } | undefined {
+export function parseRuleId(
+  typed: string,
+  { numbered }: Capabilities,
+): { ruleId?: string } | undefined {
   // East Asian keyboards type full-width digits.
-  const digits = typed.normalize('NFKC').trim();
-  if (digits === '') {
-    return { ruleId: undefined };
-  }
-  const ruleId = /^0*(\d{1,6})$/.exec(digits)?.[1];
-  return ruleId ? { ruleId } : undefined;
+  const text = tidyPasted(typed.normalize('NFKC'));
+  const ruleId = numbered
+    ? /^0*(\d{1,6})$/.exec(text)?.[1]
+    : UUID.exec(text.toLowerCase())?.[0];
+  return ruleId || text === '' ? { ruleId } : undefined;
+}
+
+/** A UUID's first block is enough to tell rules apart in a row or on a chip. */
+export const shortRuleId = (ruleId: string): string =>
+  UUID.test(ruleId) ? ruleId.slice(0, 8) : ruleId;
+
+/** The filters that were saved for another generation of Wazuh, and cannot apply as they stand. */
+export function outdatedFilters(
+  { ruleId, minLevel, maxLevel }: AlertCriteria,
+  { numbered, bands }: Capabilities,
+): ('rule' | 'level')[] {
+  const otherRule = ruleId !== undefined && /^\d+$/.test(ruleId) !== numbered;
+  const insideBand =
+    bands.every(band => band.minLevel !== (minLevel ?? 0)) ||
+    bands.every(band => band.maxLevel !== maxLevel);
+  return [
+    ...(otherRule ? ['rule' as const] : []),
+    ...(insideBand && !numbered ? ['level' as const] : []),
+  ];
 }
 
 export interface EventField {

@@ -1,3 +1,4 @@
+import type { DataWarning } from '../types/dataWarning';
 import type { Failure } from '../types/failure';
 import type { EndpointName } from '../types/transport';
 
@@ -25,6 +26,9 @@ const OF_ONE_READ: Failure['kind'][] = [
   'missingIndex',
   'unsupportedVersion',
   'partialResult',
+  'brokenIndex',
+  'foreignFormat',
+  'outOfMemory',
   'serverTimeout',
   'serverError',
   'rateLimited',
@@ -39,3 +43,15 @@ export const serverDownBy = ({
   endpoint,
 }: Failure): EndpointName | undefined =>
   OF_ONE_READ.includes(kind) ? undefined : endpoint;
+
+/** Whether the warning means that something is missing, rather than that there may be too much. */
+export const hidesData = ({ kind }: DataWarning): boolean =>
+  kind !== 'severalClusters';
+
+/** The same warning can come with each request of a read, and with each page of a list. */
+export const distinctWarnings = (warnings: DataWarning[]): DataWarning[] =>
+  Array.from(
+    new Map(
+      warnings.map(one => ['cause' in one ? one.cause : one.kind, one]),
+    ).values(),
+  );

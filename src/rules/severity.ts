@@ -18,5 +18,15 @@ export const NUMERIC_BANDS: readonly BandRange[] = [
   { band: 'Low', minLevel: 0, maxLevel: 6 },
 ];
 
+/**
+ * The bands where levels are words. Filters and thresholds are stored as numbers, and these ranges say
+ * which word each stands for. The numbers are never shown.
+ */
+export const NAMED_BANDS: readonly BandRange[] = [
+  ...NUMERIC_BANDS.slice(0, -1),
+  { band: 'Low', minLevel: 4, maxLevel: 6 },
+  { band: 'Informational', minLevel: 0, maxLevel: 3 },
+];
+
 export const bandOf = (level: number, bands = NUMERIC_BANDS): AlertBand =>
   bands.find(({ minLevel }) => level >= minLevel)?.band ?? 'Low';

@@ -57,6 +57,7 @@ export function createStore(runtime: Runtime) {
   requestScope.closed.subscribe(paused => mirror({ paused }));
   clients.onRejection(rejected => mirror({ rejected }));
   clients.onServerFailures(serverFailures => mirror({ serverFailures }));
+  clients.version.subscribe(version => mirror({ version }));
   clock.lead.subscribe((serverLead = 0) =>
     store.dispatch(clockChanged({ serverLead, deviceTime: Date.now() })),
   );

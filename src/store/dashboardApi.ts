@@ -4,7 +4,7 @@ import type { AgentCounts } from '../types/agent';
 import type { TimeRange } from '../types/alert';
 import type { AlertTally } from '../types/dashboard';
 import type { Daemon, IndexerHealth } from '../types/health';
-import type { Severity } from '../types/vulnerability';
+import type { VulnerabilityCounts } from '../types/vulnerability';
 import { fromIndexer, fromManager, remoteApi } from './remoteApi';
 
 export const {
@@ -49,7 +49,7 @@ export const {
         )),
       })),
     }),
-    vulnerabilitiesTile: build.query<Record<Severity, number>, void>({
+    vulnerabilitiesTile: build.query<VulnerabilityCounts, void>({
       queryFn: fromIndexer((indexer, _, signal) =>
         indexer.vulnerabilityCounts(signal),
       ),

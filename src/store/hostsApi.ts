@@ -1,7 +1,9 @@
+import { readHostInventory } from '../services/wazuh/inventory';
 import { readFleet } from '../services/workflows/fleet';
 import type { AgentDetail } from '../types/agent';
 import type { Inventory, InventoryKind } from '../types/inventory';
 import { fleetGrew, type HeldFleet } from './fleetSlice';
+import { fromWorkflow } from './fromWorkflow';
 import { fromManager, remoteApi } from './remoteApi';
 
 export const { useFleetReadQuery, useAgentQuery, useInventoryQuery } =
@@ -32,8 +34,8 @@ export const { useFleetReadQuery, useAgentQuery, useInventoryQuery } =
       }),
       inventory: build.query<Inventory, { id: string; kind: InventoryKind }>({
         // Frozen and unshared, so that neither Immer nor RTK Query walks thousands of rows.
-        queryFn: fromManager(async (manager, { id, kind }, signal) =>
-          Object.freeze(await manager.inventory(id, kind, signal)),
+        queryFn: fromWorkflow(async ({ clients }, { id, kind }, signal) =>
+          Object.freeze(await readHostInventory(clients, id, kind, signal)),
         ),
         structuralSharing: false,
         // Going back and forth between a host's lists should not spend the request budget.

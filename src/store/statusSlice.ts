@@ -16,6 +16,8 @@ export interface Status {
   /** The endpoints that have rejected their login since the user last acted. */
   rejected: EndpointName[];
   serverFailures: ServerFailures;
+  /** The manager's, as last seen. */
+  version?: string;
 }
 
 const initialState: Status = {

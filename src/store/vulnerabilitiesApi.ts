@@ -1,3 +1,4 @@
+import type { Warned } from '../types/dataWarning';
 import type {
   AffectedHost,
   Cve,
@@ -11,12 +12,14 @@ import {
   byCursor,
   type DatedPage,
   fromIndexer,
+  fromManager,
   pageFromIndexer,
   type PageStart,
   remoteApi,
 } from './remoteApi';
 
 export const {
+  useUnscannedAgentsQuery,
   useVulnListInfiniteQuery,
   usePackageGroupQuery,
   usePackageCvesInfiniteQuery,
@@ -24,6 +27,14 @@ export const {
   useAffectedHostsInfiniteQuery,
 } = remoteApi.injectEndpoints({
   endpoints: build => ({
+    unscannedAgents: build.query<Warned, string | undefined>({
+      queryFn: fromManager(async (manager, id, signal) => {
+        const count = await manager.unscannedAgents(id, signal);
+        return count > 0
+          ? { warnings: [{ kind: 'unscannedAgents' as const, count }] }
+          : {};
+      }),
+    }),
     vulnList: build.infiniteQuery<DatedPage<VulnGroup>, VulnFilter, PageStart>({
       infiniteQueryOptions: byCursor,
       queryFn: pageFromIndexer((indexer, { queryArg, pageParam }, signal) =>

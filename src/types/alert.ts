@@ -1,3 +1,4 @@
+import type { Warned } from './dataWarning';
 import type { Page, Sort } from './paging';
 
 export type TimeRange = '1h' | '24h' | '7d' | '30d';
@@ -12,7 +13,12 @@ export interface TimeWindow {
   counted?: boolean;
 }
 
-export type AlertBand = 'Critical' | 'High' | 'Medium' | 'Low';
+export type AlertBand =
+  | 'Critical'
+  | 'High'
+  | 'Medium'
+  | 'Low'
+  | 'Informational';
 
 /** The levels that a band covers. The highest band has no upper level. */
 export interface BandRange {
@@ -21,7 +27,7 @@ export interface BandRange {
   maxLevel?: number;
 }
 
-export interface AlertCounts {
+export interface AlertCounts extends Warned {
   /** Each band that the server has, most severe first. */
   bands: (BandRange & { count: number })[];
   /** A period that holds exactly these alerts. */
@@ -49,6 +55,7 @@ export interface AlertDetail extends Alert {
   full: Record<string, unknown>;
 }
 
+/** Where levels are words, `minLevel` and `maxLevel` stand for the bands that they fall in. */
 export interface AlertCriteria {
   minLevel?: number;
   maxLevel?: number;
@@ -63,11 +70,14 @@ export interface AlertFilter extends AlertCriteria {
 
 export type AlertSort = Sort<'time' | 'level'>;
 
+/** The ways in which an indexer can force a narrower text search, by their cause. */
+export type NarrowSearch = 'longText' | 'tooManyFields' | 'noPatterns';
+
 export interface AlertPage extends Page<Alert> {
   /** The exact number of matches. Only the first page has it. */
   total?: number;
-  /** The indexer forbids expensive queries, so the text was not looked for inside descriptions. */
-  descriptionsSkipped?: boolean;
+  /** Present when the text was looked for less widely than usual. */
+  narrowed?: NarrowSearch;
 }
 
 /** One rule firing on one host. */

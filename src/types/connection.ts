@@ -9,6 +9,18 @@ export const ENDPOINT_SETTINGS = v.object({
   url: v.string(),
   insecure: v.optional(v.boolean(), false),
   pins: v.optional(v.array(v.string()), []),
+  /** The indexer's index patterns, where the user has replaced Wazuh's own. */
+  indices: v.optional(
+    v.pipe(
+      v.nullable(
+        v.object({
+          alerts: v.optional(v.string()),
+          vulnerabilities: v.optional(v.string()),
+        }),
+      ),
+      v.transform(stored => stored ?? undefined),
+    ),
+  ),
 });
 
 /** The rest of an endpoint, which only the keychain holds. */
@@ -43,6 +55,8 @@ export interface ManagerSession {
   /** `refreshAt` is on the device's clock. */
   token?: { value: string; refreshAt: number };
   version?: string;
+  /** The name that the manager writes into its documents on the indexer. */
+  cluster?: string;
 }
 
 export interface SessionHolder {

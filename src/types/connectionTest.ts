@@ -16,9 +16,7 @@ export type TestStep = PassedStep['step'];
 export type Protection = Trust['mode'] | 'plain';
 
 /** Something worth knowing that does not stop the connection from being saved. */
-export type TestNote =
-  | Failure
-  | { kind: 'canWrite' | 'someHosts' | 'hostsOnly' };
+export type TestNote = Failure | { kind: 'canWrite' | 'someHosts' };
 
 export interface TestReport {
   /** In the order of the steps. */

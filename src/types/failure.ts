@@ -1,3 +1,4 @@
+import type { DataWarning } from './dataWarning';
 import type { Daemon } from './health';
 import type { Certificate, EndpointName } from './transport';
 
@@ -7,6 +8,7 @@ export type Subject =
   | 'inventory'
   | 'health'
   | 'alerts'
+  | 'snapshots'
   | 'vulnerabilities';
 
 type PlainKind =
@@ -29,11 +31,13 @@ type PlainKind =
   | 'serverTimeout'
   /** A shard failed or the search timed out, so any number would be too low. */
   | 'partialResult'
+  | 'outOfMemory'
   | 'tooLarge'
   | 'malformed'
   /** The request is not on the read-only allow-list and was never sent. */
   | 'notAllowed'
   | 'noIndexer'
+  | 'inventoryNeedsIndexer'
   | 'storageFull'
   | 'storage'
   | 'storageTooNew'
@@ -55,7 +59,8 @@ export type Failure = {
   | { kind: 'rateLimited'; waitSeconds?: number }
   | { kind: 'daemonsDown'; daemons: Daemon[] }
   | { kind: 'forbidden'; subject: Subject }
-  | { kind: 'missingIndex'; subject: 'alerts' | 'vulnerabilities' }
+  | { kind: 'missingIndex'; subject: Subject }
+  | DataWarning
   | { kind: 'unsupportedVersion'; subject: Subject; version: string }
   | { kind: 'serverError'; detail: string }
 );

@@ -1,4 +1,4 @@
-import type { AlertRef, TimeWindow } from './alert';
+import type { AlertBand, AlertRef, TimeWindow } from './alert';
 import type { Failure } from './failure';
 import type { PackageKey, Severity } from './vulnerability';
 
@@ -19,7 +19,7 @@ export type InboxSubject =
 export interface InboxFacts extends InboxRef {
   title: string;
   /** Null when the item was made without the server's record. */
-  severity: Severity | null;
+  severity: Severity | AlertBand | null;
   subject: InboxSubject;
   /** Items that share it are shown as one row. */
   rowKey: string;

@@ -10,7 +10,9 @@ import type {
   AlertSort,
   TimeWindow,
 } from './alert';
+import type { Subject } from './failure';
 import type { IndexerHealth } from './health';
+import type { Inventory, InventoryKind } from './inventory';
 import type { Cursor, Page } from './paging';
 import type {
   AffectedHost,
@@ -21,10 +23,12 @@ import type {
   PackageGroup,
   PackageKey,
   RatedPackage,
-  Severity,
+  VulnerabilityCounts,
   VulnFilter,
   VulnGroup,
 } from './vulnerability';
+
+export type IndexedSubject = Exclude<Subject, 'agents' | 'health'>;
 
 export interface AlertReads {
   alertCounts(window: TimeWindow, signal?: AbortSignal): Promise<AlertCounts>;
@@ -56,7 +60,7 @@ export interface AlertReads {
 
 export interface VulnerabilityReads {
   /** Findings: one CVE in one installed package on one host. */
-  vulnerabilityCounts(signal?: AbortSignal): Promise<Record<Severity, number>>;
+  vulnerabilityCounts(signal?: AbortSignal): Promise<VulnerabilityCounts>;
   /** The latest detection of any finding, on the manager's clock; undefined when there is none. */
   newestDetectionAt(signal?: AbortSignal): Promise<number | undefined>;
   /** Up to 50 groups at a time, with exact counts. Only the last page can be empty. */
@@ -103,12 +107,18 @@ export interface VulnerabilityReads {
   groupCves(key: PackageKey, signal?: AbortSignal): Promise<DetectedCve[]>;
 }
 
-/** Reads the indexer. Every method rejects with a `FailureError` rather than give part of a result. */
+/** Reads the indexer. A result that may be incomplete has `warnings`. A method whose result cannot have them rejects instead. */
 export interface IndexerClient extends AlertReads, VulnerabilityReads {
   /** Checks, without sending the login, that an indexer answers at the address. */
   identify(signal?: AbortSignal): Promise<void>;
   health(signal?: AbortSignal): Promise<IndexerHealth>;
-  /** Whether the index holds any document. Rejects when it is missing or may not be searched. */
+  /** Only Wazuh 5 has this. */
+  inventory<Kind extends InventoryKind>(
+    id: string,
+    kind: Kind,
+    signal?: AbortSignal,
+  ): Promise<Inventory<Kind>>;
+  /** Whether there is any data. Rejects when its index is missing, broken, not searchable or in another format. */
   holds(
     subject: 'alerts' | 'vulnerabilities',
     signal?: AbortSignal,

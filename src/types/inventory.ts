@@ -62,4 +62,6 @@ export interface Inventory<Kind extends InventoryKind = InventoryKind> {
   kind: Kind;
   items: InventoryItems[Kind][];
   scannedAt?: number;
+  /** When a row was last added or changed. */
+  changedAt?: number;
 }

@@ -17,6 +17,10 @@ export interface ManagerClient {
   login(signal?: AbortSignal): Promise<void>;
   /** Like `4.14.7`. Asks the server at most once in ten minutes. */
   version(signal?: AbortSignal): Promise<string>;
+  /** The name that this manager writes into its documents on the indexer. */
+  clusterName(signal?: AbortSignal): Promise<string>;
+  /** How many agents, of all or of the one with this id, are too old to get inventory and vulnerabilities. */
+  unscannedAgents(id?: string, signal?: AbortSignal): Promise<number>;
   access(signal?: AbortSignal): Promise<ManagerAccess>;
   daemonStatus(signal?: AbortSignal): Promise<Daemon[]>;
   /** Rejects with `forbidden` where the server would answer an account without rights with zeros. */
@@ -27,7 +31,7 @@ export interface ManagerClient {
   latestDisconnected(limit: number, signal?: AbortSignal): Promise<Agent[]>;
   /** Null if no agent has this id. The manager itself is `000`. */
   agent(id: string, signal?: AbortSignal): Promise<AgentDetail | null>;
-  /** Every row of one part of an agent's last scan. */
+  /** Every row of one part of an agent's last scan. Only Wazuh 4 has this. */
   inventory<Kind extends InventoryKind>(
     id: string,
     kind: Kind,

@@ -96,7 +96,7 @@ export async function mapInSlices<Item, Result>(
 
 /**
  * Starts `read` at once with an assumed value, so that checking the value costs no round trip. If
- * the check gives another, `read` runs again with that. A check that fails leaves the assumption.
+ * the check gives another, `read` runs again with that.
  */
 export async function withAssumption<Value, T>(
   assumed: Value,
@@ -105,8 +105,10 @@ export async function withAssumption<Value, T>(
 ): Promise<T> {
   const early = read(assumed);
   const [actual] = await Promise.allSettled([check(), early]);
-  return actual.status === 'fulfilled' &&
-    JSON.stringify(actual.value) !== JSON.stringify(assumed)
+  if (actual.status === 'rejected') {
+    throw actual.reason;
+  }
+  return JSON.stringify(actual.value) !== JSON.stringify(assumed)
     ? read(actual.value)
     : early;
 }

@@ -9,7 +9,11 @@ export const excerpt = (text: string, length: number): string =>
 
 /** Drops the zero-width and direction marks that come along with pasted text. */
 export const withoutInvisibleMarks = (text: string): string =>
-  text.replace(/[\u200b-\u200f\u2060]/g, '');
+  text.replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '');
+
+/** Pasted text without invisible marks, and with each run of any kind of space made one plain space. */
+export const tidyPasted = (text: string): string =>
+  withoutInvisibleMarks(text).replace(/\s+/g, ' ').trim();
 
 /** Ignores case and the width of characters. Nearly every host is ASCII, which skips the slow part. */
 const folded = (text: string): string =>

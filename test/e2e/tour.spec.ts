@@ -2,8 +2,6 @@ import { LOGINS } from '../../dev/logins';
 import { expect, test } from '../support/browser';
 import { tour } from './tour';
 
-test.use({ environment: { fleetSize: 30, alerts: 1500, findings: 800 } });
-
 /** The Redux state as text, found through React's own tree so that the app needs no hook for it. */
 function storeText() {
   const root = document.getElementById('root');
@@ -16,7 +14,7 @@ function storeText() {
   return JSON.stringify(find(root[container].stateNode.current).getState());
 }
 
-test('check 12: a tour of every screen only reads, only from the two servers, and leaks no secret', async ({
+async function tourAndInspect({
   page,
   standIns,
   device,
@@ -24,7 +22,7 @@ test('check 12: a tour of every screen only reads, only from the two servers, an
   openTab,
   checkAccessibility,
   pageConsole,
-}) => {
+}) {
   test.slow();
   const { manager, indexer } = standIns;
   const states = [];
@@ -68,4 +66,15 @@ test('check 12: a tour of every screen only reads, only from the two servers, an
     [database, store, ...pageConsole.all].some(place => place.includes(secret)),
   );
   expect(leaked).toEqual([]);
-});
+  expect((await device.observed()).errorLog).toEqual([]);
+}
+
+for (const version of ['4.14.7', '5.0.0']) {
+  test.describe(`on Wazuh ${version}`, () => {
+    test.use({ environment: { version, fleetSize: 30 } });
+    test(
+      'check 12: a tour of every screen only reads, only from the two servers, and leaks no secret',
+      tourAndInspect,
+    );
+  });
+}

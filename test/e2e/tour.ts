@@ -41,9 +41,9 @@ export async function tour({ page, standIns, device, launch, openTab }, stop) {
   await shown(page.getByText(vulnerableHost, { exact: true })).click();
   for (const kind of ['OS', 'Hardware', 'Ports', 'Processes', 'Packages']) {
     await choice(kind).click();
-    await expect(text(/^Scanned /)).toBeVisible();
+    await expect(text(/^(Scanned|Last changed|Scan time) /)).toBeVisible();
   }
-  await at('host', text(/^Scanned /));
+  await at('host', text(/^(Scanned|Last changed|Scan time) /));
   await innerTab('Alerts').click();
   await choice('30d').click();
   await at('host alerts', row('alert-row'));

@@ -100,7 +100,13 @@ test('no odd reply passes for a result', async () => {
       { error: { type: 'index_not_found_exception' } },
       { kind: 'missingIndex' },
     ],
-    [429, { error: overloaded }, { kind: 'rateLimited' }],
+    [429, { error: overloaded }, { kind: 'outOfMemory' }],
+    [
+      429,
+      { error: { type: 'rejected_execution_exception' } },
+      { kind: 'serverTimeout' },
+    ],
+    [200, { ...whole, _clusters: { skipped: 1 } }, { kind: 'partialResult' }],
     [
       503,
       'OpenSearch Security not initialized.',
@@ -110,7 +116,9 @@ test('no odd reply passes for a result', async () => {
       },
     ],
   ]) {
-    indexer.faults.once({ status, body });
+    indexer.faults.once({ status, body }, request =>
+      request.body.includes('"severities"'),
+    );
     expect(await failureOf(client.vulnerabilityCounts())).toMatchObject({
       ...expected,
       endpoint,
@@ -157,16 +165,11 @@ describe('the version of Wazuh', () => {
     );
   });
 
-  test('5.0 has health, and shows nothing from indices that 4.x left behind', async () => {
-    const { client } = await start({ version: '5.0.0' });
+  test('5.0 shows nothing from indices that 4.x left behind', async () => {
+    const { client, indexer } = await start({ version: '5.0.0', alerts: [] });
+    indexer.state.documents.push(alertDocument());
 
-    expect((await client.health()).status).toBe('green');
-    expect(await failureOf(client.newestAlertAt())).toEqual(
-      unsupported('alerts', '5.0.0'),
-    );
-    expect(await failureOf(client.vulnerabilityCounts())).toEqual(
-      unsupported('vulnerabilities', '5.0.0'),
-    );
+    expect(await client.newestAlertAt()).toBeUndefined();
   });
 
   test('is asked for beside the search, not before it', async () => {
@@ -174,8 +177,25 @@ describe('the version of Wazuh', () => {
     const releaseManager = manager.faults.hold();
     indexer.faults.once({ delayMs: 1 }, releaseManager);
 
-    expect(await failureOf(client.holds('alerts'))).toEqual(
-      unsupported('alerts', '5.0.0'),
-    );
+    expect(await client.holds('alerts')).toBe(true);
   });
+});
+
+test('alerts on a remote cluster are read through the user’s pattern', async () => {
+  const { client, indexer } = await start({
+    alerts: [],
+    login: { indices: { alerts: 'site-b:wazuh-alerts-*' } },
+  });
+  const remote = alertDocument({ id: 'remote' });
+  indexer.state.documents.push({
+    ...remote,
+    _index: `site-b:${remote._index}`,
+  });
+
+  const window = windowEndingAt(Date.now(), '1h');
+  const { items } = await client.searchAlerts(
+    { window },
+    { field: 'time', dir: 'desc' },
+  );
+  expect(await client.alert(items[0])).toMatchObject({ docId: 'remote' });
 });

@@ -1,11 +1,10 @@
 import { createNodeDevice } from '../../dev/device/nodeDevice';
+import { MANAGER_NAME } from '../../dev/environment/agent';
 import { setupFor } from '../../dev/servers/startStandIns';
 import { createHttp } from '../../src/services/wazuh/http/createHttp';
 import { createIndexerClient } from '../../src/services/wazuh/indexer/createIndexerClient';
-import {
-  createLoginGuards,
-  sessionHolder,
-} from '../../src/services/wazuh/logins';
+import { createLoginGuards } from '../../src/services/wazuh/logins';
+import { ON_5 } from './generation';
 import { openSearchTarget, standInTarget } from './targets';
 
 export const REAL_URL = process.env.INDEXER_SUITE_URL;
@@ -33,14 +32,31 @@ export function indexerUnderTest() {
     const { device, controls } = await createNodeDevice();
     const server = setupFor({ manager: '', indexer: target.url }).indexer;
     closeSockets = controls.kill;
-    Object.assign(indexer, target, {
-      client: createIndexerClient({
+    /** A new client. `cluster: null` is a manager that does not tell its name. */
+    const connect = ({
+      indices,
+      version = ON_5 ? '5.0.0' : '4.14.7',
+      cluster = ON_5 ? 'wazuh' : MANAGER_NAME,
+    } = {}) =>
+      createIndexerClient({
         http: createHttp({ endpoint: 'indexer', server, device }),
         login: server,
         guard: createLoginGuards().guardFor('indexer'),
-        session: sessionHolder({ version: '4.14.7' }),
-        platformVersion: async () => '4.14.7',
-      }),
+        clock: { now: () => NOW },
+        manager: {
+          assumed: () => (version ? { version, cluster } : {}),
+          version: async () => version ?? undefined,
+          cluster: async () => cluster ?? undefined,
+        },
+        indices,
+      });
+    Object.assign(indexer, target, {
+      connect,
+      requests: controls.observed().requests,
+      async load(contents) {
+        await target.load(contents);
+        indexer.client = connect();
+      },
     });
   });
   afterEach(async () => {

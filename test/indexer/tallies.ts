@@ -1,3 +1,5 @@
+import { ON_5, rule, stored } from './generation';
+
 // What the client should say, worked out from the documents with none of its code.
 
 const SEVERITIES = ['Critical', 'High', 'Medium', 'Low', 'Unrated'];
@@ -32,24 +34,28 @@ export const sortBy = (items, valuesOf) =>
     })
     .map(({ item }) => item);
 
-export const alertRow = ({
-  _index,
-  _id,
-  _source: { timestamp, rule, agent },
-}) => ({
-  docId: _id,
-  index: _index,
-  timestamp: Date.parse(timestamp),
-  ruleId: rule.id,
-  level: rule.level ?? 0,
-  band: Object.keys(BAND_LEVELS).find(
-    band => (rule.level ?? 0) >= BAND_LEVELS[band].minLevel,
-  ),
-  description: rule.description,
-  agentId: agent?.id,
-  agentName: agent?.name,
-});
+export function alertRow(document) {
+  const {
+    timestamp,
+    rule: { id, level = 0, description },
+    agent,
+  } = document._source;
+  return {
+    docId: document._id,
+    index: stored(document)._index,
+    timestamp: Date.parse(timestamp),
+    ruleId: rule(id),
+    level: ON_5 ? undefined : level,
+    band: Object.keys(BAND_LEVELS).find(
+      band => level >= BAND_LEVELS[band].minLevel,
+    ),
+    description,
+    agentId: agent?.id,
+    agentName: agent?.name,
+  };
+}
 
+/** Without a number, an alert is within a bound if any level of its band is. */
 export const alertRows = (documents, filter) =>
   documents
     .map(alertRow)
@@ -57,8 +63,10 @@ export const alertRows = (documents, filter) =>
       row =>
         row.timestamp >= filter.window.from &&
         row.timestamp <= filter.window.to &&
-        row.level >= (filter.minLevel ?? 0) &&
-        row.level <= (filter.maxLevel ?? 99) &&
+        (row.level ?? BAND_LEVELS[row.band].maxLevel ?? 99) >=
+          (filter.minLevel ?? 0) &&
+        (row.level ?? BAND_LEVELS[row.band].minLevel) <=
+          (filter.maxLevel ?? 99) &&
         row.agentId === (filter.agentId ?? row.agentId) &&
         row.ruleId === (filter.ruleId?.trim() ?? row.ruleId),
     );
@@ -151,7 +159,8 @@ export const BAND_LEVELS = {
   Critical: { minLevel: 15 },
   High: { minLevel: 12, maxLevel: 14 },
   Medium: { minLevel: 7, maxLevel: 11 },
-  Low: { minLevel: 0, maxLevel: 6 },
+  Low: { minLevel: ON_5 ? 4 : 0, maxLevel: 6 },
+  ...(ON_5 && { Informational: { minLevel: 0, maxLevel: 3 } }),
 };
 
 export const perBand = ({ bands }) =>

@@ -4,6 +4,7 @@ import {
   parseAlertText,
   parseRuleId,
 } from '../../src/rules/alerts';
+import { capabilitiesOf } from '../../src/rules/versions';
 import { admitsRows, allAmong } from '../../src/rules/vulnerabilities';
 import { excerpt } from '../../src/utils/text';
 
@@ -12,16 +13,19 @@ const SEEDED = { seed: 5 };
 describe('alert filters', () => {
   test.each(['5710', ' 5710\n', '005710', '５７１０'])(
     '%j is rule 5710',
-    typed => expect(parseRuleId(typed)).toEqual({ ruleId: '5710' }),
+    typed =>
+      expect(parseRuleId(typed, capabilitiesOf())).toEqual({ ruleId: '5710' }),
   );
 
   test.each(['57 10', '5710,5711', '-1', '1e3', '57*', '1234567'])(
     '%j is no rule ID',
-    typed => expect(parseRuleId(typed)).toBeUndefined(),
+    typed => expect(parseRuleId(typed, capabilitiesOf())).toBeUndefined(),
   );
 
   test('blank input turns a filter off', () => {
-    expect(parseRuleId('  ')).toStrictEqual({ ruleId: undefined });
+    expect(parseRuleId('  ', capabilitiesOf())).toStrictEqual({
+      ruleId: undefined,
+    });
     expect(parseAlertText('  ')).toStrictEqual({ text: undefined });
   });
 

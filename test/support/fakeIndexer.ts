@@ -68,6 +68,7 @@ export const cannedIndexer = (): IndexerClient => ({
   identify: async () => {},
   health: async () => ({ status: 'green', dataNodes: 1 }),
   holds: async () => true,
+  inventory: async (_, kind) => ({ kind, items: [] }),
 
   alertCounts: async window => ({
     window,

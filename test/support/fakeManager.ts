@@ -35,6 +35,8 @@ export const cannedManager = (): ManagerClient => ({
   identify: async () => {},
   login: async () => {},
   version: async () => '4.14.7',
+  clusterName: async () => 'wazuh',
+  unscannedAgents: async () => 0,
   access: async () => ({
     agents: 'all',
     groups: [],

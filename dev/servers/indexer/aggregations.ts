@@ -3,9 +3,9 @@ import type { IndexedDocument } from '../../opensearch/mapping';
 import {
   Composite,
   composite,
+  DateHistogram,
+  dateHistogram,
   type Fill,
-  Ranges,
-  ranges,
   Terms,
   terms,
 } from './buckets';
@@ -134,7 +134,7 @@ export const Aggregations: v.GenericSchema<
   v.string(),
   v.union([
     form('terms', Terms, terms),
-    form('range', Ranges, ranges),
+    form('date_histogram', DateHistogram, dateHistogram),
     CompositeForm,
     SortedComposite,
     form('filter', Query, (matches, documents, fill) =>
@@ -149,6 +149,13 @@ export const Aggregations: v.GenericSchema<
     ),
     form('max', Metric, extreme(Math.max)),
     form('min', Metric, extreme(Math.min)),
+    form('sum', Metric, ({ field }, documents) => {
+      // Sorted, so that the rounding does not depend on the order of the documents.
+      const values = Float64Array.from(documents, document =>
+        Number(field(document)),
+      ).sort();
+      return { value: values.reduce((sum, value) => sum + value, 0) };
+    }),
     form('top_hits', HitOptions, (options, documents) => ({
       hits: { hits: topHits(documents, options) },
     })),

@@ -34,16 +34,17 @@ export const Terms = v.strictObject({
   field: Field,
   size: Size,
   shard_size: v.optional(Size),
+  min_doc_count: v.optional(Size, 1),
   order: v.optional(v.strictObject({ _key: v.literal('asc') })),
 });
 
 export function terms(
-  { field, size, order }: v.InferOutput<typeof Terms>,
+  { field, size, order, min_doc_count: fewest }: v.InferOutput<typeof Terms>,
   documents: IndexedDocument[],
   fill: Fill,
 ) {
   const buckets = groupByValues(documents, [field])
-    .filter(({ key }) => key[0] !== null)
+    .filter(({ key, members }) => key[0] !== null && members.length >= fewest)
     .sort(
       (a, b) =>
         (order ? 0 : b.members.length - a.members.length) ||
@@ -54,32 +55,44 @@ export function terms(
   return { buckets };
 }
 
-export const Ranges = v.strictObject({
+const Milliseconds = v.pipe(
+  v.string(),
+  v.regex(/^\d+ms$/),
+  v.transform(text => parseInt(text, 10)),
+);
+
+export const DateHistogram = v.strictObject({
   field: Field,
-  missing: v.optional(v.number()),
-  keyed: v.literal(true),
-  ranges: v.array(
-    v.strictObject({
-      key: v.string(),
-      from: v.number(),
-      to: v.optional(v.number(), Infinity),
-    }),
-  ),
+  fixed_interval: Milliseconds,
+  offset: v.optional(Milliseconds, '0ms'),
+  min_doc_count: v.literal(1),
 });
 
-export function ranges(
-  options: v.InferOutput<typeof Ranges>,
+export function dateHistogram(
+  {
+    field,
+    fixed_interval: length,
+    offset,
+  }: v.InferOutput<typeof DateHistogram>,
   documents: IndexedDocument[],
   fill: Fill,
 ) {
-  const buckets = options.ranges.map(({ key, from, to }) => {
-    const members = documents.filter(document => {
-      const value = Number(options.field(document) ?? options.missing);
-      return value >= from && value < to;
-    });
-    return [key, fill(members)];
-  });
-  return { buckets: Object.fromEntries(buckets) };
+  const startOf: Reader = document => {
+    const time = field(document);
+    return time === null
+      ? null
+      : Math.floor((Number(time) - offset) / length) * length + offset;
+  };
+  return terms(
+    {
+      field: startOf,
+      size: Infinity,
+      min_doc_count: 1,
+      order: { _key: 'asc' },
+    },
+    documents,
+    fill,
+  );
 }
 
 const Source = v.strictObject({

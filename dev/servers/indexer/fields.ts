@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import {
-  FIELD_TYPES,
   type FieldType,
   type IndexedDocument,
+  kindOf,
+  UNINDEXED,
 } from '../../opensearch/mapping';
 
 /** A field's value as it is indexed; null when the document lacks it. */
@@ -10,11 +11,8 @@ export type Value = string | number | null;
 
 export type Reader = (document: IndexedDocument) => Value;
 
-const TYPES: Record<string, FieldType> = {
-  ...FIELD_TYPES.alerts,
-  ...FIELD_TYPES.vulnerabilities,
-  _index: 'keyword',
-};
+export const wildcardPattern = (name: string) =>
+  new RegExp(`^${name.replace(/[.+]/g, '\\$&').replaceAll('*', '.*')}$`);
 
 // Every search reads the time of every document, and parsing would be most of its work.
 const parsedTimes = new Map<unknown, number>();
@@ -34,26 +32,64 @@ const INDEXED_AS: Record<FieldType, (raw: unknown) => Value> = {
   long: Number,
   float: raw => Math.fround(Number(raw)),
   date: timeOf,
+  date_nanos: timeOf,
+  ip: String,
 };
 
-export const isText = (field: string) => TYPES[field] === 'text';
+export const typeOf = ({ _index }: IndexedDocument, field: string): FieldType =>
+  kindOf(_index).types[field] ?? 'keyword';
 
-export function readerOf(field: string): Reader {
-  if (field === '_index') {
-    return document => document._index;
-  }
+/** A field can hold several values. */
+export function valuesReader(
+  field: string,
+): (document: IndexedDocument) => Value[] {
   const steps = field.split('.');
-  const indexed = INDEXED_AS[TYPES[field] ?? 'keyword'];
   return document => {
-    const raw = steps.reduce<unknown>(
-      (parent, step) => (parent as Record<string, unknown> | undefined)?.[step],
-      document._source,
+    const raw =
+      field === '_index'
+        ? document._index
+        : steps.reduce<unknown>(
+            (parent, step) =>
+              (parent as Record<string, unknown> | undefined)?.[step],
+            document._source,
+          );
+    if (raw === undefined || raw === null || field === UNINDEXED) {
+      return [];
+    }
+    return (Array.isArray(raw) ? raw : [raw]).map(
+      INDEXED_AS[typeOf(document, field)],
     );
-    return raw === undefined || raw === null ? null : indexed(raw);
   };
 }
 
-export const FieldName = v.picklist(Object.keys(TYPES));
+export function readerOf(field: string): Reader {
+  const read = valuesReader(field);
+  return document => read(document)[0] ?? null;
+}
+
+const fieldNames = new WeakMap<object, string[]>();
+
+const namesUnder = (branch: object): string[] =>
+  Object.entries(branch).flatMap(([name, child]) =>
+    child?.constructor?.name === 'Object'
+      ? namesUnder(child).map(rest => `${name}.${rest}`)
+      : [name],
+  );
+
+/** Gives those of a document's fields that these names or wildcards cover. */
+export function fieldsAmong(patterns: string[]) {
+  const wanted = patterns.map(wildcardPattern);
+  const verdicts: Record<string, boolean> = {};
+  return ({ _source }: IndexedDocument) =>
+    (
+      fieldNames.get(_source) ??
+      fieldNames.set(_source, namesUnder(_source)).get(_source)!
+    ).filter(
+      name => (verdicts[name] ??= wanted.some(pattern => pattern.test(name))),
+    );
+}
+
+export const FieldName = v.pipe(v.string(), v.regex(/^[\w@.]+$/));
 
 export const Field = v.pipe(FieldName, v.transform(readerOf));
 

@@ -6,8 +6,11 @@ import {
   FieldName,
   readerOf,
   soleEntry,
+  typeOf,
+  type Value,
 } from './fields';
 import { filterPaths } from './filterPath';
+import type { Matcher } from './query';
 
 const RESULT_WINDOW = 10_000;
 
@@ -17,10 +20,28 @@ const SortKey = v.pipe(
     v.strictObject({
       order: Direction,
       missing: v.optional(v.number()),
-      unmapped_type: v.picklist(['date', 'long']),
+      numeric_type: v.optional(v.literal('date')),
+      unmapped_type: v.optional(v.picklist(['date', 'long'])),
     }),
   ),
-  v.transform(([field, options]) => ({ read: readerOf(field), ...options })),
+  v.check(
+    ([field, options]) => field === '_score' || 'unmapped_type' in options,
+    'No mapping found to sort on',
+  ),
+  v.transform(([field, options]) => {
+    const read = readerOf(field);
+    const valueOf = (document: IndexedDocument, query?: Matcher): Value => {
+      if (field === '_score') {
+        return query?.score?.(document) ?? 0;
+      }
+      const inNanoseconds =
+        typeOf(document, field) === 'date_nanos' && !options.numeric_type;
+      return inNanoseconds
+        ? Number(read(document)) * 1e6
+        : read(document) ?? options.missing ?? null;
+    };
+    return { valueOf, order: options.order };
+  }),
 );
 
 export const HitOptions = v.strictObject({
@@ -33,6 +54,7 @@ export const HitOptions = v.strictObject({
 export function topHits(
   documents: IndexedDocument[],
   options: v.InferOutput<typeof HitOptions>,
+  query?: Matcher,
 ) {
   const { size, sort, search_after: after, _source: source } = options;
   const signs = sort.map(key => key.order);
@@ -40,7 +62,7 @@ export function topHits(
   return documents
     .map(document => ({
       document,
-      values: sort.map(key => key.read(document) ?? key.missing ?? null),
+      values: sort.map(key => key.valueOf(document, query)),
     }))
     .filter(({ values }) => !after || compareValues(values, after, signs) > 0)
     .sort((a, b) => compareValues(a.values, b.values, signs))

@@ -1,5 +1,6 @@
 import type { StandInHandler, StandInReply, StandInRequest } from '../exchange';
 import { filterPaths } from './filterPath';
+import { resolve } from './indices';
 import { Refusal, unknownForm } from './refusal';
 import { search } from './search';
 import { accountOf, CHALLENGE, requireRight } from './security';
@@ -15,6 +16,7 @@ const PARAMETERS = [
   'filter_path',
   'allow_partial_search_results',
   'pre_filter_shard_size',
+  'expand_wildcards',
 ];
 
 const health = ({ status, dataNodes }: IndexerState) => ({
@@ -43,7 +45,16 @@ function route(request: StandInRequest, state: IndexerState): StandInReply {
   }
   const target = /^POST \/([^/]+)\/_search$/.exec(line)?.[1];
   if (target) {
-    requireRight(account, 'search');
+    // Wazuh 5 lets anyone search a pattern that matches nothing.
+    if (
+      state.generation === 4 ||
+      resolve(target, ['open'], state).indices.length > 0
+    ) {
+      requireRight(
+        state.forbidden?.test(target) ? 'noRole' : account,
+        'search',
+      );
+    }
     return { status: 200, body: search(target, request, state) };
   }
   throw unknownForm(line);

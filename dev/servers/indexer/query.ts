@@ -1,17 +1,18 @@
 import * as v from 'valibot';
-import type { IndexedDocument } from '../../opensearch/mapping';
+import type { FieldType, IndexedDocument } from '../../opensearch/mapping';
 import {
-  Field,
   FieldName,
-  isText,
-  readerOf,
+  fieldsAmong,
   Scalar,
   soleEntry,
+  typeOf,
   type Value,
+  valuesReader,
 } from './fields';
 
-type Matcher = (document: IndexedDocument) => boolean;
-
+export type Matcher = ((document: IndexedDocument) => boolean) & {
+  score?(document: IndexedDocument): number;
+};
 type QuerySchema = v.GenericSchema<unknown, Matcher>;
 
 const form = <Options>(
@@ -19,61 +20,122 @@ const form = <Options>(
   compile: (options: Options) => Matcher,
 ): QuerySchema => v.pipe(options, v.transform(compile));
 
-function valueMatcher(field: string, test: (value: Value) => boolean): Matcher {
-  const read = readerOf(field);
-  return document => {
-    const value = read(document);
-    return value !== null && test(value);
-  };
+function valueMatcher(
+  field: string,
+  test: (value: string | number) => boolean,
+): Matcher {
+  const read = valuesReader(field);
+  return document =>
+    read(document).some(value => value !== null && test(value));
 }
 
-/** Close to the standard analyser: lower-case words, with a space on each side of each. */
-const spacedWords = (text: string) =>
-  ` ${(text.match(/[\p{L}\p{N}_]+(?:\.[\p{L}\p{N}_]+)*/gu) ?? [])
-    .join(' ')
-    .toLowerCase()} `;
+/** Close to the standard analyser. */
+const wordsOf = (text: Value) =>
+  String(text)
+    .toLowerCase()
+    .match(/[\p{L}\p{N}_]+(?:\.[\p{L}\p{N}_]+)*/gu) ?? [];
 
-function phraseMatcher(field: string, phrase: string): Matcher {
-  const words = spacedWords(phrase);
-  return valueMatcher(field, value =>
-    isText(field)
-      ? words.trim() !== '' && spacedWords(String(value)).includes(words)
-      : value === phrase,
-  );
+type TextTest = (value: Value, type: FieldType) => boolean;
+
+function anyField(fields: string[], test: TextTest): Matcher {
+  const fieldsOf = fieldsAmong(fields);
+  return document =>
+    fieldsOf(document).some(field =>
+      valuesReader(field)(document).some(value =>
+        test(value, typeOf(document, field)),
+      ),
+    );
 }
 
-const Clauses = v.optional(v.array(v.lazy(() => Query)), []);
+function phraseTest(phrase: string): TextTest {
+  const words = wordsOf(phrase).join(' ');
+  return (value, type) =>
+    type === 'text'
+      ? words !== '' && ` ${wordsOf(value).join(' ')} `.includes(` ${words} `)
+      : value === phrase;
+}
+
+/** Whatever the user typed must arrive escaped, or as a letter's cases. */
+const Pattern = v.pipe(
+  v.string(),
+  v.maxLength(1000),
+  v.regex(/^(?:\[[^\]\\]+\]\+?|\\[^a-zA-Z]\+?|\.\*|\(|\)\?)+$/u),
+  v.transform((pattern): TextTest => {
+    const source = pattern.replace(
+      /\\(.)/gsu,
+      (_, sign: string) => `\\u{${sign.codePointAt(0)?.toString(16)}}`,
+    );
+    const whole = new RegExp(`^(?:${source})$`, 'su');
+    return (value, type) =>
+      type === 'text'
+        ? wordsOf(value).some(word => whole.test(word))
+        : type === 'keyword' && whole.test(String(value));
+  }),
+);
+
+const Nested = v.lazy(() => Query);
+const Clauses = v.optional(v.array(Nested), []);
+const Bound = v.optional(Scalar);
+const Lenient = { lenient: v.literal(true), fields: v.array(v.string()) };
 
 const FORMS: Record<string, QuerySchema> = {
   bool: form(
-    v.union([
-      v.strictObject({ filter: Clauses, must_not: Clauses }),
-      v.strictObject({ should: Clauses, minimum_should_match: v.literal(1) }),
-    ]),
-    bool =>
-      'should' in bool
-        ? document => bool.should.some(matches => matches(document))
-        : document =>
-            bool.filter.every(matches => matches(document)) &&
-            !bool.must_not.some(matches => matches(document)),
+    v.strictObject({
+      must: Clauses,
+      filter: Clauses,
+      must_not: Clauses,
+      should: Clauses,
+      minimum_should_match: v.optional(v.literal(1)),
+    }),
+    ({ must, filter, must_not, should, minimum_should_match: needsOne }) =>
+      Object.assign(
+        (document: IndexedDocument) =>
+          filter.every(matches => matches(document)) &&
+          must.every(matches => matches(document)) &&
+          !must_not.some(matches => matches(document)) &&
+          // OpenSearch takes a `bool` with no clauses for "match all".
+          (!needsOne ||
+            should.length === 0 ||
+            should.some(matches => matches(document))),
+        {
+          score: (document: IndexedDocument) =>
+            [...must, ...should].reduce(
+              (sum, { score }) => sum + (score?.(document) ?? 0),
+              0,
+            ),
+        },
+      ),
   ),
-
+  constant_score: form(v.strictObject({ filter: Nested }), ({ filter }) =>
+    Object.assign((document: IndexedDocument) => filter(document), {
+      score: (document: IndexedDocument) => Number(filter(document)),
+    }),
+  ),
   ids: form(v.strictObject({ values: v.array(v.string()) }), ({ values }) => {
     const ids = new Set(values);
     return document => ids.has(document._id);
   }),
-
-  exists: form(
-    v.strictObject({ field: Field }),
-    ({ field }) =>
-      document =>
-        field(document) !== null,
+  exists: form(v.strictObject({ field: FieldName }), ({ field }) =>
+    valueMatcher(field, () => true),
   ),
-
-  term: form(soleEntry(FieldName, Scalar), ([field, wanted]) =>
-    valueMatcher(field, value => value === wanted),
+  term: form(
+    soleEntry(
+      FieldName,
+      v.union([
+        Scalar,
+        v.strictObject({
+          value: v.string(),
+          case_insensitive: v.literal(true),
+        }),
+      ]),
+    ),
+    ([field, wanted]) =>
+      valueMatcher(field, value =>
+        typeof wanted === 'object'
+          ? String(value).toLowerCase() === wanted.value.toLowerCase()
+          : value === wanted,
+      ),
   ),
-
   terms: form(
     soleEntry(FieldName, v.pipe(v.array(Scalar), v.maxLength(65_536))),
     ([field, values]) => {
@@ -81,71 +143,61 @@ const FORMS: Record<string, QuerySchema> = {
       return valueMatcher(field, value => wanted.has(value));
     },
   ),
-
+  prefix: form(soleEntry(FieldName, v.string()), ([field, start]) =>
+    valueMatcher(field, value => String(value).startsWith(start)),
+  ),
   range: form(
     soleEntry(
       FieldName,
       v.strictObject({
-        gt: v.optional(v.number(), -Infinity),
-        gte: v.optional(v.number(), -Infinity),
-        lte: v.optional(v.number(), Infinity),
+        gt: Bound,
+        gte: Bound,
+        lt: Bound,
+        lte: Bound,
         format: v.optional(v.literal('epoch_millis')),
       }),
     ),
-    ([field, { gt, gte, lte }]) =>
+    ([field, { gt, gte, lt, lte }]) =>
       valueMatcher(
         field,
         value =>
-          typeof value === 'number' &&
-          value > gt &&
-          value >= gte &&
-          value <= lte,
+          (gt === undefined || value > gt) &&
+          (gte === undefined || value >= gte) &&
+          (lt === undefined || value < lt) &&
+          (lte === undefined || value <= lte),
       ),
   ),
-
-  // Only `.*literal text.*`: whatever the user typed must arrive escaped, or as a letter's cases.
-  regexp: form(
-    soleEntry(
-      FieldName,
-      v.pipe(
+  regexp: form(soleEntry(FieldName, Pattern), ([field, test]) =>
+    valueMatcher(field, value => test(value, 'keyword')),
+  ),
+  query_string: form(
+    v.strictObject({
+      query: v.pipe(
         v.string(),
-        v.maxLength(1000),
-        v.regex(/^\.\*(?:\[[^\]\\^-]+\]|\\[^a-zA-Z]| \+)+\.\*$/u),
+        v.regex(/^\/.*\/$/s),
+        v.transform(text => text.slice(1, -1)),
+        Pattern,
       ),
-    ),
-    ([field, pattern]) => {
-      const literal = pattern
-        .slice(2, -2)
-        .replace(
-          /\\(.)/gsu,
-          (_, sign: string) => `\\u{${sign.codePointAt(0)?.toString(16)}}`,
-        );
-      const wanted = new RegExp(literal, 'u');
-      return valueMatcher(field, value => wanted.test(String(value)));
-    },
+      ...Lenient,
+    }),
+    ({ query, fields }) => anyField(fields, query),
   ),
-
   multi_match: form(
     v.strictObject({
       query: v.string(),
       type: v.literal('phrase'),
-      lenient: v.literal(true),
-      fields: v.array(FieldName),
+      ...Lenient,
     }),
-    ({ query, fields }) => {
-      const matchers = fields.map(field => phraseMatcher(field, query));
-      return document => matchers.some(matches => matches(document));
-    },
+    ({ query, fields }) => anyField(fields, phraseTest(query)),
   ),
 };
 
 /** Checks a query and turns it into a test for one document. */
-export const Query: QuerySchema = v.union(
-  Object.entries(FORMS).map(([name, schema]) =>
-    v.pipe(
-      v.strictObject({ [name]: v.nonOptional(v.unknown()) }),
-      v.transform((query): unknown => query[name]),
-      schema,
-    ),
-  ),
-);
+export const Query: QuerySchema = v.lazy(given => {
+  const [name = ''] = Object.keys(Object(given));
+  return v.pipe(
+    v.strictObject({ [name]: v.unknown() }),
+    v.transform((query): unknown => query[name]),
+    FORMS[name] ?? v.never(`There is no query named ${name}`),
+  );
+});

@@ -24,11 +24,40 @@ export const unknownForm = (what: string) =>
 
 const SEARCH_FAILED = 'search_phase_execution_exception';
 
-export const shardsFailed = (status: number, reason: string, cause: Cause) =>
+export interface ShardFailure {
+  shard: number;
+  index?: string;
+  reason: Cause;
+}
+
+export const shardsFailed = (
+  status: number,
+  reason: string,
+  failures: ShardFailure[],
+) =>
   new Refusal(
     status,
     { type: SEARCH_FAILED, reason },
-    { root_cause: [cause], failed_shards: [{ shard: 0, reason: cause }] },
+    {
+      root_cause: failures.map(failure => failure.reason),
+      failed_shards: failures,
+    },
+  );
+
+export const shardsMissing = (indices: string[]) =>
+  new Refusal(
+    503,
+    { type: SEARCH_FAILED, reason: '' },
+    {
+      root_cause: [],
+      failed_shards: [],
+      caused_by: {
+        type: SEARCH_FAILED,
+        reason: `Search rejected due to missing shards [${indices
+          .map(index => `[${index}][0]`)
+          .join(', ')}].`,
+      },
+    },
   );
 
 export const tooManyBuckets = (limit: number) =>

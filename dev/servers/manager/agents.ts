@@ -102,3 +102,16 @@ export function summariseAgents(call: Call): StandInReply {
     }),
   });
 }
+
+export function distinctAgentValues(call: Call): StandInReply {
+  allowOnly(call.query, ['fields']);
+  const field = call.query.get('fields')!;
+  const { read } = agentTable(call.state);
+  const values = readable(call).map(agent => read(agent, field) ?? 'N/A');
+  return listReply(
+    Array.from(new Set(values), value => ({
+      [field]: value,
+      count: values.filter(other => other === value).length,
+    })),
+  );
+}

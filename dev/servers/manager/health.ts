@@ -3,7 +3,13 @@ import { MASTER_NODE } from '../../environment/agent';
 import type { StandInReply } from '../exchange';
 import { mayDo } from './accounts';
 import { allowOnly } from './listing';
-import { forbidden, listReply, nodeRefusal, Refusal } from './replies';
+import {
+  dataReply,
+  forbidden,
+  listReply,
+  nodeRefusal,
+  Refusal,
+} from './replies';
 import { type Call, isFive, type ManagerState } from './state';
 
 const CORE = ['modulesd', 'analysisd', 'execd', 'db', 'remoted'];
@@ -100,4 +106,13 @@ export function managerStatus(call: Call): StandInReply {
     throw forbidden('*:*');
   }
   return daemonReply(call.state);
+}
+
+export function clusterStatus({ query, state, account }: Call): StandInReply {
+  allowOnly(query);
+  if (!mayDo(account, 'cluster:status')) {
+    throw forbidden('*:*');
+  }
+  const running = isClustered(state) ? 'yes' : 'no';
+  return dataReply(isFive(state) ? { running } : { enabled: running, running });
 }

@@ -1,9 +1,10 @@
 import { isAtLeast } from '../../../src/rules/versions';
 import { MANAGER_NAME } from '../../environment/agent';
 import type { StandInReply, StandInRequest } from '../exchange';
-import { listAgents, summariseAgents } from './agents';
+import { distinctAgentValues, listAgents, summariseAgents } from './agents';
 import { createGatekeeper } from './gatekeeper';
 import {
+  clusterStatus,
   localNode,
   managerStatus,
   nodeStatus,
@@ -49,6 +50,8 @@ const ROUTES: Route[] = [
   [/^\/security\/users\/me\/policies$/, ownPolicies],
   [/^\/agents$/, listAgents],
   [/^\/agents\/summary\/status$/, summariseAgents],
+  [/^\/agents\/stats\/distinct$/, distinctAgentValues],
+  [/^\/cluster\/status$/, clusterStatus],
   [/^\/cluster\/local\/info$/, localNode],
   [/^\/cluster\/([^/]+)\/status$/, nodeStatus],
 ];

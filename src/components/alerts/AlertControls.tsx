@@ -1,5 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCapabilities } from '../../hooks/query/useApp';
+import { levelLabel, ruleLabel } from '../../localization/describeView';
 import { TIME_RANGES } from '../../rules/time';
 import Chip from '../ui/Chip';
 import FilterBar from '../views/FilterBar';
@@ -15,6 +17,7 @@ const AlertControls: React.FC<{ control: ListControl<'alerts'> }> = ({
 }) => {
   const { t } = useTranslation();
   const { range, window, minLevel = 0, maxLevel, ruleId, text } = view.filters;
+  const capabilities = useCapabilities();
   const onRange = !window || window.counted === true;
 
   // An upper level under the new minimum could match nothing, so it goes.
@@ -40,7 +43,7 @@ const AlertControls: React.FC<{ control: ListControl<'alerts'> }> = ({
         <FilterChip
           name={t('alerts.level.any')}
           value={
-            minLevel ? t('alerts.level.from', { level: minLevel }) : undefined
+            minLevel ? levelLabel(t, 'from', minLevel, capabilities) : undefined
           }
         >
           {close => (
@@ -54,14 +57,14 @@ const AlertControls: React.FC<{ control: ListControl<'alerts'> }> = ({
         {maxLevel !== undefined && (
           <Chip
             kind="removable"
-            label={t('alerts.level.upTo', { level: maxLevel })}
+            label={levelLabel(t, 'upTo', maxLevel, capabilities)}
             onPress={() => filter({ maxLevel: undefined })}
           />
         )}
         {!hostFixed && <HostChip host={view.filters} onChange={filter} />}
         <FilterChip
           name={t('alerts.rule.any')}
-          value={ruleId && t('alerts.rule.named', { id: ruleId })}
+          value={ruleId && ruleLabel(t, ruleId)}
         >
           {close => (
             <RuleDialog ruleId={ruleId} onChange={filter} onClose={close} />

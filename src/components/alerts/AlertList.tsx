@@ -58,10 +58,17 @@ const AlertList: React.FC<ListOptions<'alerts'> & Placement> = props => {
       }
       keyExtractor={keyOf}
       renderItem={rowOf}
-      empty={emptyPanel(t, 'alerts', narrowed ? clear : undefined)}
+      empty={{
+        ...emptyPanel(t, 'alerts', narrowed ? clear : undefined),
+        ...(text && { body: t('alerts.search.searched') }),
+      }}
     >
       <AlertControls control={control} />
-      <AlertNotices period={namedPeriod} firstPage={firstPage} />
+      <AlertNotices
+        filters={filters}
+        period={namedPeriod}
+        firstPage={firstPage}
+      />
     </ViewList>
   );
 };

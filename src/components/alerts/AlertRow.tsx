@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '../../hooks/query/useClock';
 import { useOpen } from '../../hooks/ui/useOpen';
-import { hostLabel } from '../../localization/describeView';
+import { hostLabel, ruleLabel } from '../../localization/describeView';
 import { space } from '../../styles/tokens';
 import type { Alert } from '../../types/alert';
 import { joinFacts } from '../../utils/format';
@@ -35,10 +35,7 @@ const AlertRow: React.FC<{ alert: Alert }> = ({ alert }) => {
             {hostLabel(t, alert)}
           </AppText>
           <AppText kind="detail" tone="muted">
-            {joinFacts(
-              moment(timestamp),
-              ruleId && t('alerts.rule.named', { id: ruleId }),
-            )}
+            {joinFacts(moment(timestamp), ruleId && ruleLabel(t, ruleId))}
           </AppText>
         </View>
         <SeverityPill severity={band} />

@@ -1,6 +1,7 @@
 import React, { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCapabilities } from '../../hooks/query/useApp';
 import { LONGEST_ALERT_TEXT, parseAlertText } from '../../rules/alerts';
 import { GUTTER, space } from '../../styles/tokens';
 import AppText from '../ui/AppText';
@@ -20,6 +21,7 @@ const AlertSearch: React.FC<AlertSearchProps> = ({
 }) => {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(initialText);
+  const { searchesRawLog } = useCapabilities();
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(pause.current), []);
 
@@ -43,8 +45,13 @@ const AlertSearch: React.FC<AlertSearchProps> = ({
         }}
         onSubmitEditing={() => search(typed, 0)}
       />
+      {typed !== '' && !searchesRawLog && (
+        <AppText kind="detail" tone="muted" style={styles.note}>
+          {t('alerts.search.noRawLog')}
+        </AppText>
+      )}
       {!parseAlertText(typed) && (
-        <AppText kind="detail" tone="danger" role="alert" style={styles.error}>
+        <AppText kind="detail" tone="danger" role="alert" style={styles.note}>
           {t('alerts.search.tooLong', { most: LONGEST_ALERT_TEXT })}
         </AppText>
       )}
@@ -53,7 +60,7 @@ const AlertSearch: React.FC<AlertSearchProps> = ({
 };
 
 const styles = StyleSheet.create({
-  error: { paddingHorizontal: GUTTER, paddingTop: space(1) },
+  note: { paddingHorizontal: GUTTER, paddingTop: space(1) },
 });
 
 export default AlertSearch;

@@ -1,5 +1,6 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCapabilities } from '../../hooks/query/useApp';
 import { parseRuleId } from '../../rules/alerts';
 import Dialog from '../ui/Dialog';
 import TextField from '../ui/TextField';
@@ -16,11 +17,13 @@ const RuleDialog: React.FC<RuleDialogProps> = ({
   onClose,
 }) => {
   const { t } = useTranslation();
+  const capabilities = useCapabilities();
+  const form = capabilities.numbered ? 'number' : 'uuid';
   const [typed, setTyped] = useState(ruleId);
   const [refused, setRefused] = useState<string>();
 
   function apply() {
-    const change = parseRuleId(typed);
+    const change = parseRuleId(typed, capabilities);
     if (change) {
       onChange(change);
       onClose();
@@ -37,12 +40,12 @@ const RuleDialog: React.FC<RuleDialogProps> = ({
     >
       <TextField
         label={t('alerts.rule.label')}
-        hint={t('alerts.rule.hint')}
-        error={typed === refused ? t('alerts.rule.invalid') : undefined}
+        hint={t(`alerts.rule.${form}.hint`)}
+        error={typed === refused ? t(`alerts.rule.${form}.invalid`) : undefined}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={apply}
-        inputMode="numeric"
+        inputMode={capabilities.numbered ? 'numeric' : 'text'}
         autoFocus
         selectTextOnFocus
       />

@@ -7,6 +7,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QueryResult } from '../../hooks/query/queryResult';
+import { hidesData } from '../../rules/failures';
 import { space } from '../../styles/tokens';
 import Spinner from '../ui/Spinner';
 import StatePanel, { type StatePanelProps } from '../ui/StatePanel';
@@ -14,6 +15,7 @@ import FailureNotice from './FailureNotice';
 import FailurePanel from './FailurePanel';
 import OldData from './OldData';
 import { usePullToRefresh } from './usePullToRefresh';
+import Warnings from './Warnings';
 
 interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   result: QueryResult<readonly Item[]>;
@@ -59,10 +61,18 @@ function QueryList<Item>({
         />
       );
     }
-    return hasContent || (data && !more && !result.fetching) ? (
-      <StatePanel {...empty} />
+    if (!hasContent && (!data || more || result.fetching)) {
+      return <StatePanel title={t('common.loading')} />;
+    }
+    return !filteredOnDevice && result.warnings?.some(hidesData) ? (
+      <StatePanel
+        {...empty}
+        glyph="help-circle-outline"
+        tone="caution"
+        {...t('common.noneInPart', { returnObjects: true })}
+      />
     ) : (
-      <StatePanel title={t('common.loading')} />
+      <StatePanel {...empty} />
     );
   }
 
@@ -80,6 +90,7 @@ function QueryList<Item>({
         ListHeaderComponent={
           <>
             {header}
+            <Warnings inset warnings={result.warnings} />
             {hasContent && failure && !more?.failed && (
               <FailureNotice
                 inset

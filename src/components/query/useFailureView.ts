@@ -14,6 +14,8 @@ const FAULT: StatusStyle = { tone: 'danger', glyph: 'alert-circle-outline' };
 const STYLES: Partial<Record<Failure['kind'], StatusStyle>> = {
   offline: { tone: 'caution', glyph: 'wifi-off' },
   noIndexer: { tone: 'muted', glyph: 'database-plus-outline' },
+  inventoryNeedsIndexer: { tone: 'muted', glyph: 'database-plus-outline' },
+  unscannedAgents: { tone: 'caution', glyph: 'help-circle-outline' },
   missingIndex: { tone: 'caution', glyph: 'database-off-outline' },
   unsupportedVersion: { tone: 'muted', glyph: 'information-outline' },
   forbidden: { tone: 'caution', glyph: 'lock-outline' },
@@ -34,6 +36,7 @@ export function useFailureView(failure: Failure, onRetry: () => void) {
       case 'offline':
         return [];
       case 'noIndexer':
+      case 'inventoryNeedsIndexer':
         return [
           { label: t('failures.setUpIndexer'), onPress: open.indexerSetup },
         ];

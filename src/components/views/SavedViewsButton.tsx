@@ -1,6 +1,7 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnack } from '../../contexts/SnackContext';
+import { useCapabilities } from '../../hooks/query/useApp';
 import { describeView } from '../../localization/describeView';
 import { saveView } from '../../services/workflows/savedViews';
 import type { ViewScreen } from '../../types/savedView';
@@ -21,6 +22,7 @@ function SavedViewsButton<Screen extends ViewScreen>({
 }) {
   const { t } = useTranslation();
   const snack = useSnack();
+  const capabilities = useCapabilities();
   const { view, savedViews, current } = control;
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
@@ -48,7 +50,10 @@ function SavedViewsButton<Screen extends ViewScreen>({
           onClose={close}
           footer={
             <>
-              <TextField {...field} hint={describeView(t, view)} />
+              <TextField
+                {...field}
+                hint={describeView(t, view, capabilities)}
+              />
               <Button
                 look="filled"
                 label={t('views.save')}

@@ -7,6 +7,7 @@ import {
 import { useCanFetch } from '../../hooks/query/useCanFetch';
 import { useReviewed } from '../../hooks/query/useInbox';
 import { usePagedQuery } from '../../hooks/query/useScreenQuery';
+import { useUnscannedWarning } from '../../hooks/query/useUnscannedAgents';
 import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
 import { admitsRows, packagesIn } from '../../rules/vulnerabilities';
 import { useReviewedGroupsQuery } from '../../store/inboxApi';
@@ -73,5 +74,8 @@ export function useVulnPages(
     () => paged.more?.load(),
   );
 
-  return withData(waiting ? storedResult(marks) : paged, data);
+  return useUnscannedWarning(
+    withData(waiting ? storedResult(marks) : paged, data),
+    agentId,
+  );
 }

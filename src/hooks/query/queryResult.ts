@@ -1,8 +1,10 @@
+import { distinctWarnings } from '../../rules/failures';
 import { queryFailure } from '../../store/fromWorkflow';
+import type { DataWarning, Warned } from '../../types/dataWarning';
 import type { Failure } from '../../types/failure';
 
 /** What a screen needs to show a read. With neither data nor failure, it is loading. */
-export interface QueryResult<T> {
+export interface QueryResult<T> extends Warned {
   /** The last answer for the current argument. It stays when a refresh fails. */
   data?: T;
   /** When its oldest part was read, on the server's clock. */
@@ -32,6 +34,20 @@ export const withData = <T>(
   data: T | undefined,
 ): QueryResult<T> => ({ ...result, data });
 
+export const warningsOf = (parts: readonly unknown[] = []): DataWarning[] =>
+  distinctWarnings(
+    parts.flatMap(part => (part as Warned | null)?.warnings ?? []),
+  );
+
+/** The same read, with the warnings of others too. */
+export const withWarningsOf = <Result extends Warned>(
+  result: Result,
+  ...others: Warned[]
+): Result => ({
+  ...result,
+  warnings: warningsOf([result, ...others]),
+});
+
 /** The same read, whose refresh also does these. */
 export const alsoOnRefresh = <T>(
   result: QueryResult<T>,
@@ -51,6 +67,7 @@ export function joinResults<T>(
   return {
     ...alsoOnRefresh(first, ...others.map(({ refresh }) => refresh)),
     fetchedAt: times.length > 0 ? Math.min(...times) : undefined,
+    warnings: warningsOf(all),
     old: all.some(({ old }) => old),
     failure: all.find(({ failure }) => failure)?.failure,
     fetching: all.some(({ fetching }) => fetching),

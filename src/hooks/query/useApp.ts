@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { type Capabilities, capabilitiesOf } from '../../rules/versions';
 import type { Runtime } from '../../services/workflows/runtime';
 import type { AppState, AppStore } from '../../store/createStore';
 
@@ -15,3 +16,6 @@ export function useRuntime(): Runtime {
 
 export const useStoreState = useSelector.withTypes<AppState>();
 export const useStoreDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+
+export const useCapabilities = (): Capabilities =>
+  useStoreState(({ status }) => capabilitiesOf(status.version));

@@ -10,7 +10,12 @@ import { queryFailure } from '../../store/fromWorkflow';
 import { type DatedPage, remoteApi } from '../../store/remoteApi';
 import type { Failure } from '../../types/failure';
 import { useOnBecomeTrue } from '../ui/useOnBecomeTrue';
-import type { QueryResult, StoreQuery } from './queryResult';
+import {
+  type QueryResult,
+  type StoreQuery,
+  warningsOf,
+  withWarningsOf,
+} from './queryResult';
 import { useRuntime, useStoreDispatch, useStoreState } from './useApp';
 import { useCanFetch } from './useCanFetch';
 
@@ -125,6 +130,7 @@ export function useScreenQuery<T>(
 
   return {
     data,
+    warnings: warningsOf([data]),
     fetchedAt,
     old:
       data !== undefined &&
@@ -153,7 +159,7 @@ export function usePagedQuery<Item>(
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
 
-  return useScreenQuery(
+  const result = useScreenQuery(
     {
       ...query,
       currentData: items,
@@ -163,4 +169,5 @@ export function usePagedQuery<Item>(
     kind,
     options,
   );
+  return withWarningsOf(result, ...(pages ?? []));
 }

@@ -63,7 +63,6 @@ export function describeNote(
   switch (note.kind) {
     case 'canWrite':
     case 'someHosts':
-    case 'hostsOnly':
       return {
         title: t(`connection.note.${note.kind}.title`),
         body: t(`connection.note.${note.kind}.body`),

@@ -2,7 +2,9 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import FailureNotice from '../../components/query/FailureNotice';
 import OldData from '../../components/query/OldData';
+import Warnings from '../../components/query/Warnings';
 import AppText from '../../components/ui/AppText';
+import { hidesData } from '../../rules/failures';
 import { space } from '../../styles/tokens';
 import CountCell, { type Count } from './CountCell';
 import { TileCard } from './TileRow';
@@ -37,6 +39,7 @@ const CountTile: React.FC<CountTileProps> = ({
             {...count}
             loading={data === undefined && !failure}
             old={old}
+            atLeast={tile.warnings?.some(hidesData)}
           />
         ))}
       </View>
@@ -46,6 +49,7 @@ const CountTile: React.FC<CountTileProps> = ({
         </AppText>
       ) : null}
       <OldData result={tile} />
+      <Warnings warnings={tile.warnings} />
       {unexplained && <FailureNotice failure={unexplained} onRetry={onRetry} />}
     </TileCard>
   );

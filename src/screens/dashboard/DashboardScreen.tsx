@@ -10,6 +10,7 @@ import { useClock } from '../../hooks/query/useClock';
 import { useInboxRefresh } from '../../hooks/query/useInbox';
 import { usePreferences } from '../../hooks/query/usePreferences';
 import { useScreenQuery } from '../../hooks/query/useScreenQuery';
+import { useUnscannedWarning } from '../../hooks/query/useUnscannedAgents';
 import { useAccessQuery } from '../../store/dashboardApi';
 import { GUTTER, space } from '../../styles/tokens';
 import CountTile from './CountTile';
@@ -33,7 +34,14 @@ const DashboardScreen: React.FC = () => {
   const notSaved = useHistoryWriter(tiles);
   const { updatedAt, countsReadAt } = useLastUpdate(tiles);
 
-  const { daemons, ...others } = tiles;
+  const shown = {
+    ...tiles,
+    vulnerabilities: {
+      ...tiles.vulnerabilities,
+      ...useUnscannedWarning(tiles.vulnerabilities),
+    },
+  };
+  const { daemons, ...others } = shown;
   const result = alsoOnRefresh(
     joinResults(daemons, ...Object.values(others)),
     access.refresh,
@@ -53,7 +61,7 @@ const DashboardScreen: React.FC = () => {
       title={t(`dashboard.${name}.title`, {
         range: t(`common.rangeInWords.${range}`),
       })}
-      tile={tiles[name]}
+      tile={shown[name]}
       counts={counts[name]}
       caveat={caveat}
       onRetry={refresh}

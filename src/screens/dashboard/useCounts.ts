@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { AGENT_STYLES } from '../../components/hosts/AgentStatusPill';
 import { SEVERITY_STYLES } from '../../components/SeverityPill';
 import type { StatusStyle } from '../../components/ui/Pill';
+import { useCapabilities } from '../../hooks/query/useApp';
 import { useOpen } from '../../hooks/ui/useOpen';
-import { NUMERIC_BANDS, SEVERITIES } from '../../rules/severity';
+import { SEVERITIES } from '../../rules/severity';
 import type { AgentStatus } from '../../types/agent';
-import type { TimeRange } from '../../types/alert';
+import type { AlertBand, TimeRange } from '../../types/alert';
 import type { Severity } from '../../types/vulnerability';
 import type { Count } from './CountCell';
 import type { Tiles } from './useTiles';
@@ -27,8 +28,12 @@ export function useCounts(
 ): Record<'agents' | 'alerts' | 'vulnerabilities', Count[]> {
   const { t } = useTranslation();
   const open = useOpen();
+  const { bands } = useCapabilities();
 
-  function rated(severity: Severity, of: 'alerts' | 'vulnerabilities') {
+  function rated(
+    severity: Severity | AlertBand,
+    of: 'alerts' | 'vulnerabilities',
+  ) {
     const label = t(`common.severity.${severity}`);
     return {
       label,
@@ -46,14 +51,16 @@ export function useCounts(
       onPress: () =>
         open.tab('Hosts', { preset: { status }, countedAt: agents.fetchedAt }),
     })),
-    alerts: NUMERIC_BANDS.map(({ band, minLevel, maxLevel }) => ({
-      ...rated(band, 'alerts'),
-      amount: alerts.data?.bands.find(each => each.band === band)?.count,
-      onPress: () =>
-        open.tab('Alerts', {
-          preset: { minLevel, maxLevel, range, window: alerts.data?.window },
-        }),
-    })),
+    alerts: (alerts.data?.bands ?? bands).map(
+      ({ band, minLevel, maxLevel }) => ({
+        ...rated(band, 'alerts'),
+        amount: alerts.data?.bands.find(each => each.band === band)?.count,
+        onPress: () =>
+          open.tab('Alerts', {
+            preset: { minLevel, maxLevel, range, window: alerts.data?.window },
+          }),
+      }),
+    ),
     vulnerabilities: SEVERITIES.map(severity => ({
       ...rated(severity, 'vulnerabilities'),
       amount: vulnerabilities.data?.[severity],

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../hooks/query/useApp';
+import { hidesData } from '../../rules/failures';
 import {
   recordAgents,
   recordAlerts,
@@ -12,8 +13,9 @@ import type { Tile, Tiles } from './useTiles';
 
 function useRecorder<T>(
   record: Recorder<T>,
-  { data: value, fetchedAt: at }: Tile<T>,
+  { data, fetchedAt: at, warnings }: Tile<T>,
 ): Failure | undefined {
+  const value = warnings?.some(hidesData) ? undefined : data;
   const runtime = useRuntime();
   const [failure, setFailure] = useState<Failure>();
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/ui/AppText';
 import Dialog from '../../components/ui/Dialog';
 import GlyphButton from '../../components/ui/GlyphButton';
+import { useCapabilities } from '../../hooks/query/useApp';
 import { useWorkflow } from '../../hooks/ui/useWorkflow';
 import { describeView } from '../../localization/describeView';
 import { deleteView } from '../../services/workflows/savedViews';
@@ -14,6 +15,7 @@ import SavedViewsRename from './SavedViewsRename';
 const SavedViewsRow: React.FC<{ view: SavedView }> = ({ view }) => {
   const { t } = useTranslation();
   const run = useWorkflow();
+  const capabilities = useCapabilities();
   const [asking, setAsking] = useState<'rename' | 'delete'>();
   const close = () => setAsking(undefined);
   const { id, name } = view;
@@ -28,7 +30,7 @@ const SavedViewsRow: React.FC<{ view: SavedView }> = ({ view }) => {
       <View style={styles.words}>
         <AppText weight="medium">{name}</AppText>
         <AppText kind="detail" tone="muted" numberOfLines={3}>
-          {describeView(t, view)}
+          {describeView(t, view, capabilities)}
         </AppText>
       </View>
       <GlyphButton

@@ -81,5 +81,8 @@ export const MIGRATIONS: string[][] = [
       findings_until INTEGER
     ) STRICT`,
   ],
-  [`ALTER TABLE preferences ADD counts_read_at TEXT NOT NULL DEFAULT '{}'`],
+  [
+    'ALTER TABLE endpoints ADD indices TEXT',
+    `ALTER TABLE preferences ADD counts_read_at TEXT NOT NULL DEFAULT '{}'`,
+  ],
 ];

@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { TimeWindow } from '../../types/alert';
+import type { AlertBand, TimeWindow } from '../../types/alert';
+import type { EndpointSettings } from '../../types/connection';
 import type { InboxItem } from '../../types/inbox';
 import type { Preferences } from '../../types/preferences';
 import type { EndpointName } from '../../types/transport';
@@ -12,6 +13,7 @@ export const endpoints = sqliteTable('endpoints', {
   url: text().notNull(),
   insecure: integer({ mode: 'boolean' }).notNull(),
   pins: text({ mode: 'json' }).$type<string[]>().notNull(),
+  indices: text({ mode: 'json' }).$type<EndpointSettings['indices']>(),
   updatedAt: text().notNull(),
 });
 
@@ -67,7 +69,7 @@ export const inboxItems = sqliteTable('inbox_items', {
   kind: text().$type<InboxItem['kind']>().notNull(),
   refKey: text().notNull(),
   title: text().notNull(),
-  severity: text().$type<Severity>(),
+  severity: text().$type<Severity | AlertBand>(),
   subject: text({ mode: 'json' }).$type<InboxItem['subject']>().notNull(),
   rowKey: text().notNull(),
   happenedAt: integer().notNull(),

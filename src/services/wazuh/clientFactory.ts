@@ -1,41 +1,11 @@
-import type {
-  ClientFactory,
-  Endpoint,
-  SessionHolder,
-} from '../../types/connection';
-import type { ManagerClient } from '../../types/managerClient';
+import type { ClientFactory, Endpoint } from '../../types/connection';
 import type { EndpointName } from '../../types/transport';
-import { delay } from '../../utils/async';
-import { msSince } from '../../utils/clock';
 import type { HttpTarget } from './http/adapter';
 import { createHttp, type RateLimiter } from './http/createHttp';
 import { createIndexerClient } from './indexer/createIndexerClient';
+import { createManagerFacts } from './indexer/managerFacts';
 import { createManagerClient } from './manager/createManagerClient';
 import { createRateLimiter } from './manager/rateLimiter';
-
-const VERSION_WAIT_MS = 2000;
-const VERSION_RETRY_MS = 60_000;
-
-/**
- * Only the manager knows the Wazuh version, but its failure must not hold up the indexer's data:
- * after a short wait the remembered version serves, and the manager is left alone for a while.
- */
-function platformVersionOf(manager: ManagerClient, session: SessionHolder) {
-  let missedAt = -Infinity;
-
-  return async (signal?: AbortSignal) => {
-    if (msSince(missedAt) > VERSION_RETRY_MS) {
-      const wait = new AbortController();
-      const version = await Promise.race([
-        manager.version(signal),
-        delay(VERSION_WAIT_MS, wait.signal),
-      ]).catch(() => {});
-      wait.abort();
-      missedAt = version || signal?.aborted ? missedAt : Date.now();
-    }
-    return session.read().version;
-  };
-}
 
 export function createClientFactory(
   device: HttpTarget['device'],
@@ -77,8 +47,9 @@ export function createClientFactory(
         http: createHttp(targetOf('indexer', setup.indexer)),
         login: setup.indexer,
         guard: guardFor('indexer'),
-        session,
-        platformVersion: platformVersionOf(manager, session),
+        clock,
+        manager: createManagerFacts(manager, session),
+        indices: setup.indexer.indices,
       });
     return { manager, indexer };
   };

@@ -8,6 +8,7 @@ import type {
 import type { Failure } from '../../types/failure';
 import type { IndexerClient } from '../../types/indexerClient';
 import type { ManagerClient } from '../../types/managerClient';
+import { delay } from '../../utils/async';
 import { FailureError } from '../../utils/failure';
 import { watched } from '../../utils/watched';
 import type { Secrets } from '../storage/secrets';
@@ -17,6 +18,8 @@ import { createServerStates } from './serverStates';
 
 type Work<Client, T> = (client: Client, signal: AbortSignal) => Promise<T>;
 
+export type ClientHolder = ReturnType<typeof createClientHolder>;
+
 /** Holds the saved connection's clients. Callers use them only inside the request scope. */
 export function createClientHolder(
   createClients: ClientFactory,
@@ -25,6 +28,8 @@ export function createClientHolder(
   clock: ServerClock,
 ) {
   const states = createServerStates();
+  const busy = watched(0);
+  const version = watched<string | undefined>(undefined);
   const { rejected, guardFor } = createLoginGuards();
   const clients = watched<Clients | undefined>(undefined);
 
@@ -39,7 +44,10 @@ export function createClientHolder(
           kind: clients.current() ? 'noIndexer' : 'cancelled',
         });
       }
-      return states.watch(() => work(client, inner));
+      busy.set(busy.current() + 1);
+      return states
+        .watch(() => work(client, inner))
+        .finally(() => busy.set(busy.current() - 1));
     }, signal);
 
   function replace(next?: Clients) {
@@ -58,6 +66,8 @@ export function createClientHolder(
         );
       }
     },
+    /** The manager's version as last seen, in this launch or an earlier one. */
+    version,
     onServerFailures: states.failures.subscribe,
     onRejection: rejected.subscribe,
     onChange: (listener: (connected: boolean) => void) =>
@@ -65,8 +75,11 @@ export function createClientHolder(
 
     connect(setup: ConnectionWithSecrets, session?: ManagerSession) {
       // A token that could not be kept costs one more login at the next launch, and nothing else.
-      const keep = (next: ManagerSession) =>
+      const keep = (next: ManagerSession) => {
         secrets.write('session', setup.manager.url, next).catch(() => {});
+        version.set(next.version);
+      };
+      version.set(session?.version);
       replace(
         createClients(setup, {
           session: sessionHolder(session, keep),
@@ -76,8 +89,18 @@ export function createClientHolder(
         }),
       );
     },
-    disconnect: () => replace(),
+    disconnect() {
+      version.set(undefined);
+      replace();
+    },
 
+    /** Lets background work wait until no client is in use, or for `mostMs` if a server hangs. */
+    async whenIdle(mostMs: number) {
+      const idle = new AbortController();
+      const unsubscribe = busy.subscribe(count => count === 0 && idle.abort());
+      await delay(busy.current() > 0 ? mostMs : 0, idle.signal).catch(() => {});
+      unsubscribe();
+    },
     withManager: <T>(work: Work<ManagerClient, T>, signal?: AbortSignal) =>
       lend(clients.current()?.manager, work, signal),
     withIndexer: <T>(work: Work<IndexerClient, T>, signal?: AbortSignal) =>

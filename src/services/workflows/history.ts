@@ -1,4 +1,6 @@
+import { hidesData } from '../../rules/failures';
 import { isReturningFromRestart } from '../../rules/hosts/status';
+import { SEVERITIES } from '../../rules/severity';
 import { dayKeyOf, windowEndingAt } from '../../rules/time';
 import type { AgentCounts } from '../../types/agent';
 import type { ServerClock } from '../../types/connection';
@@ -117,10 +119,13 @@ export const recordAlerts: Recorder<AlertTally> = async (
   await runtime.clients
     .withIndexer(async (indexer, signal) => {
       if (await day.lacks('alertsTotal')) {
-        const { bands } =
+        const { bands, warnings } =
           tally.range === '24h'
             ? tally
             : await indexer.alertCounts(period, signal);
+        if (warnings?.some(hidesData)) {
+          return;
+        }
         const from = (level: number) =>
           bands.reduce(
             (sum, { minLevel, count }) => sum + (minLevel >= level ? count : 0),
@@ -143,11 +148,14 @@ export const recordAlerts: Recorder<AlertTally> = async (
 
 /** The first page by severity, which is 50 groups. */
 async function mostSevereGroups(indexer: IndexerClient, signal: AbortSignal) {
-  const { items } = await indexer.searchVulns(
+  const { items, warnings } = await indexer.searchVulns(
     { by: 'package', sort: { field: 'severity', dir: 'desc' } },
     undefined,
     signal,
   );
+  if (warnings?.some(hidesData)) {
+    return [];
+  }
   const groups = items.filter(group => group.by === 'package');
   const keys = groups.map(({ key }) => key);
   const names = await indexer.hostNames(keys, HOST_NAMES, signal);
@@ -177,7 +185,7 @@ export const recordVulnerabilities: Recorder<Record<Severity, number>> = async (
         await day.fill(values, signal);
       }
       if (
-        Object.values(counts).some(Boolean) &&
+        SEVERITIES.some(severity => counts[severity] > 0) &&
         !(await runtime.database.read(db => hasGroupHistory(db, date)))
       ) {
         const groups = await mostSevereGroups(indexer, signal);

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 import { alertDocument } from '../../../dev/environment/alerts';
+import { parseAlertText } from '../../../src/rules/alerts';
+import { windowEndingAt } from '../../../src/rules/time';
+import { ON_5, rule, stored } from '../generation';
 import { indexerUnderTest, NOW } from '../indexerUnderTest';
 import { alertRow, perBand } from '../tallies';
 
@@ -20,7 +23,51 @@ const alerts = [
   alert('foreign', { description: 'Служба остановлена: 打印程序 ÉCHEC' }),
   alert('long', { description: 'Ab'.repeat(60) }),
   alert('log', {
-    fields: { full_log: 'Invalid user guest from 203.0.113.77' },
+    fields: {
+      full_log: 'Invalid user guest from 203.0.113.77',
+      data: { srcuser: 'guest' },
+    },
+  }),
+  alert('office', {
+    fields: {
+      data: {
+        office365: { ClientIP: '198.51.100.77', UserId: 'kim@corp.example' },
+      },
+    },
+  }),
+  alert('sysmon', {
+    host: { id: '002', name: 'DC01' },
+    fields: {
+      data: {
+        win: {
+          system: {
+            eventID: '4732',
+            message: 'An account failed\r\n\tto log on. From 198.51.100.78',
+          },
+          eventdata: {
+            destinationIp: '198.51.100.77',
+            subjectUserName: 'J.Doe',
+            image: String.raw`C:\\Temp\\AddAdm.exe`,
+          },
+        },
+      },
+    },
+  }),
+  alert('ids', {
+    fields: { data: { src_ip: '192.0.2.7', dest_ip: '192.0.2.9' } },
+  }),
+  alert('cloud', {
+    fields: {
+      data: {
+        aws: {
+          sourceIPAddress: '192.0.2.70',
+          userIdentity: { userName: 'Deployment-Robot-Of-Billing' },
+        },
+      },
+    },
+  }),
+  alert('firewall', {
+    fields: { predecoder: { hostname: 'FW-Edge', program_name: 'filterlog' } },
   }),
   alert('path', { fields: { syscheck: { path: '/etc/ssh/sshd_config' } } }),
   alert('../_all/_doc?x=1#', {
@@ -31,16 +78,16 @@ const alerts = [
   alert('zoned', { fields: { timestamp: '2026-08-31T04:29:00.250+0530' } }),
   alert('no-agent', { ruleId: '7', fields: { agent: undefined } }),
   alert('ahead', { timestamp: NOW + HOUR / 2, level: 15 }),
-  {
-    ...alert('demo', { level: 15 }),
-    _index: 'wazuh-alerts-4.x-sample-security',
-  },
 ];
-const stored = id => alerts.find(({ _id }) => _id === id);
+const demo = {
+  ...alert('demo', { level: 15 }),
+  _index: 'wazuh-alerts-4.x-sample-security',
+};
+const byId = id => alerts.find(({ _id }) => _id === id);
 
 const indexer = indexerUnderTest();
 beforeAll(async () => {
-  await indexer.load({ alerts });
+  await indexer.load({ alerts, documents: [demo] });
 });
 
 const page = criteria =>
@@ -67,11 +114,29 @@ describe('the text filter', () => {
     ['échec', ['foreign']],
     ['打印', ['foreign']],
     ['aB'.repeat(50), ['long']],
-    ['User Guest', ['log']],
-    ['203.0.113.77', ['log']],
+    // Wazuh 5 does not index the raw log.
+    ['User Guest', ON_5 ? [] : ['log']],
+    ['203.0.113.77', ON_5 ? [] : ['log']],
+    ['198.51.100.77', ['office', 'sysmon']],
+    ['198.51.100.7', []],
+    ['192.0.2.7', ['ids']],
+    ['192.0.2.9', ['ids']],
+    ['192.0.2.70', ['cloud']],
+    ['deployment-robot-of-billing', ['cloud']],
+    ['j.doe', ['sysmon']],
+    ['dc01', ['sysmon']],
+    ['fw-edge', ['firewall']],
+    ['FILTERLOG', ['firewall']],
+    ['kim', ['office']],
+    ['addadm.exe', ['sysmon']],
+    [String.raw`c:\temp\addadm`, ['sysmon']],
+    ['4732', ['sysmon']],
+    ['473', []],
+    ['account failed to log on', ['sysmon']],
+    ['\u200bAccount\u00a0failed to\u202flog\u200b on\u00a0', ['sysmon']],
     ['/etc/ssh/sshd_config', ['path']],
   ])('%j finds %j', async (text, ids) => {
-    expect(idsOf(await page({ text }))).toEqual(ids);
+    expect(idsOf(await page(parseAlertText(text)))).toEqual(ids);
   });
 
   test('any piece of a description finds just the descriptions that hold it', async () => {
@@ -79,12 +144,13 @@ describe('the text filter', () => {
       .tuple(fc.nat([...SIGNS].length - 1), fc.integer({ min: 2, max: 9 }))
       .map(([start, length]) =>
         [...SIGNS].splice(start, length).join('').trim(),
-      );
+      )
+      .filter(text => text.length > 2);
     const holds =
       text =>
-      ({ _source: { rule } }) =>
-        rule.description?.toLowerCase().includes(text);
-    const listed = idsOf(await page({})).map(stored);
+      ({ _source }) =>
+        _source.rule.description?.toLowerCase().includes(text);
+    const listed = idsOf(await page({})).map(byId);
 
     await fc.assert(
       fc.asyncProperty(pieces, async text => {
@@ -97,34 +163,39 @@ describe('the text filter', () => {
   });
 
   test('with expensive queries off, it searches the rest and says so', async () => {
-    expect(await page({ text: 'guest' })).not.toHaveProperty(
-      'descriptionsSkipped',
-    );
+    expect((await page({ text: 'guest' })).narrowed).toBeUndefined();
     await indexer.limit({ expensiveQueries: false });
 
     expect(await page({ text: 'guest' })).toMatchObject({
       items: [{ docId: 'log' }],
-      descriptionsSkipped: true,
+      narrowed: 'noPatterns',
     });
-    expect(await page({ minLevel: 3, text: ' ' })).not.toHaveProperty(
-      'descriptionsSkipped',
-    );
+    expect((await page({ minLevel: 3, text: ' ' })).narrowed).toBeUndefined();
+  });
+
+  test('a long text over many days must match a name whole, and says so', async () => {
+    const month = windowEndingAt(NOW, '30d');
+    expect(
+      await page({ window: month, text: 'Deployment-Robot-Of-Billing' }),
+    ).toMatchObject({
+      items: [{ docId: 'cloud' }],
+      narrowed: 'longText',
+    });
   });
 });
 
 describe('one alert', () => {
   test('comes whole, whatever its id holds', async () => {
-    const document = stored('../_all/_doc?x=1#');
+    const document = byId('../_all/_doc?x=1#');
     expect(await indexer.client.alert(alertRow(document))).toEqual({
       ...alertRow(document),
-      level: 0,
       groups: ['windows', 'sysmon'],
-      full: document._source,
+      full: stored(document)._source,
     });
   });
 
   test("has the right time when it was written in the manager's zone", async () => {
-    const found = await indexer.client.alert(alertRow(stored('zoned')));
+    const found = await indexer.client.alert(alertRow(byId('zoned')));
     expect(found.timestamp).toBe(Date.parse('2026-08-30T22:59:00.250Z'));
   });
 
@@ -133,15 +204,15 @@ describe('one alert', () => {
     { index: 'wazuh-alerts-4.x-2020.01.01' },
     { index: '../_cluster/settings?' },
   ])('is undefined for %j', async change => {
-    const ref = { ...alertRow(stored('refused')), ...change };
+    const ref = { ...alertRow(byId('refused')), ...change };
     expect(await indexer.client.alert(ref)).toBeUndefined();
   });
 });
 
 test('an alert with no agent still forms a pair, and can be asked for', async () => {
-  const filter = { window, ruleId: '7' };
-  const row = alertRow(stored('no-agent'));
-  const wanted = { pairs: [{ ruleId: '7' }], knownIds: [], limit: 10 };
+  const filter = { window, ruleId: rule('7') };
+  const row = alertRow(byId('no-agent'));
+  const wanted = { pairs: [{ ruleId: rule('7') }], knownIds: [], limit: 10 };
 
   expect(await indexer.client.alertPairs(filter)).toEqual([
     { newest: row, count: 1 },
@@ -166,7 +237,7 @@ test("a device whose clock is behind the manager's still sees the newest alerts"
 test('a quiet period is zero, not a failure', async () => {
   const quiet = { from: 0, to: 1000 };
 
-  expect(perBand(await indexer.client.alertCounts(quiet))).toEqual({
+  expect(perBand(await indexer.client.alertCounts(quiet))).toMatchObject({
     Critical: 0,
     High: 0,
     Medium: 0,

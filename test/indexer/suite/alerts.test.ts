@@ -1,5 +1,6 @@
 import { alertDocument, seedAlerts } from '../../../dev/environment/alerts';
 import { TIME_RANGES, windowEndingAt } from '../../../src/rules/time';
+import { rule } from '../generation';
 import { everyRow, HOSTS, indexerUnderTest, NOW } from '../indexerUnderTest';
 import {
   alertRow,
@@ -33,7 +34,7 @@ const list = (filter, sort, betweenPages) =>
 /** Rows with equal sort values may come in any order. */
 function expectListed(rows, expected, { field, dir }) {
   const sign = dir === 'asc' ? 1 : -1;
-  const valuesOf = ({ level, timestamp }) =>
+  const valuesOf = ({ band, level = BAND_LEVELS[band].minLevel, timestamp }) =>
     field === 'time' ? [sign * timestamp] : [sign * level, -timestamp];
   const ids = some => some.map(row => row.docId).sort();
   expect(ids(rows)).toEqual(ids(expected));
@@ -43,15 +44,6 @@ function expectListed(rows, expected, { field, dir }) {
 }
 
 describe('totals', () => {
-  const bandOf = ({ level }) =>
-    level > 14
-      ? 'Critical'
-      : level > 11
-      ? 'High'
-      : level > 6
-      ? 'Medium'
-      : 'Low';
-
   test('the data has level 16, missing levels, and ties longer than two pages', () => {
     const levels = alerts.map(alert => alert._source.rule.level);
     const ties = countBy(alerts, alert => alert._source.timestamp);
@@ -64,7 +56,7 @@ describe('totals', () => {
     'the bands of %s are exact, and equal their lists',
     async range => {
       const window = windowEndingAt(NOW, range);
-      const expected = countBy(alertRows(alerts, { window }), bandOf);
+      const expected = countBy(alertRows(alerts, { window }), row => row.band);
       const counts = perBand(await indexer.client.alertCounts(window));
 
       expect(counts).toEqual({
@@ -123,7 +115,7 @@ describe('pages', () => {
     { minLevel: 0, maxLevel: 0 },
     { minLevel: 4, maxLevel: 4, agentId: '000' },
     { agentId: '1008' },
-    { ruleId: ' 100121 ' },
+    { ruleId: ` ${rule('100121')} ` },
     { agentId: 'removed' },
   ])('the filter %j', async criteria => {
     const filter = { window: month, ...criteria };

@@ -1,4 +1,5 @@
 import { FINDINGS, RESCORED, WIDESPREAD } from '../findingsUnderTest';
+import { ON_5 } from '../generation';
 import { everyRow, HOSTS, indexerUnderTest } from '../indexerUnderTest';
 import {
   countBy,
@@ -133,7 +134,9 @@ test.each(['CVE-2020-1', 'CVE-2020-3', 'CVE-2020-6', 'CVE-2019-7'])(
 
     expect(await indexer.client.cve(cveId)).toEqual({
       ...cveGroups(own)[0],
-      description: FINDINGS.at(-1)._source.vulnerability.description,
+      description: ON_5
+        ? undefined
+        : FINDINGS.at(-1)._source.vulnerability.description,
     });
     expect(
       await everyRow(from => indexer.client.affectedHosts({ cveId }, from)),

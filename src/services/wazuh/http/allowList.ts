@@ -1,7 +1,5 @@
+import { INDEX_PATTERN } from '../../../rules/connection/indexPattern';
 import type { EndpointName } from '../../../types/transport';
-
-/** One index or pattern of Wazuh's, or several with exclusions. */
-const INDICES = String.raw`wazuh-[\w.*-]+(,-?wazuh-[\w.*-]+)*`;
 
 /**
  * Every request that the app may make. GETs are listed too, because some of the manager's
@@ -12,15 +10,15 @@ const ALLOWED: Record<EndpointName, RegExp[]> = {
     /^POST \/security\/user\/authenticate$/,
     /^GET \/$/,
     /^GET \/security\/users\/me\/policies$/,
-    /^GET \/agents(\/summary\/status)?$/,
+    /^GET \/agents(\/summary\/status|\/stats\/distinct)?$/,
     /^GET \/manager\/status$/,
-    /^GET \/cluster\/local\/info$/,
+    /^GET \/cluster\/(status|nodes|local\/info)$/,
     /^GET \/cluster\/[\w-][\w.-]*\/status$/,
     /^GET \/syscollector\/\d+\/(os|hardware|packages|ports|processes)$/,
   ],
   indexer: [
     /^GET \/_cluster\/health$/,
-    new RegExp(`^POST /${INDICES}/_(search|count)$`),
+    new RegExp(`^POST /${INDEX_PATTERN}/_(search|count)$`),
   ],
 };
 

@@ -1,15 +1,30 @@
-import * as v from 'valibot';
+import { distinctWarnings, hidesData } from '../../../rules/failures';
+import { generationOf, supports } from '../../../rules/versions';
 import type {
+  EndpointSettings,
   Login,
   LoginGuard,
-  SessionHolder,
+  ServerClock,
 } from '../../../types/connection';
+import type { DataWarning, Warned } from '../../../types/dataWarning';
+import type { IndexedSubject } from '../../../types/indexerClient';
 import { withAssumption } from '../../../utils/async';
-import { FailureError, stopIfCancelled } from '../../../utils/failure';
-import type { Http, HttpRequest } from '../http/createHttp';
-import { readJson } from '../http/replies';
-import { refusalOf } from './refusals';
-import { type IndexedSubject, type Schema, schemaFor } from './schema';
+import {
+  FailureError,
+  failureOf,
+  stopIfCancelled,
+} from '../../../utils/failure';
+import type { Http } from '../http/createHttp';
+import { mayCover } from './indexDates';
+import type { ManagerFacts } from './managerFacts';
+import {
+  aggregateAll,
+  BY_NAME,
+  NO_AGGREGATION,
+  valuesOf,
+} from './query/aggregations';
+import { CLUSTER_NAME, type Schema, SCHEMAS } from './schema';
+import { createSearcher, type Search, type SearchTarget } from './search';
 import { withBasicAuth } from './withBasicAuth';
 
 const endpoint = 'indexer';
@@ -18,114 +33,208 @@ export interface IndexerAccess {
   http: Http;
   login: Login;
   guard: LoginGuard;
-  session: SessionHolder;
-  /** The manager's version, if it is known. The indexer does not tell Wazuh's. */
-  platformVersion(signal?: AbortSignal): Promise<string | undefined>;
+  clock: ServerClock;
+  manager: ManagerFacts;
+  indices?: EndpointSettings['indices'];
 }
 
-/** An aggregation's definition, the reply paths that it needs, and the schema that reads its result. */
-export interface Aggregation<Value> {
-  aggs?: object;
-  /** The paths of the reply to send. A stock indexer does not compress, so every byte counts. */
-  keep: string[];
-  read: v.GenericSchema<unknown, Value>;
+interface ReadOptions
+  extends Partial<Pick<SearchTarget, 'period' | 'matters' | 'signal'>> {
+  /** Completes the schema's index name. */
+  suffix?: string;
 }
 
-/**
- * Searches one kind of data for one caller, and gives a whole result or rejects. There are no
- * hits and no total unless the body asks for them.
- */
-export interface Search {
-  <Result>(body: object, aggregation: Aggregation<Result>): Promise<Result>;
-  schema: Schema;
+/** What decides how a search is built. */
+interface Install {
+  generation: keyof typeof SCHEMAS;
+  /** The manager's version, if it is too old to have the subject. */
+  tooOld?: string;
+  /** This manager's cluster, where documents must be limited to it. */
+  cluster?: string;
+  /** The clusters present, where there are several and it is not known which is this manager's. */
+  clusters?: string[];
 }
 
-const Coverage = v.looseObject({
-  timed_out: v.boolean(),
-  _shards: v.object({ total: v.number(), successful: v.number() }),
-});
+function requireWhole(warnings: DataWarning[]): void {
+  const missing = warnings.find(hidesData);
+  if (missing) {
+    throw new FailureError({ ...missing, endpoint });
+  }
+}
 
-const ALWAYS_KEPT = [
-  'error',
-  'timed_out',
-  '_shards.total',
-  '_shards.successful',
-];
+export type IndexerApi = ReturnType<typeof createApi>;
 
+/** Runs reads with the right schema, indices and cluster. */
 export function createApi({
   http,
   login,
   guard,
-  session,
-  platformVersion,
+  manager,
+  indices,
 }: IndexerAccess) {
   const send = withBasicAuth(http, login, guard);
+  const searchOf = createSearcher(send);
+  const lastInstalls = new Map<IndexedSubject, Install>();
+  const ownPatterns: Partial<Schema['indices']> = indices ?? {};
 
-  async function ask(
-    subject: IndexedSubject | 'health',
-    request: HttpRequest,
-    signal?: AbortSignal,
-  ) {
-    const reply = await send(request, signal);
-    if (reply.status !== 200) {
-      throw refusalOf(reply, subject);
-    }
-    return reply;
-  }
-
-  async function wholeResult<Result>(
-    schema: Schema,
+  function targetOf(
     subject: IndexedSubject,
-    body: object,
-    { aggs, keep, read }: Aggregation<Result>,
-    signal?: AbortSignal,
-  ) {
-    const request: HttpRequest = {
-      method: 'POST',
-      path: `/${schema.indices[subject]}/_search`,
-      query: {
-        allow_partial_search_results: false,
-        filter_path: Array.from(new Set([...ALWAYS_KEPT, ...keep])).join(),
-      },
-      body: { size: 0, track_total_hits: false, aggs, ...body },
-    };
-    const found = readJson(
-      Coverage,
-      await ask(subject, request, signal),
-      endpoint,
-    );
-    // A pattern that matches no index is answered like one with no matches.
-    if (found._shards.total === 0) {
-      throw new FailureError({ kind: 'missingIndex', endpoint, subject });
+    schema: Schema,
+    options: ReadOptions,
+  ): SearchTarget {
+    const { period, signal, suffix = '' } = options;
+    const pattern = (ownPatterns[subject] || schema.indices[subject]) + suffix;
+
+    async function matters(index: string) {
+      // On Wazuh 4, a renamed cluster leaves its old vulnerability index behind.
+      const stockName =
+        subject === 'vulnerabilities' &&
+        !schema.sharedIndices &&
+        !ownPatterns[subject];
+      const cluster = stockName ? await manager.cluster(signal) : undefined;
+      return cluster
+        ? index.endsWith(`-${cluster.toLowerCase()}`)
+        : !period || mayCover(index, period);
     }
-    if (found.timed_out || found._shards.successful < found._shards.total) {
-      throw new FailureError({ kind: 'partialResult', endpoint });
-    }
-    const result = v.safeParse(read, found, { abortEarly: true });
-    if (!result.success) {
-      throw new FailureError({ kind: 'malformed', endpoint });
-    }
-    return result.output;
+    return { subject, schema, pattern, matters, warn() {}, ...options };
   }
 
-  /** Runs a read of one kind of data, with the schema of the manager's version. */
-  const reading = <T>(
+  /** For when the manager has never answered. Only Wazuh 5 has these indices, or refuses them. */
+  const detectGeneration = (signal?: AbortSignal) =>
+    searchOf({
+      ...targetOf('alerts', SCHEMAS[5], { signal }),
+      pattern: SCHEMAS[5].indices.alerts,
+    })({}, NO_AGGREGATION).then(
+      () => 5 as const,
+      error => {
+        const { kind } = failureOf(error);
+        if (kind !== 'missingIndex' && kind !== 'forbidden') {
+          throw error;
+        }
+        return kind === 'forbidden' ? 5 : 4;
+      },
+    );
+
+  const versionFacts = (
+    subject: IndexedSubject,
+    version?: string,
+  ): Install => ({
+    generation: generationOf(version),
+    tooOld: version && !supports(version, subject) ? version : undefined,
+  });
+
+  function assumedInstall(subject: IndexedSubject): Install {
+    const { version, cluster } = manager.assumed();
+    const facts = versionFacts(subject, version);
+    return (
+      lastInstalls.get(subject) ??
+      (SCHEMAS[facts.generation].sharedIndices ? { ...facts, cluster } : facts)
+    );
+  }
+
+  async function installOf(
+    version: string | undefined,
+    subject: IndexedSubject,
+    options: ReadOptions,
+  ): Promise<Install> {
+    const { signal } = options;
+    const facts: Install = version
+      ? versionFacts(subject, version)
+      : { generation: await detectGeneration(signal) };
+    const schema = SCHEMAS[facts.generation];
+    const known = schema.sharedIndices
+      ? await manager.cluster(signal)
+      : undefined;
+    if (
+      known ||
+      facts.tooOld ||
+      !(schema.sharedIndices || subject === 'vulnerabilities')
+    ) {
+      return { ...facts, cluster: known };
+    }
+
+    const clusters = await aggregateAll(
+      searchOf(targetOf(subject, schema, options)),
+      valuesOf(CLUSTER_NAME, 20, BY_NAME),
+    );
+    if (clusters.length < 2) {
+      return facts;
+    }
+    const cluster = await manager.cluster(signal);
+    return cluster && clusters.includes(cluster)
+      ? { ...facts, cluster }
+      : { ...facts, clusters };
+  }
+
+  /** Gives what can be read, and the reasons why it may be less than all. */
+  async function readPartly<T>(
     subject: IndexedSubject,
     read: (search: Search) => Promise<T>,
-    signal?: AbortSignal,
-  ) =>
-    withAssumption(
-      session.read().version,
-      () => platformVersion(signal),
-      async version => {
-        const schema = schemaFor(version, subject);
-        const search = <Result>(
-          body: object,
-          aggregation: Aggregation<Result>,
-        ) => wholeResult(schema, subject, body, aggregation, signal);
-        return read(Object.assign(search, { schema }));
-      },
-    ).finally(() => stopIfCancelled(signal));
+    options: ReadOptions,
+  ) {
+    async function check() {
+      const install = await withAssumption(
+        manager.assumed().version ?? (await manager.version(options.signal)),
+        () => manager.version(options.signal),
+        version => installOf(version, subject, options),
+      );
+      lastInstalls.set(subject, install);
+      return install;
+    }
 
-  return { ask, reading };
+    async function readFrom({
+      generation,
+      tooOld,
+      cluster,
+      clusters,
+    }: Install) {
+      if (tooOld) {
+        throw new FailureError({
+          kind: 'unsupportedVersion',
+          subject,
+          version: tooOld,
+        });
+      }
+      const warnings: DataWarning[] = clusters
+        ? [{ kind: 'severalClusters', names: clusters }]
+        : [];
+      const target = targetOf(subject, SCHEMAS[generation], options);
+      const value = await read(
+        searchOf({
+          ...target,
+          cluster,
+          warn: warning => warnings.push(warning),
+        }),
+      );
+      return { value, warnings: distinctWarnings(warnings) };
+    }
+
+    const result = await withAssumption(
+      assumedInstall(subject),
+      check,
+      readFrom,
+    );
+    stopIfCancelled(options.signal);
+    return result;
+  }
+
+  return {
+    send,
+    readPartly,
+    /** `readPartly` for a result that has room for the warnings. */
+    async readWarned<T extends Warned | undefined>(
+      ...given: Parameters<typeof readPartly<T>>
+    ): Promise<T> {
+      const { value, warnings } = await readPartly(...given);
+      // "Not found" is no answer when part of the data could not be read.
+      requireWhole(value ? [] : warnings);
+      return value && warnings.length > 0 ? { ...value, warnings } : value;
+    },
+    /** Rejects rather than give less than all. */
+    async readWhole<T>(...given: Parameters<typeof readPartly<T>>): Promise<T> {
+      const { value, warnings } = await readPartly(...given);
+      requireWhole(warnings);
+      return value;
+    },
+  };
 }

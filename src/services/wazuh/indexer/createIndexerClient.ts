@@ -1,130 +1,72 @@
 import * as v from 'valibot';
+import { windowEndingAt } from '../../../rules/time';
+import type { TimeWindow } from '../../../types/alert';
 import type { IndexerClient } from '../../../types/indexerClient';
 import { identify } from '../http/identify';
 import { readJson } from '../http/replies';
-import { readAlertPage } from './alerts/pages';
-import { readAlertPairs, readUnseenAlerts } from './alerts/pairs';
-import { readAlert } from './alerts/record';
-import { readAlertCounts, readNewestTime, readTopHosts } from './alerts/totals';
+import { isAlert } from './alerts/query';
+import { alertReads } from './alerts/reads';
+import { readAlertCounts } from './alerts/totals';
 import { createApi, type IndexerAccess } from './api';
+import { inventoryIndexOf, readIndexedInventory } from './inventory';
+import type { Clause } from './query/clauses';
 import { findHits } from './query/hits';
-import { readCve } from './vulnerabilities/cveGroups';
-import {
-  readAffectedHosts,
-  readGroupCves,
-  readPackageCves,
-} from './vulnerabilities/groupMembers';
-import {
-  readGroupFingerprints,
-  readHostNames,
-  readPackageGroup,
-  readSevereGroups,
-} from './vulnerabilities/packageGroups';
-import { readVulnPage } from './vulnerabilities/pages';
-import {
-  readNewestDetection,
-  readVulnerabilityCounts,
-} from './vulnerabilities/totals';
+import { refusalOf } from './refusals';
+import type { Search } from './search';
+import { vulnerabilityReads } from './vulnerabilities/reads';
 
 const Health = v.object({
   status: v.picklist(['green', 'yellow', 'red']),
   number_of_data_nodes: v.number(),
 });
 
+const hasAny = async (search: Search, query?: Clause) =>
+  (await findHits(search, { size: 1, _source: false, query })).length > 0;
+
 export function createIndexerClient(access: IndexerAccess): IndexerClient {
-  const { ask, reading } = createApi(access);
+  const api = createApi(access);
+
+  async function holdsAlerts(search: Search, lastDay: TimeWindow) {
+    // Counting the last day's alerts also warns of its documents in another format.
+    const [found] = await Promise.all([
+      hasAny(search, isAlert(search.schema)),
+      readAlertCounts(search, lastDay),
+    ]);
+    if (!found && (await hasAny(search))) {
+      search.warn({ kind: 'foreignFormat' });
+    }
+    return found;
+  }
 
   return {
+    ...alertReads(api, access.clock),
+    ...vulnerabilityReads(api),
     identify: signal => identify(access.http, signal),
     async health(signal) {
-      const reply = await ask(
-        'health',
+      const reply = await api.send(
         { method: 'GET', path: '/_cluster/health' },
         signal,
       );
+      if (reply.status !== 200) {
+        throw refusalOf(reply, 'health');
+      }
       const health = readJson(Health, reply, 'indexer');
       return { status: health.status, dataNodes: health.number_of_data_nodes };
     },
-    async holds(subject, signal) {
-      const hits = await reading(
-        subject,
-        search => findHits(search, { size: 1, _source: false }),
-        signal,
-      );
-      return hits.length > 0;
+    holds(subject, signal) {
+      const period = windowEndingAt(access.clock.now(), '24h');
+      return subject === 'alerts'
+        ? api.readWhole(subject, search => holdsAlerts(search, period), {
+            period,
+            signal,
+          })
+        : api.readWhole(subject, hasAny, { signal });
     },
-
-    alertCounts: (period, signal) =>
-      reading('alerts', search => readAlertCounts(search, period), signal),
-    newestAlertAt: signal => reading('alerts', readNewestTime, signal),
-    topHosts: (period, signal) =>
-      reading('alerts', search => readTopHosts(search, period), signal),
-    searchAlerts: (filter, sort, from, signal) =>
-      reading(
-        'alerts',
-        search => readAlertPage(search, filter, sort, from),
-        signal,
+    inventory: (id, kind, signal) =>
+      api.readWhole(
+        'inventory',
+        search => readIndexedInventory(search, id, kind),
+        { suffix: inventoryIndexOf(kind), signal },
       ),
-    alert: (ref, signal) =>
-      reading('alerts', search => readAlert(search, ref), signal),
-    alertPairs: (filter, signal) =>
-      reading('alerts', search => readAlertPairs(search, filter), signal),
-    unseenAlerts: (filter, wanted, signal) =>
-      reading(
-        'alerts',
-        search => readUnseenAlerts(search, filter, wanted),
-        signal,
-      ),
-
-    vulnerabilityCounts: signal =>
-      reading('vulnerabilities', readVulnerabilityCounts, signal),
-    newestDetectionAt: signal =>
-      reading('vulnerabilities', readNewestDetection, signal),
-    searchVulns: (filter, from, signal) =>
-      reading(
-        'vulnerabilities',
-        search => readVulnPage(search, filter, from),
-        signal,
-      ),
-    packageGroup: (key, signal) =>
-      reading(
-        'vulnerabilities',
-        search => readPackageGroup(search, key),
-        signal,
-      ),
-    packageCves: (key, from, signal) =>
-      reading(
-        'vulnerabilities',
-        search => readPackageCves(search, key, from),
-        signal,
-      ),
-    cve: (cveId, signal) =>
-      reading('vulnerabilities', search => readCve(search, cveId), signal),
-    affectedHosts: (of, from, signal) =>
-      reading(
-        'vulnerabilities',
-        search => readAffectedHosts(search, of, from),
-        signal,
-      ),
-    hostNames: (keys, limit, signal) =>
-      reading(
-        'vulnerabilities',
-        search => readHostNames(search, keys, limit),
-        signal,
-      ),
-    severeGroups: (atLeast, signal) =>
-      reading(
-        'vulnerabilities',
-        search => readSevereGroups(search, atLeast),
-        signal,
-      ),
-    groupFingerprints: (keys, signal) =>
-      reading(
-        'vulnerabilities',
-        search => readGroupFingerprints(search, keys),
-        signal,
-      ),
-    groupCves: (key, signal) =>
-      reading('vulnerabilities', search => readGroupCves(search, key), signal),
   };
 }

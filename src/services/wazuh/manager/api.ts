@@ -68,7 +68,8 @@ export function createManagerApi(options: ManagerOptions) {
     const root = await get({ path: '/', schema: Root }, signal);
     stopIfCancelled(signal);
     if (root.api_version !== session.read().version) {
-      session.write({ ...session.read(), version: root.api_version });
+      // An upgrade can be a new install, so the remembered cluster name goes.
+      session.write({ token: session.read().token, version: root.api_version });
     }
     versionReadAt = Date.now();
     return root.api_version;
@@ -92,7 +93,11 @@ export function createManagerApi(options: ManagerOptions) {
       return read(of);
     };
     const assumed = session.read().version ?? (await version(signal));
-    return withAssumption(assumed, () => version(signal), attempt);
+    return withAssumption(
+      assumed,
+      () => version(signal).catch(() => assumed),
+      attempt,
+    );
   }
 
   return {
@@ -100,6 +105,7 @@ export function createManagerApi(options: ManagerOptions) {
     version,
     byVersion,
     signIn: tokens.signIn,
+    session,
     clock: options.clock,
   };
 }

@@ -9,6 +9,7 @@ import {
 } from './agents';
 import { createManagerApi } from './api';
 import { readDaemons } from './daemons';
+import { countUnscannedAgents, createClusterName } from './install';
 import { readInventory } from './inventory';
 import type { ManagerOptions } from './tokens';
 
@@ -21,6 +22,8 @@ export function createManagerClient(options: ManagerOptions): ManagerClient {
       await api.signIn(signal);
     },
     version: api.version,
+    clusterName: createClusterName(api),
+    unscannedAgents: (id, signal) => countUnscannedAgents(api, id, signal),
     access: signal => readAccess(api, signal),
     daemonStatus: signal => readDaemons(api, signal),
     agentCounts: signal => readAgentCounts(api, signal),

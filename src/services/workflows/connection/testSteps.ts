@@ -1,5 +1,9 @@
 import { protectionOf } from '../../../rules/connection/endpoint';
-import { requireSupport, supports } from '../../../rules/versions';
+import {
+  generationOf,
+  requireSupport,
+  supports,
+} from '../../../rules/versions';
 import type { EndpointSettings } from '../../../types/connection';
 import type { PassedStep, TestNote } from '../../../types/connectionTest';
 import type { Failure } from '../../../types/failure';
@@ -68,9 +72,7 @@ export async function managerSteps(
   const version = await manager.version(signal);
   requireSupport(version, 'agents');
   pass({ step: 'version', version });
-  if (!supports(version, 'alerts')) {
-    note({ kind: 'hostsOnly' });
-  } else if (!supports(version, 'vulnerabilities')) {
+  if (!supports(version, 'vulnerabilities')) {
     note({ kind: 'unsupportedVersion', subject: 'vulnerabilities', version });
   }
 
@@ -87,7 +89,10 @@ export async function managerSteps(
     note({ kind: 'someHosts' });
   }
   for (const subject of ['inventory', 'health'] as const) {
-    if (!access[subject] && supports(version, subject)) {
+    if (
+      !access[subject] &&
+      (subject === 'health' || generationOf(version) === 4)
+    ) {
       note({ kind: 'forbidden', endpoint: 'manager', subject });
     }
   }

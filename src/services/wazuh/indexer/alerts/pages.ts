@@ -2,41 +2,50 @@ import type {
   AlertFilter,
   AlertPage,
   AlertSort,
+  NarrowSearch,
 } from '../../../../types/alert';
 import type { Cursor } from '../../../../types/paging';
-import type { Search } from '../api';
 import { extreme, mapped, ofAllMatches, together } from '../query/aggregations';
-import { all, hasId, not } from '../query/clauses';
+import { all, type Clause, hasId, not } from '../query/clauses';
 import { findHits, type Hit, HITS, TOTAL } from '../query/hits';
 import { cursorStateOf, PAGE_SIZE, pageOf } from '../query/paging';
 import { hitLimit } from '../refusals';
 import type { Schema } from '../schema';
-import { alertOrder, alertsMatching } from './query';
+import type { Search } from '../search';
+import { alertsMatching, byTime, isAlert, withForeignCount } from './query';
 import { rowFields, toAlert } from './record';
+import { narrowingFor } from './text';
 
 /** What the first page fixes for all later pages. */
 interface Listing {
   /** The end of the time window, so that alerts which arrive meanwhile stay out. */
   to: number;
-  insideDescriptions: boolean;
+  narrowed?: NarrowSearch;
 }
 
 interface CursorState extends Listing {
   /** The sort values of the last row. */
   after: number[];
-  /** The rows so far that have those very values. */
+  /** The ids of the rows so far that have exactly those values. */
   tied: string[];
 }
 
-/** The extra row tells whether another page follows. */
-const rowsBy = (schema: Schema, sort: AlertSort) => ({
-  size: PAGE_SIZE + 1,
-  sort: alertOrder(schema, sort),
-  _source: rowFields(schema),
-});
+/** The time is always the last sort value. The extra row tells whether another page follows. */
+function rowsBy(schema: Schema, { field, dir }: AlertSort, query: Clause) {
+  const rows = { size: PAGE_SIZE + 1, _source: rowFields(schema) };
+  if (field === 'time') {
+    return { ...rows, query, sort: byTime(schema, dir) };
+  }
+  const byLevel = schema.levels.sorting(dir, query);
+  return {
+    ...rows,
+    query: byLevel.query,
+    sort: [byLevel.key, ...byTime(schema)],
+  };
+}
 
 function toPage(
-  search: Search,
+  schema: Schema,
   hits: Hit[],
   earlier: Listing & Partial<CursorState>,
 ): AlertPage {
@@ -48,13 +57,12 @@ function toPage(
     .map(row => row._id)
     .concat((isTied(earlier.after) && earlier.tied) || []);
   const next: CursorState = { ...earlier, after, tied };
-
   return {
     ...pageOf(
-      rows.map(hit => toAlert(search.schema, hit)),
+      rows.map(hit => toAlert(schema, hit)),
       hits.length > PAGE_SIZE ? next : undefined,
     ),
-    ...(!earlier.insideDescriptions && { descriptionsSkipped: true }),
+    narrowed: earlier.narrowed,
   };
 }
 
@@ -62,25 +70,42 @@ async function firstPage(
   search: Search,
   filter: AlertFilter,
   sort: AlertSort,
-  insideDescriptions: boolean,
+  narrowed?: NarrowSearch,
 ): Promise<AlertPage> {
+  const { schema } = search;
   const startsWithNewest = sort.field === 'time' && sort.dir === 'desc';
-  const { hits, total, newest } = await search(
-    {
-      ...rowsBy(search.schema, sort),
-      query: alertsMatching(search.schema, filter, insideDescriptions),
-      track_total_hits: true,
-    },
-    together({
-      hits: HITS,
-      total: TOTAL,
-      newest: startsWithNewest
-        ? mapped(HITS, ([first]) => first?.sort[0])
-        : ofAllMatches(extreme('max', search.schema.alert.time)),
-    }),
+  const { query, foreign } = withForeignCount(
+    search,
+    alertsMatching(schema, filter, narrowed),
+    filter.window,
   );
-  const to = Math.max(filter.window.to, newest ?? 0);
-  return { ...toPage(search, hits, { to, insideDescriptions }), total };
+  try {
+    const { hits, total, newest } = await search(
+      {
+        ...rowsBy(schema, sort, query),
+        post_filter: isAlert(schema),
+        track_total_hits: true,
+      },
+      together({
+        hits: HITS,
+        total: TOTAL,
+        foreign: ofAllMatches(foreign),
+        newest: startsWithNewest
+          ? mapped(HITS, ([first]) => first?.sort[0])
+          : ofAllMatches(extreme('max', schema.alert.time)),
+      }),
+    );
+    const to = Math.max(filter.window.to, newest ?? 0);
+    return { ...toPage(schema, hits, { to, narrowed }), total };
+  } catch (error) {
+    const limit = (['noPatterns', 'tooManyFields'] as const).find(one =>
+      hitLimit(one, error),
+    );
+    if (limit && limit !== narrowed && narrowed !== 'noPatterns') {
+      return firstPage(search, filter, sort, limit);
+    }
+    throw error;
+  }
 }
 
 /**
@@ -91,38 +116,33 @@ async function laterPage(
   search: Search,
   filter: AlertFilter,
   sort: AlertSort,
-  place: CursorState,
+  cursor: CursorState,
 ): Promise<AlertPage> {
-  const { after, tied, to, insideDescriptions } = place;
+  const { schema } = search;
+  const { after, tied, to, narrowed } = cursor;
   const fixed = { ...filter, window: { from: filter.window.from, to } };
   const stepBack = sort.field === 'time' && sort.dir === 'asc' ? -1 : 1;
   const hits = await findHits(search, {
-    ...rowsBy(search.schema, sort),
-    query: all(
-      alertsMatching(search.schema, fixed, insideDescriptions),
-      not(hasId(tied)),
+    ...rowsBy(
+      schema,
+      sort,
+      all(alertsMatching(schema, fixed, narrowed), not(hasId(tied))),
     ),
     search_after: after.map((value, index) =>
       index === after.length - 1 ? value + stepBack : value,
     ),
   });
-  return toPage(search, hits, place);
+  return toPage(schema, hits, cursor);
 }
 
-export async function readAlertPage(
+export function readAlertPage(
   search: Search,
   filter: AlertFilter,
   sort: AlertSort,
   from?: Cursor,
 ): Promise<AlertPage> {
-  const place = cursorStateOf<CursorState>(from);
-  if (place) {
-    return laterPage(search, filter, sort, place);
-  }
-  return firstPage(search, filter, sort, true).catch(error => {
-    if (hitLimit('expensiveQueries', error)) {
-      return firstPage(search, filter, sort, false);
-    }
-    throw error;
-  });
+  const cursor = cursorStateOf<CursorState>(from);
+  return cursor
+    ? laterPage(search, filter, sort, cursor)
+    : firstPage(search, filter, sort, narrowingFor(filter));
 }

@@ -4,13 +4,13 @@ import type {
   AlertPair,
   AlertPairTally,
 } from '../../../../types/alert';
-import type { Search } from '../api';
 import { DOCUMENTS, namedAggregation, together } from '../query/aggregations';
 import { all, either, hasId, isOneOf, not } from '../query/clauses';
 import { allGroups, type Dimension, textOf } from '../query/groups';
 import { findHits, HITS } from '../query/hits';
 import { inParts } from '../query/paging';
 import type { Schema } from '../schema';
+import type { Search } from '../search';
 import { alertsMatching, byTime } from './query';
 import { rowFields, toAlert } from './record';
 

@@ -2,20 +2,21 @@ import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import type {
   AlertFilter,
   AlertSort,
+  NarrowSearch,
   TimeWindow,
 } from '../../../../types/alert';
-import { all, type Clause, either, is } from '../query/clauses';
-import type { Schema } from '../schema';
+import { DOCUMENTS, filtered, mapped } from '../query/aggregations';
+import { all, type Clause, either, has, is, not } from '../query/clauses';
+import { type Schema, SHIPPER_TIME } from '../schema';
+import type { Search } from '../search';
+import { mentions } from './text';
 
-/** Enough for a clock that was set by hand in the wrong time zone. */
+/** Enough for a node whose clock was set by hand in the wrong time zone. */
 const MOST_CLOCK_LEAD_MS = hoursToMilliseconds(24);
 
-export const within = (
-  { alert }: Schema,
-  { from, to, endsNow }: TimeWindow,
-): Clause => ({
+const during = (field: string, { from, to, endsNow }: TimeWindow): Clause => ({
   range: {
-    [alert.time]: {
+    [field]: {
       gte: from,
       lte: endsNow ? to + MOST_CLOCK_LEAD_MS : to,
       format: 'epoch_millis',
@@ -23,67 +24,54 @@ export const within = (
   },
 });
 
-/**
- * One character in Lucene's regular expressions: a letter as its cases, anything else escaped.
- * The indexer's own `case_insensitive` knows ASCII only.
- */
-function literal(character: string): string {
-  const cases = Array.from(
-    new Set([character, character.toLowerCase(), character.toUpperCase()]),
-  ).filter(form => form.length === character.length);
-  return cases.length > 1 ? `[${cases.join('')}]` : `\\${character}`;
-}
+/** Wazuh gives every alert a time and a rule. */
+export const isAlert = ({ alert }: Schema): Clause =>
+  all(has(alert.time), has(alert.ruleId));
 
-function mentions(
-  { alert }: Schema,
-  text: string,
-  insideDescriptions: boolean,
-): Clause {
-  const whole = {
-    multi_match: {
-      query: text,
-      type: 'phrase',
-      lenient: true,
-      fields: alert.text,
-    },
-  };
-  // A description is indexed as one value, so only a pattern finds words inside it.
-  const words = text
-    .split(/ +/)
-    .map(word => Array.from(word, literal).join(''));
-  const pattern = `.*${words.join(' +')}.*`;
-  return insideDescriptions
-    ? either([whole, { regexp: { [alert.description]: pattern } }])
-    : whole;
-}
+export const within = (schema: Schema, period: TimeWindow): Clause =>
+  all(during(schema.alert.time, period), has(schema.alert.ruleId));
 
 export function alertsMatching(
   schema: Schema,
   filter: AlertFilter,
-  insideDescriptions = true,
+  narrowed?: NarrowSearch,
 ): Clause {
   const { minLevel = 0, maxLevel, agentId } = filter;
   const ruleId = filter.ruleId?.trim();
   const text = filter.text?.trim();
-
   return all(
     within(schema, filter.window),
     schema.levels.between(minLevel, maxLevel),
     agentId && is(schema.agent.id, agentId),
     ruleId && is(schema.alert.ruleId, ruleId),
-    text && mentions(schema, text, insideDescriptions),
+    text && mentions(schema, text, narrowed),
   );
 }
 
-export const byTime = ({ alert }: Schema, order: AlertSort['dir'] = 'desc') => [
-  { [alert.time]: { order, unmapped_type: 'date' } },
-];
+/**
+ * Widens a query to the period's documents that are not alerts, so that the same request can count
+ * them. Reading that count adds a warning if there are any.
+ */
+export function withForeignCount(
+  { schema, warn }: Search,
+  query: Clause,
+  period: TimeWindow,
+) {
+  const isForeign = not(isAlert(schema));
+  const inPeriod = either(
+    [schema.alert.time, SHIPPER_TIME].map(field => during(field, period)),
+  );
+  return {
+    query: either([query, all(inPeriod, isForeign)]),
+    foreign: mapped(filtered('foreign', isForeign, DOCUMENTS), count => {
+      if (count > 0) {
+        warn({ kind: 'foreignFormat', count });
+      }
+    }),
+  };
+}
 
-/** The time is always the last sort value. */
-export const alertOrder = (
-  schema: Schema,
-  { field, dir }: AlertSort,
-): object[] =>
-  field === 'time'
-    ? byTime(schema, dir)
-    : [schema.levels.sort(dir), ...byTime(schema)];
+/** `numeric_type` gives milliseconds where times are nanoseconds, which JavaScript would round. */
+export const byTime = ({ alert }: Schema, order: AlertSort['dir'] = 'desc') => [
+  { [alert.time]: { order, numeric_type: 'date', unmapped_type: 'date' } },
+];

@@ -1,10 +1,9 @@
-import * as v from 'valibot';
 import type { Alert, AlertDetail, AlertRef } from '../../../../types/alert';
 import { FailureError } from '../../../../utils/failure';
-import type { Search } from '../api';
 import { all, hasId, is } from '../query/clauses';
-import { findHits, type Hit, textAt, valueAt } from '../query/hits';
+import { findHits, type Hit, textAt, textsAt } from '../query/hits';
 import type { Schema } from '../schema';
+import type { Search } from '../search';
 import { byTime } from './query';
 
 /** What a row needs of an alert. Its time comes with the sort values. */
@@ -35,9 +34,8 @@ export function toAlert({ alert, agent, levels }: Schema, hit: Hit): Alert {
 
 /** Rule files list groups with stray spaces, and sometimes twice. */
 function groupsOf({ alert }: Schema, hit: Hit): string[] {
-  const names = [valueAt(hit, alert.groups)]
-    .flat()
-    .filter(name => v.is(v.string(), name))
+  const names = alert.groups
+    .flatMap(field => textsAt(hit, field))
     .map(name => name.trim());
   return Array.from(new Set(names)).filter(Boolean);
 }

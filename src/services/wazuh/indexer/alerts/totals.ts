@@ -1,5 +1,4 @@
 import type { AlertCounts, TimeWindow } from '../../../../types/alert';
-import type { Search } from '../api';
 import {
   aggregateAll,
   DOCUMENTS,
@@ -8,9 +7,10 @@ import {
   together,
   valuesOf,
 } from '../query/aggregations';
-import { has } from '../query/clauses';
+import { all } from '../query/clauses';
 import { findHits } from '../query/hits';
-import { byTime, within } from './query';
+import type { Search } from '../search';
+import { byTime, isAlert, withForeignCount, within } from './query';
 
 export async function readAlertCounts(
   search: Search,
@@ -18,16 +18,24 @@ export async function readAlertCounts(
 ): Promise<AlertCounts> {
   const { schema } = search;
   const { bands, between } = schema.levels;
+  const { query, foreign } = withForeignCount(
+    search,
+    within(schema, period),
+    period,
+  );
   const { counts, newest = 0 } = await aggregateAll(
     search,
     together({
       counts: perFilter(
-        bands.map(band => between(band.minLevel, band.maxLevel)),
+        bands.map(band =>
+          all(isAlert(schema), between(band.minLevel, band.maxLevel)),
+        ),
         DOCUMENTS,
       ),
       newest: extreme('max', schema.alert.time),
+      foreign,
     }),
-    within(schema, period),
+    query,
   );
   return {
     bands: bands.map((band, place) => ({ ...band, count: counts[place] ?? 0 })),
@@ -48,10 +56,10 @@ export const readTopHosts = (search: Search, period: TimeWindow) =>
   );
 
 /** A sort lets the indexer skip the older indices, where a `max` would visit them all. */
-export async function readNewestTime(search: Search) {
+export async function readNewestTime(search: Search, period?: TimeWindow) {
   const [hit] = await findHits(search, {
     size: 1,
-    query: has(search.schema.alert.time),
+    query: period ? within(search.schema, period) : isAlert(search.schema),
     sort: byTime(search.schema),
     _source: false,
   });

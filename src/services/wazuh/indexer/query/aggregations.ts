@@ -1,6 +1,14 @@
 import * as v from 'valibot';
-import type { Aggregation, Search } from '../api';
+import type { Search } from '../search';
 import type { Clause } from './clauses';
+
+/** An aggregation's definition, the reply paths that it needs, and the schema that reads its result. */
+export interface Aggregation<Value> {
+  aggs?: object;
+  /** The paths of the reply to send. A stock indexer does not compress, so every byte counts. */
+  keep: string[];
+  read: v.GenericSchema<unknown, Value>;
+}
 
 export const NO_AGGREGATION: Aggregation<unknown> = {
   keep: [],
@@ -82,6 +90,8 @@ export const bucketsOf = <Bucket>(bucket: v.GenericSchema<unknown, Bucket>) =>
     v.transform(({ buckets }) => buckets),
   );
 
+export const BY_NAME = { order: { _key: 'asc' } };
+
 /** Up to `size` values of a field, the commonest first unless the options say otherwise. */
 export const valuesOf = (field: string, size: number, options?: object) =>
   mapped(
@@ -126,3 +136,10 @@ export const perFilter = <Value>(
     keep.map(path => `buckets.${path}`),
     v.pipe(bucketsOf(read), v.length(filters.length)),
   );
+
+/** An aggregation over only the documents that pass a filter. */
+export const filtered = <Value>(
+  name: string,
+  filter: Clause,
+  { aggs, keep, read }: Aggregation<Value>,
+) => namedAggregation(name, { filter, aggs }, [...keep, 'doc_count'], read);

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
-import type { Aggregation, Search } from '../api';
 import { hitLimit } from '../refusals';
+import type { Search } from '../search';
 import {
   aggregateAll,
+  type Aggregation,
   bucketsOf,
   namedAggregation,
   together,

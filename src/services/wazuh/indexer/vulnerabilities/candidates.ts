@@ -1,7 +1,6 @@
 import { SEVERITIES } from '../../../../rules/severity';
 import type { Severity, VulnFilter } from '../../../../types/vulnerability';
-import type { Search } from '../api';
-import { DOCUMENTS, known, namedAggregation } from '../query/aggregations';
+import { DOCUMENTS, filtered, known } from '../query/aggregations';
 import { all, type Clause, either, isOneOf } from '../query/clauses';
 import {
   type Batch,
@@ -12,6 +11,7 @@ import {
 } from '../query/groups';
 import { PAGE_SIZE } from '../query/paging';
 import { VULNERABILITY } from '../schema';
+import type { Search } from '../search';
 import { HIGHEST_SEVERITY, ofSeverity } from './query';
 
 /** The size of the first request: all groups of a typical host, or enough to fill a page. */
@@ -43,12 +43,7 @@ async function sift<Key>(
     VULNERABILITY.severity,
     SEVERITIES.slice(0, SEVERITIES.indexOf(tier)),
   );
-  const above = namedAggregation(
-    'above',
-    { filter: higher },
-    DOCUMENTS.keep,
-    DOCUMENTS.read,
-  );
+  const above = filtered('above', higher, DOCUMENTS);
   // Equal buckets keep their order, which is by name.
   const front = { bucket_sort: { sort: ['above>_count'], size } };
   const { groups, next, end } = await someGroups(

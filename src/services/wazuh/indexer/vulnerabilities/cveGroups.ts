@@ -4,13 +4,13 @@ import type {
   PackageKey,
   Severity,
 } from '../../../../types/vulnerability';
-import type { Search } from '../api';
 import { NO_AGGREGATION } from '../query/aggregations';
 import type { Clause } from '../query/clauses';
 import { countEach } from '../query/distinctCounts';
 import { allGroups } from '../query/groups';
 import { findHits, textAt } from '../query/hits';
 import { VULNERABILITY } from '../schema';
+import type { Search } from '../search';
 import { BY_CVE, BY_PACKAGE, CVE_RATING, HIGHEST_SCORE, ofCves } from './query';
 
 const counting = ({ schema }: Search) => ({

@@ -5,7 +5,6 @@ import type {
   DetectedCve,
   PackageKey,
 } from '../../../../types/vulnerability';
-import type { Search } from '../api';
 import { extreme, NO_AGGREGATION, valuesOf } from '../query/aggregations';
 import { all } from '../query/clauses';
 import {
@@ -21,6 +20,7 @@ import {
   pageOf,
 } from '../query/paging';
 import { VULNERABILITY } from '../schema';
+import type { Search } from '../search';
 import { BY_CVE, CVE_RATING, ofCves, ofPackages, toScore } from './query';
 
 const BY_SCORE: Dimension<string> = {

@@ -1,8 +1,8 @@
 import { SEVERITIES } from '../../../../rules/severity';
 import type { Severity, VulnFilter } from '../../../../types/vulnerability';
-import type { Search } from '../api';
 import type { Dimension, Position } from '../query/groups';
 import { PAGE_SIZE } from '../query/paging';
+import type { Search } from '../search';
 import { candidatesOf, type GroupListing } from './candidates';
 
 /** When the review filter rejects most groups, each request asks for this many times more than the last. */

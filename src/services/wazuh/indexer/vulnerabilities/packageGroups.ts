@@ -7,8 +7,9 @@ import type {
   RatedPackage,
   Severity,
 } from '../../../../types/vulnerability';
-import type { Aggregation, Search } from '../api';
 import {
+  type Aggregation,
+  BY_NAME,
   DOCUMENTS,
   extreme,
   known,
@@ -21,6 +22,7 @@ import { countEach } from '../query/distinctCounts';
 import { allGroups } from '../query/groups';
 import { inParts } from '../query/paging';
 import { VULNERABILITY } from '../schema';
+import type { Search } from '../search';
 import { BY_PACKAGE, HIGHEST_SEVERITY, ofPackages } from './query';
 
 const KEYS_PER_REQUEST = 2000;
@@ -97,9 +99,7 @@ export async function readHostNames(
   keys: PackageKey[],
   limit: number,
 ): Promise<string[][]> {
-  const names = valuesOf(search.schema.agent.name, limit, {
-    order: { _key: 'asc' },
-  });
+  const names = valuesOf(search.schema.agent.name, limit, BY_NAME);
   const find = await aggregateEach(search, keys, names);
   return keys.map(key => find(key)?.value ?? []);
 }

@@ -5,10 +5,10 @@ import type {
   VulnFilter,
   VulnGroup,
 } from '../../../../types/vulnerability';
-import type { Search } from '../api';
 import { all, type Clause, is } from '../query/clauses';
 import type { Dimension } from '../query/groups';
 import { cursorStateOf, firstFilledPage, pageOf } from '../query/paging';
+import type { Search } from '../search';
 import { countCves, packagesOf } from './cveGroups';
 import { type CursorState, findKeys, type RatedKey } from './keys';
 import { countPackages } from './packageGroups';

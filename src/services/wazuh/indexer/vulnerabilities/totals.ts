@@ -1,6 +1,8 @@
 import * as v from 'valibot';
-import type { Severity } from '../../../../types/vulnerability';
-import type { Search } from '../api';
+import type {
+  Severity,
+  VulnerabilityCounts,
+} from '../../../../types/vulnerability';
 import {
   aggregateAll,
   bucketsOf,
@@ -11,6 +13,7 @@ import {
 } from '../query/aggregations';
 import { TOTAL } from '../query/hits';
 import { VULNERABILITY } from '../schema';
+import type { Search } from '../search';
 import { SEVERITY_WORDS } from './query';
 
 const PER_SEVERITY = namedAggregation(
@@ -25,7 +28,7 @@ export const readNewestDetection = (search: Search) =>
 
 export async function readVulnerabilityCounts(
   search: Search,
-): Promise<Record<Severity, number>> {
+): Promise<VulnerabilityCounts> {
   const { total, buckets } = await search(
     { track_total_hits: true },
     together({ total: TOTAL, buckets: ofAllMatches(PER_SEVERITY) }),
