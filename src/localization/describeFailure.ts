@@ -133,6 +133,11 @@ function messageFor(
       );
       return [failure.kind, { daemons: sentences.join('') }];
     }
+    case 'nodeMissing':
+    case 'clusterStopped':
+      return failure.node
+        ? [failure.kind, { node: failure.node }]
+        : [`${failure.kind}Unnamed`];
     case 'serverError':
       return [failure.kind, { detail: failure.detail }];
     default:

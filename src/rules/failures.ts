@@ -29,6 +29,8 @@ const OF_ONE_READ: Failure['kind'][] = [
   'brokenIndex',
   'foreignFormat',
   'outOfMemory',
+  'nodeMissing',
+  'clusterStopped',
   'serverTimeout',
   'serverError',
   'rateLimited',

@@ -58,6 +58,10 @@ export type Failure = {
   | { kind: 'redirected'; host?: string }
   | { kind: 'rateLimited'; waitSeconds?: number }
   | { kind: 'daemonsDown'; daemons: Daemon[] }
+  /** The worker that holds the data has left the cluster. The manager does not say which, so the caller names it. */
+  | { kind: 'nodeMissing'; node?: string }
+  /** The cluster daemon is stopped on the node that answered. */
+  | { kind: 'clusterStopped'; node?: string }
   | { kind: 'forbidden'; subject: Subject }
   | { kind: 'missingIndex'; subject: Subject }
   | DataWarning

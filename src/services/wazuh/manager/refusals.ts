@@ -8,6 +8,8 @@ import { toDaemon } from './daemonRecord';
 const Problem = v.object({
   detail: v.optional(v.string()),
   error: v.optional(v.number()),
+  /** Keyed by the name of the node where it went wrong. */
+  dapi_errors: v.fallback(v.record(v.string(), v.unknown()), {}),
 });
 
 /** A refusal by the manager. Its error number is for the reads that expect one. */
@@ -28,10 +30,16 @@ const daemonsIn = (detail = '') =>
 
 /** `subject` is what the request was for, where reading it takes a permission. */
 export function refusalOf(reply: HttpReply, subject?: Subject): ManagerRefusal {
-  const { error: code, detail } = tryJson(Problem, reply) ?? {};
+  const {
+    error: code,
+    detail,
+    dapi_errors: byNode = {},
+  } = tryJson(Problem, reply) ?? {};
   const known: Record<number, Failure | undefined> = {
     1017: { kind: 'daemonsDown', daemons: daemonsIn(detail) },
+    3012: { kind: 'clusterStopped', node: Object.keys(byNode)[0] },
     3021: { kind: 'serverTimeout' },
+    3022: { kind: 'nodeMissing' },
     4000: subject && { kind: 'forbidden', subject },
     6000: { kind: 'addressBlocked' },
   };
