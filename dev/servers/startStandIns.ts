@@ -20,6 +20,7 @@ import type {
 } from '../../src/types/connection';
 import { type FleetAgent, MANAGER_AGENT } from '../environment/agent';
 import { type AlertDocument, seedAlerts } from '../environment/alerts';
+import { seedConnections } from '../environment/connections';
 import {
   seedVulnerabilities,
   type VulnerabilityDocument,
@@ -50,7 +51,7 @@ export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
 /** What an indexer holds about these agents. */
 export function documentsFor(
   agents: FleetAgent[],
-  { alerts = 1500, findings = 800, seed = 1, version }: StandInOptions,
+  { alerts, findings = 800, seed = 1, version }: StandInOptions,
 ): IndexerContents {
   const generation = generationOf(version);
   const hosts = agents.filter(({ os }) => os);
@@ -59,21 +60,26 @@ export function documentsFor(
   const scanned = hosts.filter(
     host => generation === 4 || generationOf(host.version) === 5,
   );
+  const inventory =
+    generation === 5
+      ? hosts.flatMap(host => inventoryDocuments(host, common.now - 3_600_000))
+      : [];
+  // Whoever names the alerts, or their number, gets exactly those.
+  const connections = seedConnections(
+    generation,
+    alerts === undefined ? hosts : [],
+    common.now,
+  );
   return {
     generation,
-    documents:
-      generation === 5
-        ? hosts.flatMap(host =>
-            inventoryDocuments(host, common.now - 3_600_000),
-          )
-        : [],
+    documents: inventory.concat(connections.documents),
     alerts: Array.isArray(alerts)
       ? alerts
       : seedAlerts({
           ...common,
-          count: alerts,
+          count: alerts ?? 1500,
           hosts: generation === 4 ? [...hosts, itself] : hosts,
-        }),
+        }).concat(connections.alerts),
     findings: Array.isArray(findings)
       ? findings
       : seedVulnerabilities({ ...common, count: findings, hosts: scanned }),

@@ -54,3 +54,9 @@ export interface AgentPage extends Page<Agent> {
 }
 
 export type HostRef = Pick<Agent, 'id' | 'name'>;
+
+/** A host as a document names it. An ID can be given out again, so the name is part of its identity. */
+export interface HostLink {
+  id: string;
+  name?: string;
+}

@@ -55,9 +55,12 @@ export interface Outage {
 
 export type HostFacet = 'group' | 'system' | 'node';
 
+/** The manager's own statuses, and the part of two of them that needs attention. */
+export type StatusChoice = AgentStatus | 'dropped' | 'quiet';
+
 export interface HostFilter extends Partial<Record<HostFacet, string>> {
   text?: string;
-  status?: AgentStatus;
+  status?: StatusChoice;
   outdated?: boolean;
   outage?: Outage;
 }

@@ -149,6 +149,9 @@ export const Aggregations: v.GenericSchema<
     ),
     form('max', Metric, extreme(Math.max)),
     form('min', Metric, extreme(Math.min)),
+    form('cardinality', Metric, ({ field }, documents) => ({
+      value: new Set(documents.map(field).filter(one => one !== null)).size,
+    })),
     form('sum', Metric, ({ field }, documents) => {
       // Sorted, so that the rounding does not depend on the order of the documents.
       const values = Float64Array.from(documents, document =>

@@ -1,3 +1,4 @@
+import type { HostLink } from '../../../types/agent';
 import type {
   Inventory,
   InventoryItems,
@@ -96,10 +97,12 @@ export const inventoryIndexOf = (kind: InventoryKind) =>
 /** Wazuh 5 keeps a document for each row, with the time of its last change and none of the scan. */
 export async function readIndexedInventory<Kind extends InventoryKind>(
   search: Search,
-  id: string,
+  host: HostLink | string,
   kind: Kind,
 ): Promise<Inventory<Kind>> {
-  const ofAgent = is(search.schema.agent.id, id);
+  const { id, name }: HostLink = typeof host === 'string' ? { id: host } : host;
+  const { agent } = search.schema;
+  const ofAgent = all(is(agent.id, id), name && is(agent.name, name));
   const read = (query: Clause) =>
     search(
       {

@@ -5,13 +5,18 @@ import { bareVersion, isAtLeast } from '../../../rules/versions';
 import type { AbsenceReason, Agent, AgentDetail } from '../../../types/agent';
 import { knownText, knownTime, Text } from './rows';
 
+export const SILENT_CODE = 4;
+
 const REASONS: Record<number, AbsenceReason> = {
   1: 'versionRefused',
   2: 'versionUnreadable',
   3: 'stopped',
-  4: 'silent',
+  [SILENT_CODE]: 'silent',
   5: 'managerRestarted',
 };
+
+export const reasonOfCode = (code?: number | null): AbsenceReason | undefined =>
+  REASONS[code ?? 0];
 
 /** The `select` of a list. A manager refuses a field that its version lacks. */
 export const listFields = (version: string): string =>
@@ -58,7 +63,7 @@ export function toAgent(
     name: row.name || row.id,
     ip: ip && ip !== 'any' ? shortAddress(ip) : undefined,
     status,
-    reason: absent ? REASONS[row.status_code ?? 0] : undefined,
+    reason: absent ? reasonOfCode(row.status_code) : undefined,
     osName: knownText(row.os?.name),
     osVersion: knownText(row.os?.version),
     osPlatform: knownText(row.os?.platform),
