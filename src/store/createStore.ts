@@ -6,6 +6,7 @@ import {
 import type { Runtime } from '../services/workflows/runtime';
 import { clockChanged, clockSlice } from './clockSlice';
 import { fleetSlice } from './fleetSlice';
+import { hostViewSlice } from './hostViewSlice';
 import { launchSlice, storeCleared } from './launchSlice';
 import { localApi } from './localApi';
 import { enforceLock, lockSlice } from './lockSlice';
@@ -23,6 +24,7 @@ const slices = combineReducers({
   status: statusSlice.reducer,
   clock: clockSlice.reducer,
   fleet: fleetSlice.reducer,
+  hostView: hostViewSlice.reducer,
 });
 
 /** Clearing the store keeps only the reset's progress and the device's status. */

@@ -57,6 +57,8 @@ export interface ManagerSession {
   version?: string;
   /** The name that the manager writes into its documents on the indexer. */
   cluster?: string;
+  /** The name of the cluster node that answers at this address. */
+  node?: string;
 }
 
 export interface SessionHolder {

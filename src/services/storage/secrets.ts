@@ -23,6 +23,7 @@ const SHAPES: { [Kind in keyof Items]: v.GenericSchema<unknown, Items[Kind]> } =
       token: v.optional(v.object({ value: v.string(), refreshAt: v.number() })),
       version: v.optional(v.string()),
       cluster: v.optional(v.string()),
+      node: v.optional(v.string()),
     }),
   };
 
