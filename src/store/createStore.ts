@@ -8,6 +8,7 @@ import { clockChanged, clockSlice } from './clockSlice';
 import { fleetSlice } from './fleetSlice';
 import { hostViewSlice } from './hostViewSlice';
 import { launchSlice, storeCleared } from './launchSlice';
+import { listsSlice } from './listsSlice';
 import { localApi } from './localApi';
 import { enforceLock, lockSlice } from './lockSlice';
 import { remoteApi } from './remoteApi';
@@ -25,6 +26,7 @@ const slices = combineReducers({
   clock: clockSlice.reducer,
   fleet: fleetSlice.reducer,
   hostView: hostViewSlice.reducer,
+  lists: listsSlice.reducer,
 });
 
 /** Clearing the store keeps only the reset's progress and the device's status. */
