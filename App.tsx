@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { TapGuardProvider } from './src/contexts/TapGuardContext';
 import { WindowInsetsProvider } from './src/contexts/WindowInsetsContext';
 import { RuntimeContext } from './src/hooks/query/useApp';
 import { createTranslator } from './src/localization/translator';
@@ -40,9 +41,11 @@ const App: React.FC<AppProps> = ({ device, createClients }) => {
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <WindowInsetsProvider>
-                <LaunchGate>
-                  <RootStack />
-                </LaunchGate>
+                <TapGuardProvider>
+                  <LaunchGate>
+                    <RootStack />
+                  </LaunchGate>
+                </TapGuardProvider>
               </WindowInsetsProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

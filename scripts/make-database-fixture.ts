@@ -2,18 +2,13 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createNodeDevice } from '../dev/device/nodeDevice';
-import {
-  alertFacts,
-  groupFacts,
-  unreadAlertFacts,
-} from '../src/rules/inbox/facts';
-import { changeTokenOf } from '../src/rules/inbox/reopening';
+import { alertFacts, groupFacts } from '../src/rules/inbox/facts';
 import { createDatabase, type Db } from '../src/services/storage/database';
 import { writeConnection } from '../src/services/storage/endpoints';
 import { addGroupHistory, fillSnapshot } from '../src/services/storage/history';
 import { addItems } from '../src/services/storage/inbox/items';
 import { writeProgress } from '../src/services/storage/inbox/progress';
-import { markItems, OPEN } from '../src/services/storage/inbox/reviews';
+import { writeReviews } from '../src/services/storage/inbox/reviews';
 import { MIGRATIONS } from '../src/services/storage/migrations';
 import { writePreferences } from '../src/services/storage/preferences';
 import { insertSavedView } from '../src/services/storage/savedViews';
@@ -29,7 +24,12 @@ async function writeSettings(db: Db) {
       insecure: false,
       pins: ['ab'.repeat(32)],
     },
-    indexer: { url: 'https://wazuh.example:9200', insecure: true, pins: [] },
+    indexer: {
+      url: 'https://wazuh.example:9200',
+      insecure: true,
+      pins: [],
+      indices: { alerts: 'site-b:wazuh-alerts-*' },
+    },
   });
   await writePreferences(db, {
     defaultRange: '7d',
@@ -72,7 +72,7 @@ async function writeHistory(db: Db) {
     topHosts: ['web-1', '東京-db'],
   });
   await addGroupHistory(db, '2027-01-05', [
-    { key: OPENSSL, cveCount: 2, hostNames: ['web-1'] },
+    { key: OPENSSL, cveCount: 2, hostCount: 1, hostNames: ['web-1'] },
   ]);
 }
 
@@ -91,26 +91,38 @@ async function writeInbox(db: Db) {
       agentName: 'web-1',
     }),
   );
-  const openssl = groupFacts(OPENSSL, 'Critical', TIME);
-  const viewer = groupFacts({ name: 'Viewer' }, 'High', TIME);
-  await addItems(db, [...alerts, openssl, viewer], 'auto');
-  await addItems(db, [unreadAlertFacts({ docId: 'd', index }, TIME)], 'manual');
-
-  const reviewed = { ...OPEN, state: 'reviewed' as const, reviewedAt: ISO };
-  await markItems(db, { kind: 'alert', refKey: 'c' }, reviewed);
-  await markItems(db, viewer, { ...reviewed, coversUntil: TIME });
-  await markItems(db, openssl, {
-    ...reviewed,
-    stamp: changeTokenOf({ key: OPENSSL, findings: 2, lastDetectedAt: TIME }),
-    cveCount: 2,
+  const small = {
+    changeToken: 'one',
     cveIds: ['CVE-2026-900001', 'CVE-2026-900002'],
+  };
+  const openssl = groupFacts(OPENSSL, 'Critical', TIME, small);
+  const viewer = groupFacts({ name: 'Viewer' }, 'High', TIME, {
+    changeToken: 'two',
   });
+  await addItems(db, [...alerts, openssl, viewer], 'auto', TIME);
+
+  const reviewed = {
+    state: 'reviewed' as const,
+    reviewedAt: ISO,
+    reopenedAt: null,
+  };
+  for (const item of [alerts[2]!, openssl, viewer]) {
+    await writeReviews(db, item, { ...reviewed, review: item.contents });
+  }
   await writeProgress(db, {
-    alertsCheckedAt: TIME,
-    minLevel: 10,
-    remaining: 40,
-    unchecked: { from: Date.parse('2027-01-02'), to: Date.parse('2027-01-04') },
-    findingsUntil: TIME,
+    alerts: {
+      checkedAt: TIME,
+      minLevel: 10,
+      since: Date.parse('2027-01-02'),
+      done: {},
+      waiting: {},
+      remaining: 40,
+    },
+    packages: {
+      minSeverity: 'High',
+      changeToken: 'three',
+      ranges: [{ from: '', changeToken: 'three' }],
+    },
   });
 }
 

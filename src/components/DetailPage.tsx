@@ -8,10 +8,12 @@ import Page from './ui/Page';
 
 type DetailPageProps<Item> = React.ComponentProps<typeof QueryList<Item>> & {
   title: string;
+  /** Buttons beside Refresh. */
+  actions?: React.ReactNode;
 };
 
 /** A detail screen that is one list under a header, centred on a wide screen. */
-function DetailPage<Item>({ title, ...list }: DetailPageProps<Item>) {
+function DetailPage<Item>({ title, actions, ...list }: DetailPageProps<Item>) {
   const navigation = useNavigation();
 
   return (
@@ -19,7 +21,12 @@ function DetailPage<Item>({ title, ...list }: DetailPageProps<Item>) {
       narrow
       title={title}
       onBack={navigation.goBack}
-      actions={<RefreshButton result={list.result} />}
+      actions={
+        <>
+          {actions}
+          <RefreshButton result={list.result} />
+        </>
+      }
     >
       <QueryList {...list} contentContainerStyle={styles.column} />
     </Page>

@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 import { shortRuleId } from '../rules/alerts';
+import { MANAGER_ID } from '../rules/hosts/status';
 import { bandOf } from '../rules/severity';
 import type { Capabilities } from '../rules/versions';
+import type { AlertCriteria } from '../types/alert';
 import type { HostChoice, ListView, ViewScreen } from '../types/savedView';
 import { joinFacts } from '../utils/format';
 
@@ -10,7 +12,10 @@ export const hostLabel = (
   t: TFunction,
   { agentId, agentName }: HostChoice,
 ): string | undefined =>
-  agentName || (agentId && t('views.hostById', { id: agentId }));
+  agentName ||
+  (agentId === MANAGER_ID
+    ? t('hosts.picker.manager')
+    : agentId && t('views.hostById', { id: agentId }));
 
 export const ruleLabel = (t: TFunction, ruleId: string): string =>
   t('alerts.rule.named', { id: shortRuleId(ruleId) });
@@ -28,6 +33,36 @@ export const levelLabel = (
         band: t(`common.severity.${bandOf(level, bands)}`),
       });
 
+/** The filters that are set from an alert's detail, each with the change that removes it. */
+export function pivotFilters(
+  t: TFunction,
+  filters: AlertCriteria,
+): { label: string; off: AlertCriteria }[] {
+  const { hiddenRules = [] } = filters;
+  return [
+    ...(['address', 'user', 'device'] as const).flatMap(name => {
+      const value = filters[name];
+      return value
+        ? [
+            {
+              label: t(`alerts.filter.${name}`, { value }),
+              off: { [name]: undefined },
+            },
+          ]
+        : [];
+    }),
+    ...hiddenRules.map(id => ({
+      label: t('alerts.filter.hidden', { id: shortRuleId(id) }),
+      off: {
+        hiddenRules:
+          hiddenRules.length > 1
+            ? hiddenRules.filter(other => other !== id)
+            : undefined,
+      },
+    })),
+  ];
+}
+
 const DESCRIBERS: {
   [Screen in ViewScreen]: (
     t: TFunction,
@@ -43,16 +78,18 @@ const DESCRIBERS: {
       maxLevel !== undefined && levelLabel(t, 'upTo', maxLevel, capabilities),
       hostLabel(t, filters),
       ruleId && ruleLabel(t, ruleId),
-      text && t('alerts.search.quoted', { text }),
+      ...pivotFilters(t, filters).map(({ label }) => label),
+      text && t('views.quoted', { text }),
       t(`alerts.sort.${sort.field}.${sort.dir}`),
     );
   },
   vulns(t, { filters, sort }) {
-    const { by, severity, review } = filters;
+    const { by, severity, review, text } = filters;
     return joinFacts(
       t(`vulnerabilities.listedBy.${by}`),
       severity && t(`common.severity.${severity}`),
       hostLabel(t, filters),
+      text && t('views.quoted', { text }),
       review && t(`vulnerabilities.review.${review}`),
       t(`vulnerabilities.sort.${sort.field}.${sort.dir}`),
     );

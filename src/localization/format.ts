@@ -5,6 +5,8 @@ import {
   millisecondsInSecond,
 } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
+import type { PackageGroup } from '../types/vulnerability';
+import { joinFacts } from '../utils/format';
 
 const SECONDS = {
   unit: 'seconds',
@@ -31,3 +33,15 @@ export const formatScore = (t: TFunction, score?: number): string =>
   score === undefined
     ? t('vulnerabilities.noScore')
     : t('vulnerabilities.score', { score: score.toFixed(1) });
+
+/** `4 CVEs · 2 hosts`, or as much of it as is known. */
+export const packageCounts = (
+  t: TFunction,
+  { cveCount, hostCount }: Partial<PackageGroup>,
+): string =>
+  joinFacts(
+    cveCount !== undefined &&
+      t('vulnerabilities.count.cve', { count: cveCount }),
+    hostCount !== undefined &&
+      t('vulnerabilities.count.host', { count: hostCount }),
+  );

@@ -6,8 +6,10 @@ import {
 } from 'react-native-safe-area-context';
 import { useWide } from '../hooks/ui/useWide';
 import AlertScreen from '../screens/alert/AlertScreen';
+import AlertListScreen from '../screens/alerts/AlertListScreen';
 import CveScreen from '../screens/cve/CveScreen';
 import HostScreen from '../screens/host/HostScreen';
+import InboxAlertsScreen from '../screens/inbox/InboxAlertsScreen';
 import PackageGroupScreen from '../screens/packageGroup/PackageGroupScreen';
 import type { ScreenProps, StackParams, TabName } from '../types/routes';
 import { TAB_ROOTS } from './tabRoots';
@@ -34,6 +36,8 @@ const TabStack: React.FC<{ tab: TabName }> = ({ tab }) => {
         <Stack.Screen name="Host" component={HostScreen} />
         <Stack.Screen name="Alert" component={AlertScreen} />
         <Stack.Screen name="PackageGroup" component={PackageGroupScreen} />
+        <Stack.Screen name="AlertList" component={AlertListScreen} />
+        <Stack.Screen name="InboxAlerts" component={InboxAlertsScreen} />
         <Stack.Screen name="Cve" component={CveScreen} />
       </Stack.Navigator>
     </SafeAreaInsetsContext>

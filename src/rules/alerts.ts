@@ -2,17 +2,6 @@ import type { AlertCriteria } from '../types/alert';
 import { tidyPasted } from '../utils/text';
 import type { Capabilities } from './versions';
 
-/** The indexer refuses patterns that are much longer. */
-export const LONGEST_ALERT_TEXT = 100;
-
-/** The text to search for, which is none when nothing is typed. Undefined when it is too long. */
-export function parseAlertText(typed: string): { text?: string } | undefined {
-  const text = tidyPasted(typed);
-  return Array.from(text).length > LONGEST_ALERT_TEXT
-    ? undefined
-    : { text: text || undefined };
-}
-
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
 /** The rule ID as alerts carry it, which is none when nothing is typed. Undefined when it is not one. */

@@ -14,6 +14,8 @@ const STALE_TIMES = {
   managerStatus: { server: 'manager', reloadAfter: 1, oldAfter: 5 },
   hosts: { server: 'manager', reloadAfter: 1, oldAfter: 5 },
   largeFleet: { server: 'manager', reloadAfter: 5, oldAfter: 5 },
+  hostDetails: { reloadAfter: 15, oldAfter: 15 },
+  hostHistory: { server: 'indexer', reloadAfter: 5, oldAfter: 60 },
   inventory: { reloadAfter: 5, oldAfter: 60 },
   indexerStatus: { server: 'indexer', reloadAfter: 1, oldAfter: 5 },
   alerts: { server: 'indexer', reloadAfter: 5, oldAfter: 5 },

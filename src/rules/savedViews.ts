@@ -28,7 +28,7 @@ const fingerprint = ({ screen, filters, sort }: ListView) =>
     sort.field,
     sort.dir,
     Object.entries(filters)
-      .filter(([name, value]) => value !== undefined && name !== 'agentName')
+      .filter(([, value]) => value !== undefined)
       .sort(),
   ]);
 

@@ -30,3 +30,16 @@ export const NAMED_BANDS: readonly BandRange[] = [
 
 export const bandOf = (level: number, bands = NUMERIC_BANDS): AlertBand =>
   bands.find(({ minLevel }) => level >= minLevel)?.band ?? 'Low';
+
+/** Alert bands and vulnerability severities together, most severe first. */
+export const ALL_SEVERITIES: readonly (Severity | AlertBand)[] = [
+  'Critical',
+  'High',
+  'Medium',
+  'Low',
+  'Informational',
+  'Unrated',
+];
+
+export const reaches = (severity: Severity, threshold: Severity): boolean =>
+  SEVERITIES.indexOf(severity) <= SEVERITIES.indexOf(threshold);

@@ -30,3 +30,19 @@ export const noonOf = (day: DayKey): number =>
 /** By the calendar, since a day can have 23 or 25 hours. */
 export const daysBefore = (day: DayKey, days: number): DayKey =>
   dayKeyOf(subDays(noonOf(day), days));
+
+/** The shortest period that holds them all. */
+export const spanOf = (periods: TimeWindow[]): TimeWindow => ({
+  from: periods.reduce((first, { from }) => Math.min(first, from), Infinity),
+  to: periods.reduce((last, { to }) => Math.max(last, to), -Infinity),
+});
+
+/** The shortest range, from `shortest` up, that reaches back to this time. Undefined if none does. */
+export const rangeReaching = (
+  time: number,
+  now: number,
+  shortest: TimeRange,
+): TimeRange | undefined =>
+  TIME_RANGES.slice(TIME_RANGES.indexOf(shortest)).find(
+    range => windowEndingAt(now, range).from <= time,
+  );

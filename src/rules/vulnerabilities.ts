@@ -1,8 +1,10 @@
 import type {
+  CveGroup,
+  PackageGroup,
   PackageKey,
   VulnCriteria,
-  VulnGroup,
 } from '../types/vulnerability';
+import { tidyPasted } from '../utils/text';
 
 /**
  * The `package@version` key of a group. Names can contain `@`, so the version is escaped:
@@ -11,8 +13,10 @@ import type {
 export const packageRefKey = ({ name, version = '' }: PackageKey): string =>
   `${name}@${version.replace(/[%@]/g, encodeURIComponent)}`;
 
+type GroupName = CveGroup | Pick<PackageGroup, 'by' | 'key'>;
+
 /** The package groups that a row stands for. */
-export const packagesIn = (row: VulnGroup): PackageKey[] =>
+export const packagesIn = (row: GroupName): PackageKey[] =>
   row.by === 'package' ? [row.key] : row.packages;
 
 /** Makes a test of whether all of some groups are among these. */
@@ -30,3 +34,19 @@ export const admitsRows = (
   now: PackageKey[],
 ): boolean =>
   review === 'reviewed' ? !allAmong(before)(now) : !allAmong(now)(before);
+
+export const vulnRowKey = (row: GroupName): string =>
+  row.by === 'package' ? packageRefKey(row.key) : row.cveId;
+
+export const isCveId = (text: string): boolean =>
+  /^CVE-\d{4}-\d{4,}$/.test(text);
+
+/** A package name or a CVE id as the indexer has it, from text that may have been pasted from a web page. */
+export function tidyVulnText(typed: string): string {
+  const text = tidyPasted(typed.normalize('NFKC')).replace(
+    /[\u2010-\u2015\u2212]/g,
+    '-',
+  );
+  const id = /^\W*CVE[\s_-]*(\d{4})[\s_-]*(\d*)\W*$/i.exec(text);
+  return id ? `CVE-${id[1]}-${id[2]}` : text.replace(/^cve-(?=\d*$)/i, 'CVE-');
+}

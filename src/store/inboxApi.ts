@@ -1,19 +1,18 @@
-import { readGroupReviews } from '../services/storage/inbox/groupReviews';
+import type { Db } from '../services/storage/database';
 import {
   countOpen,
-  readReviewStatus,
-  type ReviewStatus,
+  countReviewedAlertsBefore,
+  readItem,
 } from '../services/storage/inbox/items';
-import { readProgress } from '../services/storage/inbox/progress';
-import { readRows } from '../services/storage/inbox/rows';
-import { checkReviews } from '../services/workflows/inbox/checkReviews';
-import { refreshInbox } from '../services/workflows/inbox/refreshInbox';
-import type {
-  InboxListing,
-  InboxRef,
-  InboxRefresh,
-  InboxState,
-} from '../types/inbox';
+import { readReviewedPackages } from '../services/storage/inbox/packages';
+import {
+  readListing,
+  readOpenAlerts,
+  readRowAlerts,
+} from '../services/storage/inbox/rows';
+import { refreshAlerts } from '../services/workflows/inbox/refreshAlerts';
+import { refreshPackages } from '../services/workflows/inbox/refreshPackages';
+import type { AlertCheck, OpenAlerts, PackageProgress } from '../types/inbox';
 import type { PackageKey } from '../types/vulnerability';
 import { fromWorkflow } from './fromWorkflow';
 import { fromDatabase, localApi } from './localApi';
@@ -21,50 +20,42 @@ import { remoteApi } from './remoteApi';
 
 export const {
   useInboxListingQuery,
+  useRowAlertsQuery,
+  useOpenAlertsQuery,
   useOpenCountQuery,
+  useOldReviewedAlertsQuery,
   useReviewedGroupsQuery,
-  useReviewStatusQuery,
+  useInboxItemQuery,
 } = localApi.injectEndpoints({
-  endpoints: build => ({
-    inboxListing: build.query<
-      InboxListing,
-      { state: InboxState; limit: number }
-    >({
-      queryFn: fromDatabase(async (db, { state, limit }) => ({
-        state,
-        rows: await readRows(db, state, limit),
-        progress: await readProgress(db),
-      })),
-      providesTags: ['inbox'],
-    }),
-    openCount: build.query<number, void>({
-      queryFn: fromDatabase(countOpen),
-      providesTags: ['inbox'],
-    }),
-    reviewedGroups: build.query<PackageKey[], void>({
-      queryFn: fromDatabase(async db =>
-        (await readGroupReviews(db)).map(({ group }) => group),
-      ),
-      providesTags: ['inbox'],
-    }),
-    reviewStatus: build.query<ReviewStatus, InboxRef>({
-      queryFn: fromDatabase(readReviewStatus),
-      providesTags: ['inbox'],
-    }),
-  }),
+  endpoints: build => {
+    const reading = <T, Arg = void>(read: (db: Db, arg: Arg) => Promise<T>) =>
+      build.query<T, Arg>({
+        queryFn: fromDatabase(read),
+        providesTags: ['inbox'],
+      });
+    return {
+      inboxListing: reading(readListing),
+      rowAlerts: reading(readRowAlerts),
+      openAlerts: reading<OpenAlerts[]>(readOpenAlerts),
+      openCount: reading<number>(countOpen),
+      oldReviewedAlerts: reading(countReviewedAlertsBefore),
+      reviewedGroups: reading<PackageKey[]>(readReviewedPackages),
+      inboxItem: reading(readItem),
+    };
+  },
 });
 
-export const { useInboxRefreshQuery, useReviewCheckQuery } =
+/** The thresholds are the arguments, so a result always belongs to the current ones. */
+export const { useAlertRefreshQuery, usePackageRefreshQuery } =
   remoteApi.injectEndpoints({
     endpoints: build => ({
-      inboxRefresh: build.query<InboxRefresh, number>({
-        queryFn: fromWorkflow((runtime, _, signal) =>
-          refreshInbox(runtime, signal),
-        ),
+      alertRefresh: build.query<AlertCheck, number>({
+        queryFn: fromWorkflow(refreshAlerts),
       }),
-      reviewCheck: build.query<null, void>({
-        queryFn: fromWorkflow<void, null>((runtime, _, signal) =>
-          checkReviews(runtime, signal).then(() => null),
+      packageRefresh: build.query<null, PackageProgress['minSeverity']>({
+        queryFn: fromWorkflow<PackageProgress['minSeverity'], null>(
+          (runtime, minSeverity, signal) =>
+            refreshPackages(runtime, minSeverity, signal).then(() => null),
         ),
       }),
     }),

@@ -1,15 +1,19 @@
+import { readPackageAndFollow } from '../services/workflows/inbox/refreshPackages';
 import type { Warned } from '../types/dataWarning';
 import type {
   AffectedHost,
-  Cve,
   CveDetail,
-  PackageGroup,
+  PackageDetail,
   PackageKey,
+  RatedPackage,
   VulnFilter,
-  VulnGroup,
+  VulnPage,
 } from '../types/vulnerability';
+import { fromWorkflow } from './fromWorkflow';
+import { listsChanged } from './listsSlice';
 import {
   byCursor,
+  type Dated,
   type DatedPage,
   fromIndexer,
   fromManager,
@@ -18,11 +22,12 @@ import {
   remoteApi,
 } from './remoteApi';
 
+export interface DatedVulnPage extends VulnPage, Dated {}
+
 export const {
   useUnscannedAgentsQuery,
   useVulnListInfiniteQuery,
   usePackageGroupQuery,
-  usePackageCvesInfiniteQuery,
   useCveDetailQuery,
   useAffectedHostsInfiniteQuery,
 } = remoteApi.injectEndpoints({
@@ -35,23 +40,18 @@ export const {
           : {};
       }),
     }),
-    vulnList: build.infiniteQuery<DatedPage<VulnGroup>, VulnFilter, PageStart>({
+    vulnList: build.infiniteQuery<DatedVulnPage, VulnFilter, PageStart>({
       infiniteQueryOptions: byCursor,
-      queryFn: pageFromIndexer((indexer, { queryArg, pageParam }, signal) =>
-        indexer.searchVulns(queryArg, pageParam.from, signal),
-      ),
+      queryFn({ queryArg: filter, pageParam: { from } }, api) {
+        const show = (packages: RatedPackage[]) =>
+          api.dispatch(listsChanged({ uncounted: { filter, packages } }));
+        return pageFromIndexer((indexer, _, signal) =>
+          indexer.searchVulns(filter, from, signal, from ? undefined : show),
+        )(undefined, api);
+      },
     }),
-    packageGroup: build.query<PackageGroup | null, PackageKey>({
-      queryFn: fromIndexer(
-        async (indexer, key, signal) =>
-          (await indexer.packageGroup(key, signal)) ?? null,
-      ),
-    }),
-    packageCves: build.infiniteQuery<DatedPage<Cve>, PackageKey, PageStart>({
-      infiniteQueryOptions: byCursor,
-      queryFn: pageFromIndexer((indexer, { queryArg, pageParam }, signal) =>
-        indexer.packageCves(queryArg, pageParam.from, signal),
-      ),
+    packageGroup: build.query<PackageDetail | null, PackageKey>({
+      queryFn: fromWorkflow(readPackageAndFollow),
     }),
     cveDetail: build.query<CveDetail | null, string>({
       queryFn: fromIndexer(

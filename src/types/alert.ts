@@ -1,5 +1,6 @@
 import type { Warned } from './dataWarning';
 import type { Page, Sort } from './paging';
+import type { HostChoice } from './savedView';
 
 export type TimeRange = '1h' | '24h' | '7d' | '30d';
 
@@ -48,19 +49,36 @@ export interface Alert extends AlertRef {
   description?: string;
   agentId?: string;
   agentName?: string;
+  /** The machine that wrote the log line, where the agent or the manager only relayed it. */
+  device?: string;
 }
+
+export type EvidenceKind =
+  | 'log'
+  | 'source'
+  | 'destination'
+  | 'user'
+  | 'program'
+  | 'file'
+  | 'technique';
 
 export interface AlertDetail extends Alert {
   groups: string[];
+  /** The values that an operator looks for first, whichever fields the event has them in. */
+  evidence: Record<EvidenceKind, string[]>;
   full: Record<string, unknown>;
 }
 
 /** Where levels are words, `minLevel` and `maxLevel` stand for the bands that they fall in. */
-export interface AlertCriteria {
+export interface AlertCriteria extends HostChoice {
   minLevel?: number;
   maxLevel?: number;
-  agentId?: string;
+  device?: string;
   ruleId?: string;
+  hiddenRules?: string[];
+  /** As the source or the destination. */
+  address?: string;
+  user?: string;
   text?: string;
 }
 
@@ -80,10 +98,9 @@ export interface AlertPage extends Page<Alert> {
   narrowed?: NarrowSearch;
 }
 
-/** One rule firing on one host. */
-export type AlertPair = Pick<Alert, 'ruleId' | 'agentId'>;
-
-export interface AlertPairTally {
-  newest: Alert;
+/** The alerts of one level in one period. Where levels are words, of one band. */
+export interface AlertBucket extends BandRange, TimeWindow {
   count: number;
+  /** While this stays the same, so do the alerts. */
+  changeToken: string;
 }

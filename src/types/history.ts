@@ -29,6 +29,8 @@ export type SnapshotCount = Exclude<keyof SnapshotValues, 'topHosts'>;
 export interface GroupHistoryRow {
   date: DayKey;
   cveCount: number;
+  /** Null in rows from format 1 that had ten hosts or more. */
+  hostCount: number | null;
   /** Up to ten, so not a count of its hosts. */
   hostNames: string[];
 }

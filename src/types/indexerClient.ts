@@ -1,31 +1,32 @@
+import type { HostLink } from './agent';
 import type {
   Alert,
+  AlertBucket,
   AlertCounts,
   AlertDetail,
   AlertFilter,
   AlertPage,
-  AlertPair,
-  AlertPairTally,
   AlertRef,
   AlertSort,
   TimeWindow,
 } from './alert';
 import type { Subject } from './failure';
 import type { IndexerHealth } from './health';
+import type { HostHistoryReads } from './hostHistory';
 import type { Inventory, InventoryKind } from './inventory';
 import type { Cursor, Page } from './paging';
 import type {
   AffectedHost,
-  Cve,
   CveDetail,
-  DetectedCve,
-  GroupFingerprint,
-  PackageGroup,
+  NameRange,
+  PackageDetail,
   PackageKey,
   RatedPackage,
+  ReportedPackage,
+  Severity,
   VulnerabilityCounts,
   VulnFilter,
-  VulnGroup,
+  VulnPage,
 } from './vulnerability';
 
 export type IndexedSubject = Exclude<Subject, 'agents' | 'health'>;
@@ -45,41 +46,52 @@ export interface AlertReads {
   ): Promise<AlertPage>;
   /** Undefined when the indexer no longer has it. */
   alert(ref: AlertRef, signal?: AbortSignal): Promise<AlertDetail | undefined>;
-  /** Every rule and host pair that matches, with its newest alert and its exact count. */
-  alertPairs(
-    filter: AlertFilter,
+  /**
+   * The buckets that have alerts, by level and by intervals that start with the first period. Only
+   * faults that touch `recent` give warnings.
+   */
+  alertBuckets(
+    wanted: {
+      minLevel: number;
+      periods: TimeWindow[];
+      intervalMs: number;
+      recent: TimeWindow;
+    },
     signal?: AbortSignal,
-  ): Promise<AlertPairTally[]>;
-  /** Up to `limit` alerts of these pairs whose ids are not in `knownIds`, newer ones first. */
+  ): Promise<Page<AlertBucket>>;
+  /** Up to `limit` alerts of these buckets whose ids are not in `knownIds`, the most severe first. */
   unseenAlerts(
-    filter: AlertFilter,
-    wanted: { pairs: AlertPair[]; knownIds: string[]; limit: number },
+    buckets: AlertBucket[],
+    knownIds: string[],
+    limit: number,
     signal?: AbortSignal,
-  ): Promise<Alert[]>;
+  ): Promise<Page<Alert>>;
+  /** The newest alert of each of up to `limit` pairs of rule and host in these buckets. */
+  newestOfEachPair(
+    buckets: AlertBucket[],
+    limit: number,
+    signal?: AbortSignal,
+  ): Promise<Page<Alert>>;
 }
 
 export interface VulnerabilityReads {
   /** Findings: one CVE in one installed package on one host. */
   vulnerabilityCounts(signal?: AbortSignal): Promise<VulnerabilityCounts>;
-  /** The latest detection of any finding, on the manager's clock; undefined when there is none. */
-  newestDetectionAt(signal?: AbortSignal): Promise<number | undefined>;
-  /** Up to 50 groups at a time, with exact counts. Only the last page can be empty. */
+  /**
+   * Up to 50 groups at a time, with exact counts. Only the last page can be empty. `onNames` gets a
+   * page of packages a round trip before their counts are known.
+   */
   searchVulns(
     filter: VulnFilter,
     from?: Cursor,
     signal?: AbortSignal,
-  ): Promise<Page<VulnGroup>>;
+    onNames?: (packages: RatedPackage[]) => void,
+  ): Promise<VulnPage>;
   /** The whole group; undefined when it is no longer reported. */
   packageGroup(
     key: PackageKey,
     signal?: AbortSignal,
-  ): Promise<PackageGroup | undefined>;
-  /** Highest score first, 50 at a time. */
-  packageCves(
-    key: PackageKey,
-    from?: Cursor,
-    signal?: AbortSignal,
-  ): Promise<Page<Cve>>;
+  ): Promise<PackageDetail | undefined>;
   /** Undefined when it is no longer reported. */
   cve(cveId: string, signal?: AbortSignal): Promise<CveDetail | undefined>;
   affectedHosts(
@@ -87,34 +99,46 @@ export interface VulnerabilityReads {
     from?: Cursor,
     signal?: AbortSignal,
   ): Promise<Page<AffectedHost>>;
+  everyAffectedHost(
+    of: { key: PackageKey } | { cveId: string },
+    signal?: AbortSignal,
+  ): Promise<AffectedHost[]>;
   /** Up to `limit` host names for each key, in the keys' order. */
   hostNames(
     keys: PackageKey[],
     limit: number,
     signal?: AbortSignal,
   ): Promise<string[][]>;
-  /** Every group whose highest severity is at least this. */
-  severeGroups(
-    atLeast: 'Critical' | 'High',
+  /** A change token for the whole index, and one for each range unless the indexer forbids ranges. */
+  changeTokens(
+    ranges: NameRange[],
     signal?: AbortSignal,
-  ): Promise<RatedPackage[]>;
-  /** A stamp for each of any number of keys; groups that are no longer reported are left out. */
-  groupFingerprints(
+  ): Promise<{ whole: string; each?: string[] }>;
+  /** The packages in these ranges that reach a severity or have one of these names, with their change tokens. */
+  packageTokens(
+    wanted: { ranges: NameRange[]; minSeverity: Severity; names: string[] },
+    from?: Cursor,
+    signal?: AbortSignal,
+  ): Promise<Page<{ key: PackageKey; changeToken: string }>>;
+  /** Those of these packages that are still reported. Large ones lack their CVE ids, except those in `inFull`. */
+  packageContents(
     keys: PackageKey[],
+    inFull: PackageKey[],
     signal?: AbortSignal,
-  ): Promise<GroupFingerprint[]>;
-  /** Every CVE of the unfiltered group. */
-  groupCves(key: PackageKey, signal?: AbortSignal): Promise<DetectedCve[]>;
+  ): Promise<ReportedPackage[]>;
 }
 
 /** Reads the indexer. A result that may be incomplete has `warnings`. A method whose result cannot have them rejects instead. */
-export interface IndexerClient extends AlertReads, VulnerabilityReads {
+export interface IndexerClient
+  extends AlertReads,
+    VulnerabilityReads,
+    HostHistoryReads {
   /** Checks, without sending the login, that an indexer answers at the address. */
   identify(signal?: AbortSignal): Promise<void>;
   health(signal?: AbortSignal): Promise<IndexerHealth>;
   /** Only Wazuh 5 has this. */
   inventory<Kind extends InventoryKind>(
-    id: string,
+    host: HostLink | string,
     kind: Kind,
     signal?: AbortSignal,
   ): Promise<Inventory<Kind>>;

@@ -1,8 +1,17 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AgentStatus } from './agent';
-import type { AlertCriteria, AlertRef, TimeRange, TimeWindow } from './alert';
-import type { PackageKey, VulnCriteria } from './vulnerability';
+import type { HostLink } from './agent';
+import type { Alert, AlertRef } from './alert';
+import type { StatusChoice } from './fleet';
+import type { RowRef } from './inbox';
+import type { AlertFilters } from './savedView';
+import type { EndpointName } from './transport';
+import type {
+  Cve,
+  PackageGroup,
+  PackageKey,
+  VulnCriteria,
+} from './vulnerability';
 
 /**
  * The first screen of each tab. A `preset` replaces the list's filters each time that one arrives.
@@ -10,11 +19,8 @@ import type { PackageKey, VulnCriteria } from './vulnerability';
  */
 export type TabRootParams = {
   Dashboard: undefined;
-  Hosts: { preset: { status?: AgentStatus }; countedAt?: number } | undefined;
-  /** With a `window`, the list shows exactly that period until it is refreshed. */
-  Alerts:
-    | { preset: AlertCriteria & { range: TimeRange; window?: TimeWindow } }
-    | undefined;
+  Hosts: { preset: { status?: StatusChoice }; countedAt?: number } | undefined;
+  Alerts: { preset: AlertFilters } | undefined;
   Vulnerabilities:
     | { preset: Partial<VulnCriteria>; countedAt?: number }
     | undefined;
@@ -24,10 +30,17 @@ export type TabRootParams = {
 
 /** Details open on top of whichever tab is showing. */
 export type DetailParams = {
-  Host: { id: string; name?: string };
-  Alert: AlertRef;
-  PackageGroup: { group: PackageKey };
-  Cve: { cveId: string };
+  Host: HostLink;
+  /** `row` is what the row that led here knew, which shows until the detail arrives. */
+  Alert: AlertRef & {
+    row?: Alert;
+    /** The alert list underneath, in which the alert's rule can be hidden. */
+    listId?: string;
+  };
+  AlertList: { preset: AlertFilters };
+  InboxAlerts: RowRef;
+  PackageGroup: { group: PackageKey; row?: Partial<PackageGroup> };
+  Cve: { cveId: string; row?: Cve };
 };
 
 export type TabName = keyof TabRootParams;
@@ -43,7 +56,7 @@ export type TabParams = {
 export type RootParams = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Connection: { addIndexer: true } | undefined;
+  Connection: { addIndexer?: true; endpoint?: EndpointName } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> =

@@ -1,23 +1,21 @@
 import type { AlertCriteria, AlertSort, TimeRange, TimeWindow } from './alert';
 import type { VulnCriteria, VulnSort } from './vulnerability';
 
-/** Hosts are matched by id. The name is only a label, and outlives a host that was removed. */
+/** A host is its id and its name, because Wazuh can give an id out again. */
 export interface HostChoice {
   agentId?: string;
   agentName?: string;
 }
 
-export interface AlertFilters extends AlertCriteria, HostChoice {
+export interface AlertFilters extends AlertCriteria {
   range: TimeRange;
   /** An exact period, shown in place of the range. It is never saved. */
   window?: TimeWindow;
 }
 
-export interface VulnFilters extends VulnCriteria, HostChoice {}
-
 interface FiltersOf {
   alerts: AlertFilters;
-  vulns: VulnFilters;
+  vulns: VulnCriteria;
 }
 
 interface SortOf {

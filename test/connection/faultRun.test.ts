@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { windowEndingAt } from '../../src/rules/time';
 import { loadConnection } from '../../src/services/workflows/connection/load';
 import { FLEET_SIZES, readFleet } from '../../src/services/workflows/fleet';
-import { refreshInbox } from '../../src/services/workflows/inbox/refreshInbox';
 import { failureOf } from '../../src/utils/failure';
 import { startConnected } from '../support/harness';
 

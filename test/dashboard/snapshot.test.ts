@@ -120,6 +120,9 @@ test.each([
     expect(await app.snapshot()).toEqual(first);
 
     const tomorrow = daysBefore(TODAY, -1);
+    app.indexer.state.alerts = [
+      alertDocument({ timestamp: noonOf(tomorrow) - HOUR }),
+    ];
     await record(noonOf(tomorrow));
     expect(await app.snapshot(tomorrow)).toMatchObject({ alertsTotal: 1 });
   },
@@ -155,6 +158,7 @@ test('what could not be read is unknown until a later refresh fills it in', asyn
   expect(await app.lastOf(key)).toEqual({
     date: TODAY,
     cveCount: 1,
+    hostCount: 1,
     hostNames: ['web-1'],
   });
 });

@@ -1,9 +1,14 @@
+import { alertDocument } from '../../dev/environment/alerts';
 import { inboxOf } from '../inbox/inboxPage';
 import { burst, cveId, cves, host, newCve } from '../inbox/support';
 import { expect, test } from '../support/browser';
 
 test.use({
-  environment: { agents: [host(1), host(2)], alerts: [], findings: [] },
+  environment: {
+    agents: [host(1), host(2)],
+    alerts: [alertDocument({ level: 3 })],
+    findings: [],
+  },
 });
 
 test('a review made under a host filter covers the whole group, until a CVE is swapped', async ({
@@ -29,8 +34,8 @@ test('a review made under a host filter covers the whole group, until a CVE is s
   await expect(page.getByTestId('tab-Inbox')).toContainText('1');
   await tap('Mark group reviewed');
   await expect
-    .poll(() => device.sql('SELECT cve_count, cve_ids FROM inbox_items'))
-    .toEqual([[4, JSON.stringify([1, 2, 3, 4].map(cveId))]]);
+    .poll(() => device.sql(`SELECT review ->> 'cveIds' FROM inbox_items`))
+    .toEqual([[JSON.stringify([1, 2, 3, 4].map(cveId))]]);
   await tap('Back');
   await expect(group).toContainText('Reviewed');
 
@@ -65,7 +70,7 @@ test('an alert and a group that the indexer has lost say so, and can be reviewed
   await expect(page.getByTestId('tab-Inbox')).toContainText('2');
   await tap('Back');
 
-  Object.assign(state, { alerts: [], findings: [] });
+  Object.assign(state, { alerts: [alertDocument()], findings: [] });
   await openTab('Inbox');
   await rows.filter({ hasText: 'Odd login' }).click();
   await expect(says('no longer in the indexer')).toBeVisible();

@@ -1,6 +1,7 @@
 import { readProgress } from '../../src/services/storage/inbox/progress';
 import { readRows } from '../../src/services/storage/inbox/rows';
-import { refreshInbox } from '../../src/services/workflows/inbox/refreshInbox';
+import { refreshAlerts } from '../../src/services/workflows/inbox/refreshAlerts';
+import { refreshPackages } from '../../src/services/workflows/inbox/refreshPackages';
 import { setReviewState } from '../../src/services/workflows/inbox/review';
 import { cleanUp } from '../support/cleanUp';
 import { startConnected } from '../support/harness';
@@ -13,31 +14,33 @@ export async function startInbox(options = {}) {
     findings: [],
     ...options,
   });
-  const { runtime, controls } = app;
-  const rows = (state = 'open', limit = 100) =>
-    runtime.database.read(db => readRows(db, state, limit));
-
-  return {
+  const inbox = {
     ...app,
-    rows,
-    refresh: () => refreshInbox(runtime),
-    progress: () => runtime.database.read(readProgress),
+    state: app.indexer.state,
+    read: (work, ...given) =>
+      inbox.runtime.database.read(db => work(db, ...given)),
+    rows: (state = 'open', kind) =>
+      inbox.read(readRows, { state, kind, limit: 2000 }),
+    refreshAlerts: (minLevel = 12) => refreshAlerts(inbox.runtime, minLevel),
+    refreshPackages: (minSeverity = 'Critical') =>
+      refreshPackages(inbox.runtime, minSeverity),
+    progress: async () => (await inbox.read(readProgress)).alerts,
+    move: (target, state) => setReviewState(inbox.runtime, target, state),
     /** `{ open: 2, reviewed: 1 }` */
     tally: async () =>
       Object.fromEntries(
-        await controls.sql(
+        await app.controls.sql(
           'SELECT state, count(*) FROM inbox_items GROUP BY 1',
         ),
       ),
-    async move(target, state) {
-      const move = await setReviewState(runtime, target, state);
-      await move.settled;
-      return move;
+    async restart() {
+      inbox.runtime = await app.relaunch();
     },
   };
+  return inbox;
 }
 
-/** Sets the device's clock this far ahead until the test ends. */
+/** Sets every clock this far ahead until the test ends. */
 export function shiftClock(ms) {
   const clock = jest
     .spyOn(Date, 'now')
@@ -45,17 +48,5 @@ export function shiftClock(ms) {
   cleanUp(() => clock.mockRestore());
 }
 
-/** Holds the next matching request. `arrived` resolves once it is waiting. */
-export function holdNext(server, match) {
-  let release;
-  const until = new Promise(resolve => (release = resolve));
-  const arrived = new Promise(resolve =>
-    server.faults.once({ until }, request => match(request) && !resolve()),
-  );
-  return { arrived, release };
-}
-
-export const asksForAlerts = ({ path }) => path.includes('alerts');
-export const asksForUnseen = request =>
-  asksForAlerts(request) && !request.body.includes('composite');
+export const asksForUnseen = ({ body }) => body.includes('"ids":{"values"');
 export const asksForCveIds = ({ body }) => body.includes('vulnerability.id');

@@ -109,20 +109,14 @@ export const packageGroups = findings =>
     hostCount: hostCount(group),
   }));
 
-export function cveGroups(findings, everyFinding = findings) {
-  const packages = new Map(
-    groupBy(everyFinding, ({ cveId }) => cveId).map(group => [
-      group[0].cveId,
-      sortBy(
-        distinct(group, ({ key }) => key),
-        nameOf,
-      ),
-    ]),
-  );
+export function cveGroups(findings) {
   return groupBy(findings, ({ cveId }) => cveId).map(group => ({
     by: 'cve',
     ...cveOf(group),
-    packages: packages.get(group[0].cveId),
+    packages: sortBy(
+      distinct(group, ({ key }) => key),
+      nameOf,
+    ),
     hostCount: hostCount(group),
   }));
 }
@@ -132,15 +126,19 @@ export function vulnRows(findings, filter) {
   const chosen = findings.filter(
     finding =>
       finding.severity === (severity ?? finding.severity) &&
-      finding.host.id === (agentId ?? finding.host.id),
+      finding.host.id === (agentId ?? finding.host.id) &&
+      finding.host.name === (filter.agentName ?? finding.host.name) &&
+      (finding.cveId === filter.text ||
+        finding.key.name
+          .toLowerCase()
+          .includes(filter.text?.toLowerCase() ?? '')),
   );
   const marked = new Set(reviewed.map(key => JSON.stringify(nameOf(key))));
   const isReviewed = row =>
     (row.packages ?? [row.key]).every(key =>
       marked.has(JSON.stringify(nameOf(key))),
     );
-  const groups =
-    by === 'cve' ? cveGroups(chosen, findings) : packageGroups(chosen);
+  const groups = by === 'cve' ? cveGroups(chosen) : packageGroups(chosen);
   const byName = sortBy(
     groups.filter(
       row => !review || isReviewed(row) === (review === 'reviewed'),

@@ -104,9 +104,7 @@ test('views are the same when they ask for the same rows in the same order', () 
   const { range, ...rest } = ALERTS.filters;
   const having = filters => ({ ...ALERTS, filters: { ...rest, ...filters } });
 
-  expect(
-    sameView(ALERTS, having({ range, ruleId: undefined, agentName: 'db' })),
-  ).toBe(true);
+  expect(sameView(ALERTS, having({ range, ruleId: undefined }))).toBe(true);
   expect(sameView(ALERTS, having({ range, maxLevel: 0 }))).toBe(false);
   expect(
     sameView(ALERTS, { ...ALERTS, sort: { field: 'level', dir: 'desc' } }),

@@ -156,3 +156,8 @@ describe('writing', () => {
     expect(file().includes('payroll-db')).toBe(false);
   });
 });
+
+test('temporary tables are kept in memory, as Android 11 and 12 have no directory for them', async () => {
+  const { controls: device } = await startRuntime();
+  expect(await device.sql('PRAGMA temp_store')).toEqual([[2]]);
+});

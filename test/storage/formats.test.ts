@@ -1,19 +1,18 @@
 import { readFile } from 'node:fs/promises';
+import { alertDocument } from '../../dev/environment/alerts';
 import { createDatabase } from '../../src/services/storage/database';
 import { readConnection } from '../../src/services/storage/endpoints';
 import {
   readLastGroupHistory,
   readSnapshots,
 } from '../../src/services/storage/history';
-import {
-  readGroupReviews,
-  readReviewedIds,
-} from '../../src/services/storage/inbox/groupReviews';
 import { readProgress } from '../../src/services/storage/inbox/progress';
 import { readRows } from '../../src/services/storage/inbox/rows';
 import { MIGRATIONS } from '../../src/services/storage/migrations';
 import { readPreferences } from '../../src/services/storage/preferences';
 import { readSavedViews } from '../../src/services/storage/savedViews';
+import { shiftClock, startInbox } from '../inbox/startInbox';
+import { cveId, cves } from '../inbox/support';
 import { startRuntime, testDevice } from '../support/harness';
 
 const TIME = Date.parse('2027-01-05T09:00:00Z');
@@ -75,31 +74,70 @@ describe('a database of format 1', () => {
     ).toEqual({
       date: '2027-01-05',
       cveCount: 2,
+      hostCount: 1,
       hostNames: ['web-1'],
     });
   });
 
   test('keeps its Inbox and what each review covers', async () => {
     const { read } = await openFormat(1);
-    expect(await read(db => readRows(db, 'open', 9))).toMatchObject([
+    const rows = state => read(db => readRows(db, { state, limit: 9 }));
+
+    expect(await rows('open')).toMatchObject([
       { title: 'Rootkit found', count: 2, subject: { alert: { docId: 'a' } } },
       { refKey: 'd', severity: null },
     ]);
-    expect(await read(db => readRows(db, 'reviewed', 9))).toHaveLength(3);
-
-    const reviews = await read(readGroupReviews);
-    expect(reviews).toMatchObject([
-      { group: { name: 'Viewer' }, cveCount: null, coversUntil: TIME },
-      { group: OPENSSL, cveCount: 2 },
+    expect(await rows('reviewed')).toMatchObject([
+      { refKey: 'c' },
+      { title: 'Viewer', review: { detectedUntil: TIME } },
+      {
+        title: 'openssl',
+        review: { cveIds: ['CVE-2026-900001', 'CVE-2026-900002'] },
+      },
     ]);
-    expect(await read(db => readReviewedIds(db, reviews[1]))).toEqual([
-      'CVE-2026-900001',
-      'CVE-2026-900002',
-    ]);
-    expect(await read(readProgress)).toMatchObject({
-      alertsCheckedAt: TIME,
+    expect((await read(readProgress)).alerts).toMatchObject({
+      checkedAt: TIME,
       remaining: 40,
-      unchecked: { from: Date.parse('2027-01-02') },
+      since: Date.parse('2027-01-02'),
     });
+  });
+
+  test('keeps its reviews through a refresh, which names its untitled alert and covers its unchecked period', async () => {
+    shiftClock(TIME + 3_600_000 - Date.now());
+    const alert = (id, timestamp) =>
+      alertDocument({
+        id,
+        timestamp,
+        ruleId: '510',
+        level: 12,
+        description: 'Rootkit found',
+      });
+    const inbox = await startInbox({
+      alerts: [
+        alert('a', TIME),
+        alert('unchecked', Date.parse('2027-01-03')),
+        alertDocument({ id: 'd', timestamp: TIME }),
+      ],
+      findings: [
+        ...cves([1, 2], { detectedAt: TIME + 1 }),
+        ...cves([3], { name: 'Viewer', version: '', detectedAt: TIME }),
+      ],
+    });
+    await inbox.controls.replaceDatabase(
+      await readFile(`${__dirname}/fixtures/format-1.db`),
+    );
+    await inbox.restart();
+    inbox.runtime.clients.connect(inbox.setup());
+    await Promise.all([inbox.refreshAlerts(10), inbox.refreshPackages('High')]);
+
+    expect(await inbox.rows()).toMatchObject([
+      { title: 'Rootkit found', count: 3 },
+      { refKey: 'd', severity: 'Low' },
+    ]);
+    expect(await inbox.rows('reviewed')).toMatchObject([
+      { refKey: 'c' },
+      { review: { cveIds: [cveId(3)] } },
+      { title: 'openssl' },
+    ]);
   });
 });

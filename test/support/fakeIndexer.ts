@@ -2,7 +2,11 @@ import { bandOf, NUMERIC_BANDS, SEVERITIES } from '../../src/rules/severity';
 import { packageRefKey } from '../../src/rules/vulnerabilities';
 import type { AlertDetail } from '../../src/types/alert';
 import type { IndexerClient } from '../../src/types/indexerClient';
-import type { Cve, PackageGroup } from '../../src/types/vulnerability';
+import type {
+  Cve,
+  PackageDetail,
+  PackageGroup,
+} from '../../src/types/vulnerability';
 
 const HOST = { id: '001', name: 'web-1' };
 
@@ -19,6 +23,15 @@ const alert = (
   ruleId,
   description,
   groups: ['sshd'],
+  evidence: {
+    log: [],
+    source: ['203.0.113.7'],
+    destination: [],
+    user: [],
+    program: [],
+    file: [],
+    technique: [],
+  },
   agentId: HOST.id,
   agentName: HOST.name,
   full: { rule: { id: ruleId, level }, data: { srcip: '203.0.113.7' } },
@@ -34,7 +47,11 @@ const CANNED_CVES: Cve[] = [
   { cveId: 'CVE-2024-900002', severity: 'Medium', score: 5.3 },
 ];
 
-const CANNED_GROUP: PackageGroup = {
+const remedy = { unfixed: true, types: ['deb'], paths: [] };
+
+const CANNED_GROUP: PackageDetail = {
+  cves: CANNED_CVES,
+  remedy,
   by: 'package',
   key: { name: 'openssl', version: '3.0.2' },
   severity: 'Critical',
@@ -45,7 +62,7 @@ const CANNED_GROUP: PackageGroup = {
 const CVE_GROUPS = CANNED_CVES.map(cve => ({
   ...cve,
   by: 'cve' as const,
-  packages: [CANNED_GROUP.key],
+  packages: [{ ...CANNED_GROUP.key, remedy }],
   hostCount: 1,
 }));
 
@@ -68,6 +85,16 @@ export const cannedIndexer = (): IndexerClient => ({
   identify: async () => {},
   health: async () => ({ status: 'green', dataNodes: 1 }),
   holds: async () => true,
+  connectionRecords: async (_, period) => ({
+    period,
+    absences: [],
+    starts: [],
+    signsOfLife: [],
+    managerStarts: [],
+    incomplete: false,
+  }),
+  dropCounts: async () => ({ hosts: [] }),
+  otherEnrolments: async () => [],
   inventory: async (_, kind) => ({ kind, items: [] }),
 
   alertCounts: async window => ({
@@ -84,27 +111,49 @@ export const cannedIndexer = (): IndexerClient => ({
     total: alertsFrom(filter).length,
   }),
   alert: async ref => CANNED_ALERTS.find(({ docId }) => docId === ref.docId),
-  alertPairs: async filter =>
-    alertsFrom(filter).map(newest => ({ newest, count: 1 })),
-  unseenAlerts: async (filter, { knownIds }) =>
-    alertsFrom(filter).filter(({ docId }) => !knownIds.includes(docId)),
+  alertBuckets: async filter => ({
+    items: alertsFrom(filter).map(({ band, level = 0, timestamp, docId }) => ({
+      band,
+      minLevel: level,
+      from: timestamp,
+      to: timestamp + filter.intervalMs,
+      count: 1,
+      changeToken: docId,
+    })),
+  }),
+  unseenAlerts: async (buckets, knownIds) => ({
+    items: CANNED_ALERTS.filter(
+      ({ docId }) =>
+        !knownIds.includes(docId) &&
+        buckets.some(({ changeToken }) => changeToken === docId),
+    ),
+  }),
+  newestOfEachPair: async () => ({ items: [] }),
 
   vulnerabilityCounts: async () =>
     tally(
       SEVERITIES,
       CANNED_CVES.map(({ severity }) => severity),
     ),
-  newestDetectionAt: async () => undefined,
   searchVulns: async ({ by }) => ({
     items: by === 'cve' ? CVE_GROUPS : [CANNED_GROUP],
   }),
   packageGroup: async key => (isCanned(key) ? CANNED_GROUP : undefined),
-  packageCves: async () => ({ items: CANNED_CVES }),
+  everyAffectedHost: async () => [HOST],
   cve: async id => CVE_GROUPS.find(({ cveId }) => cveId === id),
   affectedHosts: async () => ({ items: [HOST] }),
   hostNames: async keys => keys.map(() => [HOST.name]),
-  severeGroups: async () => [CANNED_GROUP],
-  groupFingerprints: async keys =>
-    keys.filter(isCanned).map(key => ({ key, findings: CANNED_CVES.length })),
-  groupCves: async () => CANNED_CVES,
+  changeTokens: async () => ({ whole: 'canned' }),
+  packageTokens: async () => ({
+    items: [{ key: CANNED_GROUP.key, changeToken: 'canned' }],
+  }),
+  packageContents: async keys =>
+    keys.filter(isCanned).map(key => ({
+      key,
+      severity: CANNED_GROUP.severity,
+      contents: {
+        changeToken: 'canned',
+        cveIds: CANNED_CVES.map(({ cveId }) => cveId),
+      },
+    })),
 });

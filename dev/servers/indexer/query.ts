@@ -111,6 +111,7 @@ const FORMS: Record<string, QuerySchema> = {
       score: (document: IndexedDocument) => Number(filter(document)),
     }),
   ),
+  match_none: form(v.strictObject({}), () => () => false),
   ids: form(v.strictObject({ values: v.array(v.string()) }), ({ values }) => {
     const ids = new Set(values);
     return document => ids.has(document._id);

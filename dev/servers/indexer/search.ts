@@ -84,6 +84,9 @@ export function search(
   const wildcards = (request.query.get('expand_wildcards') ?? 'open').split(
     ',',
   );
+  if (!wildcards.includes('open')) {
+    throw unknownForm('a wildcard for closed indices alone');
+  }
   const { indices, documents } = resolve(target, wildcards, state);
   const having = (fault: IndexFault) =>
     indices.filter(index => state.broken[index] === fault);

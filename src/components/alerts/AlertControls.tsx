@@ -1,14 +1,19 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCapabilities } from '../../hooks/query/useApp';
-import { levelLabel, ruleLabel } from '../../localization/describeView';
+import {
+  levelLabel,
+  pivotFilters,
+  ruleLabel,
+} from '../../localization/describeView';
 import { TIME_RANGES } from '../../rules/time';
+import { tidyPasted } from '../../utils/text';
 import Chip from '../ui/Chip';
 import FilterBar from '../views/FilterBar';
 import FilterChip from '../views/FilterChip';
 import HostChip from '../views/HostChip';
+import ServerSearch from '../views/ServerSearch';
 import type { ListControl } from '../views/useListView';
-import AlertSearch from './AlertSearch';
 import LevelSheet from './LevelSheet';
 import RuleDialog from './RuleDialog';
 
@@ -29,7 +34,17 @@ const AlertControls: React.FC<{ control: ListControl<'alerts'> }> = ({
 
   return (
     <>
-      <AlertSearch key={revision} initialText={text} onChange={filter} />
+      <ServerSearch
+        key={revision}
+        label={t('alerts.search.label')}
+        placeholder={t('alerts.search.placeholder')}
+        note={
+          capabilities.searchesRawLog ? undefined : t('alerts.search.noRawLog')
+        }
+        initialText={text}
+        tidy={tidyPasted}
+        onChange={filter}
+      />
       <FilterBar
         choices={TIME_RANGES.map(choice => (
           <Chip
@@ -70,6 +85,14 @@ const AlertControls: React.FC<{ control: ListControl<'alerts'> }> = ({
             <RuleDialog ruleId={ruleId} onChange={filter} onClose={close} />
           )}
         </FilterChip>
+        {pivotFilters(t, view.filters).map(({ label, off }) => (
+          <Chip
+            key={label}
+            kind="removable"
+            label={label}
+            onPress={() => filter(off)}
+          />
+        ))}
       </FilterBar>
     </>
   );

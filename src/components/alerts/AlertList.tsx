@@ -1,7 +1,12 @@
-import React from 'react';
+import React, { useCallback, useId } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStoreDispatch, useStoreState } from '../../hooks/query/useApp';
 import { usePreferences } from '../../hooks/query/usePreferences';
-import type { Alert } from '../../types/alert';
+import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
+import { pivotFilters } from '../../localization/describeView';
+import { listsChanged } from '../../store/listsSlice';
+import type { Alert, TimeRange } from '../../types/alert';
+import type { ListView } from '../../types/savedView';
 import { emptyPanel } from '../views/emptyPanel';
 import SortButton from '../views/SortButton';
 import { type ListOptions, useListView } from '../views/useListView';
@@ -11,22 +16,24 @@ import AlertNotices from './AlertNotices';
 import AlertRow from './AlertRow';
 import { useAlertPages } from './useAlertPages';
 
+export const usualAlertView = (range: TimeRange): ListView<'alerts'> => ({
+  screen: 'alerts',
+  filters: { range },
+  sort: SORTS[0],
+});
+
 const SORTS = [
   { field: 'time', dir: 'desc' },
   { field: 'level', dir: 'desc' },
 ] as const;
 
 const keyOf = ({ index, docId }: Alert) => `${index}/${docId}`;
-const rowOf = ({ item }: { item: Alert }) => <AlertRow alert={item} />;
 
 const AlertList: React.FC<ListOptions<'alerts'> & Placement> = props => {
   const { t } = useTranslation();
   const { defaultRange } = usePreferences();
   const { control, alerts, firstPage, namedPeriod } = useAlertPages(
-    useListView(
-      { screen: 'alerts', filters: { range: defaultRange }, sort: SORTS[0] },
-      props,
-    ),
+    useListView(usualAlertView(defaultRange), props),
   );
   const total = firstPage?.total;
 
@@ -37,8 +44,28 @@ const AlertList: React.FC<ListOptions<'alerts'> & Placement> = props => {
     maxLevel !== undefined ||
     (agentId && !control.hostFixed) ||
     ruleId ||
+    pivotFilters(t, filters).length > 0 ||
     text;
   const clear = () => control.replaceFilters({ range, window: namedPeriod });
+
+  const listId = useId();
+  const dispatch = useStoreDispatch();
+  const ruleToHide = useStoreState(({ lists }) =>
+    lists.ruleToHide?.listId === listId ? lists.ruleToHide.ruleId : '',
+  );
+  useOnBecomeTrue(ruleToHide !== '', () => {
+    dispatch(listsChanged({ ruleToHide: undefined }));
+    control.filter({
+      hiddenRules: Array.from(
+        new Set([...(filters.hiddenRules ?? []), ruleToHide]),
+      ),
+      ruleId: ruleId === ruleToHide ? undefined : ruleId,
+    });
+  });
+  const rowOf = useCallback(
+    ({ item }: { item: Alert }) => <AlertRow alert={item} listId={listId} />,
+    [listId],
+  );
 
   return (
     <ViewList

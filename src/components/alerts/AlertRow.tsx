@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClock } from '../../hooks/query/useClock';
 import { useOpen } from '../../hooks/ui/useOpen';
+import { originLabel } from '../../localization/describeInbox';
 import { hostLabel, ruleLabel } from '../../localization/describeView';
 import { space } from '../../styles/tokens';
 import type { Alert } from '../../types/alert';
@@ -15,7 +16,10 @@ import LevelDisc from './LevelDisc';
 
 const LONGEST_TITLE = 300;
 
-const AlertRow: React.FC<{ alert: Alert }> = ({ alert }) => {
+const AlertRow: React.FC<{ alert: Alert; listId: string }> = ({
+  alert,
+  listId,
+}) => {
   const { t } = useTranslation();
   const open = useOpen();
   const { moment } = useClock();
@@ -27,12 +31,12 @@ const AlertRow: React.FC<{ alert: Alert }> = ({ alert }) => {
       leading={<LevelDisc band={band} level={level} />}
       title={excerpt(description ?? t('alerts.noDescription'), LONGEST_TITLE)}
       titleLines={2}
-      onPress={() => open.detail('Alert', { docId, index })}
+      onPress={() => open.detail('Alert', { docId, index, row: alert, listId })}
     >
       <View style={styles.foot}>
         <View style={styles.facts}>
           <AppText kind="detail" numberOfLines={1}>
-            {hostLabel(t, alert)}
+            {originLabel(t, hostLabel(t, alert), alert.device)}
           </AppText>
           <AppText kind="detail" tone="muted">
             {joinFacts(moment(timestamp), ruleId && ruleLabel(t, ruleId))}

@@ -1,66 +1,70 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { storedResult } from '../../hooks/query/queryResult';
 import { useSetReviewState } from '../../hooks/ui/useSetReviewState';
-import { queryFailure } from '../../store/fromWorkflow';
-import { useReviewStatusQuery } from '../../store/inboxApi';
+import { useInboxItemQuery } from '../../store/inboxApi';
 import { TOUCH_TARGET } from '../../styles/tokens';
-import type { InboxFacts, InboxState } from '../../types/inbox';
+import type { InboxFacts, InboxRef, InboxState } from '../../types/inbox';
 import FailureNotice from '../query/FailureNotice';
 import Button from '../ui/Button';
 import ButtonRow from '../ui/ButtonRow';
 import ReviewStatusPill from './ReviewStatusPill';
 
 interface ReviewActionsProps {
-  factsAt(now: number): InboxFacts;
-  cvesShown?: number;
+  item: InboxRef;
+  /** What the screen shows of the alert or package. Without it, the stored item serves. */
+  shown?: InboxFacts;
 }
 
 /** The Inbox status of an alert or a package, and the buttons that change it. */
 const ReviewActions: React.FC<ReviewActionsProps> = ({
-  factsAt,
-  cvesShown,
+  item: { kind, refKey },
+  shown,
 }) => {
   const { t } = useTranslation();
-  const move = useSetReviewState();
-  const { kind, refKey } = factsAt(0);
-  const query = useReviewStatusQuery({ kind, refKey });
-  const reviewStatus = query.currentData;
-  const setReviewState = (state: InboxState) => () =>
-    move(factsAt(Date.now()), state, cvesShown);
+  const setState = useSetReviewState();
+  const query = useInboxItemQuery({ kind, refKey });
+  const { data: stored, failure, refresh } = storedResult(query);
 
-  if (query.error) {
-    return (
-      <FailureNotice
-        failure={queryFailure(query.error)}
-        onRetry={query.refetch}
-      />
-    );
+  if (failure) {
+    return <FailureNotice failure={failure} onRetry={refresh} />;
   }
-  if (reviewStatus === undefined) {
+  const facts = shown ?? stored;
+  if (stored === undefined || !facts) {
     return <View style={styles.reserved} />;
   }
+
+  const { title, severity, subject, rowKey, happenedAt } = facts;
+  const contents = facts.contents ?? stored?.contents ?? null;
+  const moveTo = (state: InboxState) => () =>
+    setState(
+      { kind, refKey, title, severity, subject, rowKey, happenedAt, contents },
+      state,
+    );
+  const listed = stored && stored.state !== 'gone';
+
   return (
     <ButtonRow>
-      {reviewStatus ? (
-        <View style={styles.reviewStatus}>
-          <ReviewStatusPill {...reviewStatus} />
+      {listed ? (
+        <View style={styles.status}>
+          <ReviewStatusPill {...stored} />
         </View>
       ) : (
         <Button
           label={t('inbox.add')}
-          onPress={setReviewState('open')}
+          onPress={moveTo('open')}
           style={styles.shared}
         />
       )}
-      {reviewStatus?.state === 'reviewed' ? (
-        <Button label={t('inbox.unmark')} onPress={setReviewState('open')} />
+      {stored?.state === 'reviewed' ? (
+        <Button label={t('inbox.unmark')} onPress={moveTo('open')} />
       ) : (
         <Button
           look="filled"
           label={t(kind === 'alert' ? 'inbox.mark' : 'inbox.markGroup')}
-          onPress={setReviewState('reviewed')}
-          style={!reviewStatus && styles.shared}
+          onPress={moveTo('reviewed')}
+          style={!listed && styles.shared}
         />
       )}
     </ButtonRow>
@@ -69,7 +73,7 @@ const ReviewActions: React.FC<ReviewActionsProps> = ({
 
 const styles = StyleSheet.create({
   reserved: { height: TOUCH_TARGET },
-  reviewStatus: { flexGrow: 1, alignItems: 'flex-start' },
+  status: { flexGrow: 1, alignItems: 'flex-start' },
   shared: { flexGrow: 1 },
 });
 

@@ -1,12 +1,13 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClock } from '../../hooks/query/useClock';
+import { reopenReason } from '../../rules/inbox/reopening';
 import type { InboxItem } from '../../types/inbox';
 import Pill from '../ui/Pill';
 
 const ReviewStatusPill: React.FC<
-  Pick<InboxItem, 'reviewedAt' | 'reopenedAt'>
-> = ({ reviewedAt, reopenedAt }) => {
+  Pick<InboxItem, 'reviewedAt' | 'reopenedAt' | 'review'>
+> = ({ reviewedAt, reopenedAt, review }) => {
   const { t } = useTranslation();
   const { moment } = useClock();
 
@@ -17,7 +18,11 @@ const ReviewStatusPill: React.FC<
     );
   }
   return reopenedAt ? (
-    <Pill tone="caution" glyph="restore" label={t('inbox.reopened')} />
+    <Pill
+      tone="caution"
+      glyph="restore"
+      label={t(`inbox.reopened.${reopenReason({ review })}`)}
+    />
   ) : (
     <Pill tone="accent" glyph="inbox-outline" label={t('inbox.inInbox')} />
   );

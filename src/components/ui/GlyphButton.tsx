@@ -17,6 +17,9 @@ interface GlyphButtonProps extends Action {
   disabled?: boolean;
 }
 
+/** People go back twice, and refresh twice, on purpose. */
+const REPEATABLE: GlyphName[] = ['arrow-left', 'refresh'];
+
 /** A button that shows only an icon. Its label is for a screen reader. */
 const GlyphButton: React.FC<GlyphButtonProps> = ({
   label,
@@ -34,6 +37,7 @@ const GlyphButton: React.FC<GlyphButtonProps> = ({
       aria-label={label}
       aria-busy={busy}
       onPress={onPress}
+      repeatable={REPEATABLE.includes(glyph)}
       disabled={disabled}
       style={styles.button}
     >

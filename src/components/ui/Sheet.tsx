@@ -11,6 +11,8 @@ import Overlay from './Overlay';
 interface SheetProps {
   title: string;
   onClose(): void;
+  /** Stays in view above the body. */
+  header?: React.ReactNode;
   /** Stays in view under the body. */
   footer?: React.ReactNode;
   /** For a body with its own scrolling list: gives it a fixed height and no margins. */
@@ -22,6 +24,7 @@ interface SheetProps {
 const Sheet: React.FC<SheetProps> = ({
   title,
   onClose,
+  header,
   footer,
   tall,
   children,
@@ -44,6 +47,7 @@ const Sheet: React.FC<SheetProps> = ({
           onPress={onClose}
         />
       </View>
+      {header && <View style={styles.header}>{header}</View>}
       {tall ? (
         <View style={styles.tall}>{children}</View>
       ) : (
@@ -74,6 +78,7 @@ const styles = StyleSheet.create({
     paddingTop: space(2),
   },
   title: { flex: 1 },
+  header: { paddingHorizontal: GUTTER },
   scroll: { flexGrow: 0 },
   body: { gap: space(1), paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   tall: { flexShrink: 1, height: space(130) },

@@ -20,6 +20,7 @@ import type { ListControl } from './useListView';
 export interface Placement {
   /** Gives the list its own title bar. */
   title?: string;
+  onBack?(): void;
   /** Scrolls above the controls of a list that has no title bar. */
   header?: React.ReactNode;
   /** Called when the user refreshes the list. */
@@ -43,7 +44,7 @@ const LONGEST_NAME_SHOWN = 20;
 
 /** A list that has saved views. Its count and buttons go in the title bar, if it has one. */
 function ViewList<Screen extends ViewScreen, Item>({
-  placement: { title, header, onRefresh },
+  placement: { title, onBack, header, onRefresh },
   control,
   rows,
   count,
@@ -99,7 +100,7 @@ function ViewList<Screen extends ViewScreen, Item>({
   );
 
   return title ? (
-    <Page title={title} subtitle={summary} actions={buttons}>
+    <Page title={title} onBack={onBack} subtitle={summary} actions={buttons}>
       {list}
     </Page>
   ) : (

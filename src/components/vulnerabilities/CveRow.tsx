@@ -5,12 +5,14 @@ import { formatScore } from '../../localization/format';
 import type { Cve, CveGroup } from '../../types/vulnerability';
 import { joinFacts } from '../../utils/format';
 import SeverityPill from '../SeverityPill';
+import Pill from '../ui/Pill';
 import ReviewableRow from './ReviewableRow';
 
-const CveRow: React.FC<{ cve: Cve | CveGroup; reviewed?: boolean }> = ({
-  cve,
-  reviewed,
-}) => {
+const CveRow: React.FC<{
+  cve: Cve | CveGroup;
+  reviewed?: boolean;
+  isNew?: boolean;
+}> = ({ cve, isNew, reviewed }) => {
   const { t } = useTranslation();
   const open = useOpen();
   const { cveId, severity, score } = cve;
@@ -32,8 +34,18 @@ const CveRow: React.FC<{ cve: Cve | CveGroup; reviewed?: boolean }> = ({
           : undefined
       }
       reviewed={reviewed}
-      onPress={() => open.detail('Cve', { cveId })}
-    />
+      onPress={() =>
+        open.detail('Cve', { cveId, row: { cveId, severity, score } })
+      }
+    >
+      {isNew && (
+        <Pill
+          tone="caution"
+          glyph="restore"
+          label={t('vulnerabilities.newCve')}
+        />
+      )}
+    </ReviewableRow>
   );
 };
 

@@ -19,6 +19,7 @@ const ReviewableRow: React.FC<ReviewableRowProps> = ({
   glyph,
   counts,
   reviewed,
+  children,
   ...row
 }) => {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ const ReviewableRow: React.FC<ReviewableRowProps> = ({
       }
     >
       <View style={styles.foot}>
+        {children}
         {counts ? <AppText kind="detail">{counts}</AppText> : null}
         {reviewed !== undefined && (
           <AppText kind="detail" tone={reviewed ? 'good' : 'muted'}>

@@ -2,11 +2,13 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SEVERITIES } from '../../rules/severity';
+import { tidyVulnText } from '../../rules/vulnerabilities';
 import { GUTTER, space } from '../../styles/tokens';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import FilterBar from '../views/FilterBar';
 import HostChip from '../views/HostChip';
+import ServerSearch from '../views/ServerSearch';
 import type { ListControl } from '../views/useListView';
 import OptionChip from './OptionChip';
 
@@ -14,14 +16,27 @@ const MODES = ['package', 'cve'] as const;
 const REVIEW_STATES = ['unreviewed', 'reviewed'] as const;
 
 const VulnControls: React.FC<{ control: ListControl<'vulns'> }> = ({
-  control: { view, filter, hostFixed },
+  control: { view, filter, revision, hostFixed },
 }) => {
   const { t } = useTranslation();
-  const { by, severity, agentId, review } = view.filters;
+  const { by, severity, agentId, review, text } = view.filters;
   const severityScope = agentId ? 'both' : 'severity';
 
   return (
     <>
+      <ServerSearch
+        key={revision}
+        label={t('vulnerabilities.search.label')}
+        placeholder={t('vulnerabilities.search.placeholder')}
+        note={
+          text?.startsWith('CVE-') && by === 'package'
+            ? t('vulnerabilities.search.cveScope')
+            : undefined
+        }
+        initialText={text}
+        tidy={tidyVulnText}
+        onChange={filter}
+      />
       <FilterBar
         choices={MODES.map(mode => (
           <Chip

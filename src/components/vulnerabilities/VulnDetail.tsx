@@ -8,28 +8,35 @@ import {
 } from '../../hooks/query/queryResult';
 import { useReviewed } from '../../hooks/query/useInbox';
 import { usePagedQuery } from '../../hooks/query/useScreenQuery';
+import { useCopy } from '../../hooks/ui/useCopy';
+import { useWorkflow } from '../../hooks/ui/useWorkflow';
 import { useAffectedHostsInfiniteQuery } from '../../store/vulnerabilitiesApi';
 import type {
   AffectedHost,
   Cve,
+  CveDetail,
   PackageKey,
   VulnGroup,
 } from '../../types/vulnerability';
 import DetailPage from '../DetailPage';
+import GlyphButton from '../ui/GlyphButton';
 import UnderlineTabs from '../ui/UnderlineTabs';
 import AffectedHostRow from './AffectedHostRow';
 import CveRow from './CveRow';
 import PackageRow from './PackageRow';
 
-type Member = Cve | PackageKey | AffectedHost;
+type Member =
+  | (Cve & { isNew: boolean })
+  | CveDetail['packages'][number]
+  | AffectedHost;
 
 interface VulnDetailProps {
   title: string;
   subject: { key: PackageKey } | { cveId: string };
   /** Its data is null when the subject is no longer reported. */
-  summary: QueryResult<VulnGroup | null>;
+  result: QueryResult<VulnGroup | null>;
   /** A package's CVEs, or a CVE's packages. */
-  members: QueryResult<Member[]>;
+  members?: Member[];
   header: React.ReactNode;
 }
 
@@ -39,60 +46,77 @@ const NO_MEMBERS: Member[] = [];
 const VulnDetail: React.FC<VulnDetailProps> = ({
   title,
   subject,
-  summary,
+  result,
   members,
   header,
 }) => {
   const { t } = useTranslation();
+  const run = useWorkflow();
+  const copy = useCopy();
   const isReviewed = useReviewed();
   const hostPages = useAffectedHostsInfiniteQuery(subject);
   const hosts = usePagedQuery(hostPages, 'vulnerabilities');
   const [tab, setTab] = useState<'members' | 'hosts'>('members');
   const kind = 'key' in subject ? 'group' : 'cve';
-  const whole = summary.data;
+  const whole = result.data;
 
-  // Rows wait for the summary, whose counts head them.
-  const [shown, hidden] =
-    tab === 'members' ? [members, hosts] : [hosts, members];
-  const result = whole
-    ? alsoOnRefresh(joinResults<Member[]>(shown, summary), hidden.refresh)
-    : alsoOnRefresh(
-        withData(summary, whole === null ? NO_MEMBERS : undefined),
-        members.refresh,
-        hosts.refresh,
+  const rows =
+    whole && tab === 'hosts'
+      ? joinResults<Member[]>(hosts, result)
+      : alsoOnRefresh(
+          withData(result, whole === null ? NO_MEMBERS : members),
+          hosts.refresh,
+        );
+  const hostCount =
+    hosts.data && !hosts.more ? hosts.data.length : whole?.hostCount;
+
+  const copyHosts = () =>
+    run(async ({ clients }) => {
+      const all = await clients.withIndexer((indexer, signal) =>
+        indexer.everyAffectedHost(subject, signal),
       );
-
-  const tabsOf = (group: VulnGroup) => [
-    {
-      key: 'members' as const,
-      label:
-        group.by === 'package'
-          ? t('vulnerabilities.count.cve', { count: group.cveCount })
-          : t('vulnerabilities.count.package', {
-              count: group.packages.length,
-            }),
-    },
-    {
-      key: 'hosts' as const,
-      label: t('vulnerabilities.count.affected', { count: group.hostCount }),
-    },
-  ];
+      const what =
+        'key' in subject
+          ? `${subject.key.name} ${subject.key.version ?? ''}`.trim()
+          : subject.cveId;
+      const lines = [
+        t('vulnerabilities.copyHosts.heading', { what }),
+        ...all.map(({ id, name = '' }) => `${name}\t${id}`),
+      ];
+      copy(
+        lines.join('\n'),
+        t('vulnerabilities.copyHosts.done', { count: all.length }),
+      );
+    });
 
   function rowOf({ item }: { item: Member }) {
     if ('cveId' in item) {
-      return <CveRow cve={item} />;
+      return <CveRow cve={item} isNew={item.isNew} />;
     }
     return 'id' in item ? (
       <AffectedHostRow host={item} />
     ) : (
-      <PackageRow group={item} reviewed={isReviewed?.([item])} />
+      <PackageRow
+        group={item}
+        remedy={item.remedy}
+        reviewed={isReviewed?.([item])}
+      />
     );
   }
 
   return (
     <DetailPage
       title={title}
-      result={result}
+      actions={
+        whole && (
+          <GlyphButton
+            glyph="content-copy"
+            label={t('vulnerabilities.copyHosts.label')}
+            onPress={copyHosts}
+          />
+        )
+      }
+      result={rows}
       renderItem={rowOf}
       empty={{
         glyph: 'shield-check-outline',
@@ -104,7 +128,23 @@ const VulnDetail: React.FC<VulnDetailProps> = ({
           {header}
           {whole && (
             <UnderlineTabs<typeof tab>
-              tabs={tabsOf(whole)}
+              tabs={[
+                {
+                  key: 'members',
+                  label: t(
+                    `vulnerabilities.count.${
+                      kind === 'group' ? 'cve' : 'package'
+                    }`,
+                    { count: members?.length },
+                  ),
+                },
+                {
+                  key: 'hosts',
+                  label: t('vulnerabilities.count.affected', {
+                    count: hostCount,
+                  }),
+                },
+              ]}
               selected={tab}
               onSelect={setTab}
             />

@@ -1,9 +1,9 @@
 import React, { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { alsoOnRefresh } from '../../hooks/query/queryResult';
-import { useReviewCheck, useReviewed } from '../../hooks/query/useInbox';
-import { packageRefKey, packagesIn } from '../../rules/vulnerabilities';
-import type { VulnGroup } from '../../types/vulnerability';
+import { usePackageRefresh, useReviewed } from '../../hooks/query/useInbox';
+import { packagesIn, vulnRowKey } from '../../rules/vulnerabilities';
+import { joinFacts } from '../../utils/format';
 import Notice from '../ui/Notice';
 import { emptyPanel } from '../views/emptyPanel';
 import SortButton from '../views/SortButton';
@@ -11,37 +11,33 @@ import { type ListOptions, useListView } from '../views/useListView';
 import ViewList, { type Placement } from '../views/ViewList';
 import CveRow from './CveRow';
 import PackageRow from './PackageRow';
-import { useVulnPages } from './useVulnPages';
+import { useVulnPages, USUAL_VULN_VIEW, type VulnRow } from './useVulnPages';
 import VulnControls from './VulnControls';
 
-const SORTS = [
-  { field: 'severity', dir: 'desc' },
-  { field: 'name', dir: 'asc' },
-] as const;
-
-const keyOf = (row: VulnGroup) =>
-  row.by === 'package' ? packageRefKey(row.key) : row.cveId;
+const SORTS = [USUAL_VULN_VIEW.sort, { field: 'name', dir: 'asc' }] as const;
 
 const VulnList: React.FC<ListOptions<'vulns'> & Placement> = props => {
   const { t } = useTranslation();
-  const control = useListView(
-    { screen: 'vulns', filters: { by: 'package' }, sort: SORTS[0] },
-    props,
-  );
-  const pages = useVulnPages(control.view, props.countedAt);
-  const check = useReviewCheck();
+  const control = useListView(USUAL_VULN_VIEW, props);
+  const { rows, firstPage } = useVulnPages(control.view, props.countedAt);
+  const check = usePackageRefresh();
   const isReviewed = useReviewed();
 
-  const { by, severity, agentId, review } = control.view.filters;
-  const narrowed = severity || (agentId && !control.hostFixed) || review;
+  const { by, severity, agentId, review, text } = control.view.filters;
+  const narrowed =
+    severity || (agentId && !control.hostFixed) || review || text;
   const clear = () => control.replaceFilters({ by });
-  const countOf = ({ length }: VulnGroup[]) =>
-    pages.more
-      ? t(`vulnerabilities.atLeast.${by}`, { amount: length })
-      : t(`vulnerabilities.count.${by}`, { count: length });
+  const countOf = ({ length }: VulnRow[]) =>
+    joinFacts(
+      rows.more
+        ? t(`vulnerabilities.atLeast.${by}`, { amount: length })
+        : t(`vulnerabilities.count.${by}`, { count: length }),
+      !!firstPage?.findings &&
+        t('vulnerabilities.count.finding', { count: firstPage.findings }),
+    );
 
   const rowOf = useCallback(
-    ({ item }: { item: VulnGroup }) => {
+    ({ item }: { item: VulnRow }) => {
       const reviewed = isReviewed?.(packagesIn(item));
       return item.by === 'package' ? (
         <PackageRow group={item.key} tally={item} reviewed={reviewed} />
@@ -56,8 +52,8 @@ const VulnList: React.FC<ListOptions<'vulns'> & Placement> = props => {
     <ViewList
       placement={props}
       control={control}
-      rows={alsoOnRefresh(pages, check.refresh)}
-      count={pages.data && countOf(pages.data)}
+      rows={alsoOnRefresh(rows, check.refresh)}
+      count={firstPage && rows.data && countOf(rows.data)}
       sortButton={
         <SortButton
           starts={SORTS}
@@ -66,18 +62,26 @@ const VulnList: React.FC<ListOptions<'vulns'> & Placement> = props => {
           onChange={control.sortBy}
         />
       }
-      keyExtractor={keyOf}
+      keyExtractor={vulnRowKey}
       renderItem={rowOf}
       empty={emptyPanel(t, 'vulnerabilities', narrowed ? clear : undefined)}
     >
       <VulnControls control={control} />
-      {check.failure && pages.data && !pages.failure && (
+      {firstPage?.wholeValuesOnly && (
+        <Notice
+          inset
+          tone="caution"
+          glyph="text-search"
+          title={t('alerts.narrowed.title')}
+          body={t('vulnerabilities.search.wholeOnly')}
+        />
+      )}
+      {check.failure && firstPage && !rows.failure && (
         <Notice
           inset
           tone="caution"
           glyph="alert-outline"
-          title={t('vulnerabilities.checkFailed.title')}
-          body={t('vulnerabilities.checkFailed.body')}
+          {...t('vulnerabilities.checkFailed', { returnObjects: true })}
           actions={[{ label: t('common.retry'), onPress: check.refresh }]}
         />
       )}

@@ -1,27 +1,44 @@
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { allAmong } from '../../rules/vulnerabilities';
 import {
-  useInboxRefreshQuery,
-  useReviewCheckQuery,
+  useAlertRefreshQuery,
+  usePackageRefreshQuery,
   useReviewedGroupsQuery,
 } from '../../store/inboxApi';
-import type { InboxRefresh } from '../../types/inbox';
+import type { AlertCheck } from '../../types/inbox';
 import type { PackageKey } from '../../types/vulnerability';
 import type { QueryResult } from './queryResult';
-import { useClockCorrection } from './useClock';
+import { usePreferences } from './usePreferences';
 import { useScreenQuery } from './useScreenQuery';
 
-/** Fills the Inbox. Screens that use it share one refresh, which carries on when the user leaves. */
-export const useInboxRefresh = (): QueryResult<InboxRefresh> =>
-  useScreenQuery(useInboxRefreshQuery(useClockCorrection()), 'inbox', {
-    keepRunning: true,
-  });
+/** A threshold that changes in Settings applies when the user comes back, not at each tap there. */
+function useWhileFocused<Value>(value: Value): Value {
+  const [held, setHeld] = useState(value);
+  const focused = useIsFocused();
+  if (focused && held !== value) {
+    setHeld(value);
+  }
+  return focused ? value : held;
+}
 
-/** Reopens the reviewed groups that have a new CVE. It carries on when the user opens a detail. */
-export const useReviewCheck = (): QueryResult<null> =>
-  useScreenQuery(useReviewCheckQuery(), 'inbox', { keepRunning: true });
+/** Screens that use it share one refresh, which carries on when the user leaves. */
+export function useAlertRefresh(): QueryResult<AlertCheck> {
+  const query = useAlertRefreshQuery(
+    useWhileFocused(usePreferences().inboxMinLevel),
+  );
+  return useScreenQuery(query, 'inbox', { keepRunning: true });
+}
 
-/** A test of whether all of some groups are reviewed. Absent until the marks have been read. */
+/** Like `useAlertRefresh`. It also reopens the reviewed packages that have a new CVE. */
+export function usePackageRefresh(): QueryResult<null> {
+  const query = usePackageRefreshQuery(
+    useWhileFocused(usePreferences().inboxMinSeverity),
+  );
+  return useScreenQuery(query, 'inbox', { keepRunning: true });
+}
+
+/** A test of whether all of some packages are reviewed. Absent until the reviews have been read. */
 export function useReviewed(): ((groups: PackageKey[]) => boolean) | undefined {
   const { data } = useReviewedGroupsQuery();
   return useMemo(() => data && allAmong(data), [data]);

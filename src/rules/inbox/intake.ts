@@ -1,77 +1,77 @@
-import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
-import type { Alert, AlertPairTally, TimeWindow } from '../../types/alert';
-import type { InboxProgress, InboxRefresh } from '../../types/inbox';
-import { pairRowKey } from './facts';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import type { AlertBucket } from '../../types/alert';
+import type { AlertProgress, BucketTokens } from '../../types/inbox';
 
-/** How many alerts a refresh takes beyond the newest of each rule and host. */
+/** The most alerts that one refresh adds. */
 export const INTAKE_LIMIT = 1000;
 
-/** An alert is usually indexed well within this time. */
-const INDEXING_LAG_MS = minutesToMilliseconds(5);
+/** How far back a late arrival is still noticed. */
+const WATCHED_MS = 7 * millisecondsInDay;
 
-/** How many alerts of a window are stored, by row key. */
-export type StoredCounts = ReadonlyMap<string, number>;
+export const bucketKey = ({ minLevel, from, to }: AlertBucket): string =>
+  `${minLevel} ${from} ${to}`;
 
-/**
- * The pairs whose count is not met exactly by what is stored and taken. One with too many has lost
- * alerts on the indexer, and its count then proves nothing about the rest.
- */
-export function incompletePairs(
-  pairs: AlertPairTally[],
-  stored: StoredCounts,
-  taken: Alert[],
-): AlertPairTally[] {
-  const held = new Map(stored);
-  for (const key of taken.map(pairRowKey)) {
-    held.set(key, (held.get(key) ?? 0) + 1);
-  }
-  return pairs.filter(
-    ({ newest, count }) => held.get(pairRowKey(newest)) !== count,
+export const bucketStart = (key: string): number => Number(key.split(' ')[1]);
+
+export const tokensOf = (buckets: AlertBucket[]): BucketTokens =>
+  Object.fromEntries(
+    buckets.map(bucket => [bucketKey(bucket), bucket.changeToken]),
+  );
+
+export const isAmong = (
+  tokens: BucketTokens | undefined,
+  bucket: AlertBucket,
+): boolean => tokens?.[bucketKey(bucket)] === bucket.changeToken;
+
+/** A week before the latest alert. It moves in whole days from `previous`, so that buckets keep their bounds. */
+export function watchStart(latestAt: number, previous?: number): number {
+  const start = Math.floor(latestAt) - WATCHED_MS;
+  const origin = previous ?? start;
+  return (
+    origin +
+    Math.floor((start - origin) / millisecondsInDay) * millisecondsInDay
   );
 }
 
-export const countMissing = (
-  pairs: AlertPairTally[],
-  stored: StoredCounts,
-): number =>
-  pairs.reduce(
-    (sum, { newest, count }) =>
-      sum + Math.max(0, count - (stored.get(pairRowKey(newest)) ?? 0)),
-    0,
+/** A first refresh, or one with a lower threshold, adds only the last 24 hours of what was not watched before. */
+export const isBacklog = (
+  bucket: AlertBucket,
+  before: AlertProgress | null,
+  now: number,
+): boolean =>
+  bucket.to < now - millisecondsInDay &&
+  !(
+    before &&
+    bucket.from >= before.since &&
+    (bucket.maxLevel ?? Infinity) >= before.minLevel
   );
 
-/**
- * The times from which to look for missing alerts, in turn. After a refresh that left nothing out
- * they are nearly always recent, and looking only there saves sending a whole day's ids.
- */
-export function searchStarts(
-  { alertsCheckedAt, remaining }: InboxProgress,
-  { from }: TimeWindow,
-): number[] {
-  const recent = (alertsCheckedAt ?? from) - INDEXING_LAG_MS;
-  return remaining === 0 && recent > from ? [recent, from] : [from];
+const PACKAGES_PER_RANGE = 20;
+const MOST_RANGES = 96;
+
+/** Where to cut these names into ranges. The cuts are ASCII, where JavaScript and the indexer sort alike. */
+export function rangeStarts(names: string[]): string[] {
+  const sorted = Array.from(new Set(names))
+    .filter(name => /^[ -~]+$/.test(name))
+    .sort();
+  const size = Math.max(
+    PACKAGES_PER_RANGE * (sorted.length / names.length),
+    sorted.length / MOST_RANGES,
+  );
+  return [
+    '',
+    ...sorted.filter((_, place) => place > 0 && place % Math.ceil(size) === 0),
+  ];
 }
 
-/** The unchecked period after a refresh of this window. A second gap extends the first. */
-export function uncheckedAfter(
-  { alertsCheckedAt, unchecked }: InboxProgress,
-  { from }: TimeWindow,
-): TimeWindow | null {
-  return alertsCheckedAt !== null && alertsCheckedAt < from
-    ? { from: Math.min(alertsCheckedAt, unchecked?.from ?? Infinity), to: from }
-    : unchecked;
-}
-
-/**
- * What it means that no item is open, after a refresh that succeeded. `progress` is what was read
- * together with the list, so a list from before the refresh is known to be `outdated`.
- */
-export function meaningOfEmpty(
-  { checkedAt, skipped }: InboxRefresh,
-  { alertsCheckedAt, remaining, unchecked }: InboxProgress,
-): 'clear' | 'incomplete' | 'outdated' {
-  if (skipped || unchecked || remaining > 0) {
-    return 'incomplete';
+/** What it means that no item is open after a complete check, going by the age of the newest alert. */
+export function allClearBy(
+  newestAlertAt: number,
+  now: number,
+): 'clear' | 'clearButQuiet' | 'stalled' {
+  const age = now - newestAlertAt;
+  if (age > millisecondsInDay) {
+    return 'stalled';
   }
-  return (alertsCheckedAt ?? -Infinity) < checkedAt ? 'outdated' : 'clear';
+  return age > millisecondsInHour ? 'clearButQuiet' : 'clear';
 }

@@ -2,10 +2,12 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import FactRow from '../../components/ui/FactRow';
 import { useOpen } from '../../hooks/ui/useOpen';
-import type { AlertDetail } from '../../types/alert';
+import type { Alert, AlertDetail } from '../../types/alert';
 import { formatExact, joinFacts } from '../../utils/format';
 
-const AlertFacts: React.FC<{ alert: AlertDetail }> = ({ alert }) => {
+const AlertFacts: React.FC<{ alert: Alert & Partial<AlertDetail> }> = ({
+  alert,
+}) => {
   const { t } = useTranslation();
   const open = useOpen();
   const { timestamp, ruleId, band, level, groups, agentId, agentName } = alert;
@@ -13,6 +15,9 @@ const AlertFacts: React.FC<{ alert: AlertDetail }> = ({ alert }) => {
   return (
     <>
       <FactRow label={t('alerts.detail.time')} value={formatExact(timestamp)} />
+      {alert.device ? (
+        <FactRow label={t('alerts.detail.device')} value={alert.device} />
+      ) : null}
       <FactRow
         label={t('alerts.detail.agent')}
         value={joinFacts(agentName, agentId)}
@@ -27,7 +32,9 @@ const AlertFacts: React.FC<{ alert: AlertDetail }> = ({ alert }) => {
         label={t('alerts.detail.level')}
         value={level?.toString() ?? t(`common.severity.${band}`)}
       />
-      <FactRow label={t('alerts.detail.groups')} value={groups.join(', ')} />
+      {groups && (
+        <FactRow label={t('alerts.detail.groups')} value={groups.join(', ')} />
+      )}
     </>
   );
 };

@@ -7,7 +7,7 @@ import { usePullToRefresh } from '../../components/query/usePullToRefresh';
 import Page from '../../components/ui/Page';
 import { alsoOnRefresh, joinResults } from '../../hooks/query/queryResult';
 import { useClock } from '../../hooks/query/useClock';
-import { useInboxRefresh } from '../../hooks/query/useInbox';
+import { useAlertRefresh, usePackageRefresh } from '../../hooks/query/useInbox';
 import { usePreferences } from '../../hooks/query/usePreferences';
 import { useScreenQuery } from '../../hooks/query/useScreenQuery';
 import { useUnscannedWarning } from '../../hooks/query/useUnscannedAgents';
@@ -21,6 +21,7 @@ import TrendCard from './TrendCard';
 import { useCounts } from './useCounts';
 import { useHistoryWriter } from './useHistoryWriter';
 import { useLastUpdate } from './useLastUpdate';
+import { usePrefetch } from './usePrefetch';
 import { useTiles } from './useTiles';
 
 const DashboardScreen: React.FC = () => {
@@ -29,8 +30,10 @@ const DashboardScreen: React.FC = () => {
   const tiles = useTiles(range);
   const { moment } = useClock();
   const counts = useCounts(tiles, range);
-  const access = useScreenQuery(useAccessQuery(), 'managerStatus');
-  const inbox = useInboxRefresh();
+  // The manager serves one read at a time, so this waits for the counts.
+  const accessQuery = useAccessQuery(undefined, { skip: !tiles.agents.data });
+  const access = useScreenQuery(accessQuery, 'managerStatus');
+  const inbox = joinResults(useAlertRefresh(), usePackageRefresh());
   const notSaved = useHistoryWriter(tiles);
   const { updatedAt, countsReadAt } = useLastUpdate(tiles);
 
@@ -48,6 +51,7 @@ const DashboardScreen: React.FC = () => {
     inbox.refresh,
   );
   const { refresh } = result;
+  usePrefetch(!result.fetching);
   const { failure } = daemons;
   const offline = failure?.kind === 'offline' ? failure : undefined;
   const updated =

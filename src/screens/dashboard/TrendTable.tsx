@@ -57,22 +57,27 @@ const TrendTable: React.FC<TrendTableProps> = ({ subject, days, onClose }) => {
   }
 
   return (
-    <Sheet title={t(`dashboard.trend.measure.${subject}`)} onClose={onClose}>
-      <View aria-hidden style={styles.row}>
-        {[t('dashboard.trend.day'), ...counts.map(nameOf)].map(
-          (name, place) => (
-            <AppText
-              key={name}
-              kind="fine"
-              tone="muted"
-              weight="bold"
-              style={place === 0 ? styles.day : styles.figure}
-            >
-              {name}
-            </AppText>
-          ),
-        )}
-      </View>
+    <Sheet
+      title={t(`dashboard.trend.measure.${subject}`)}
+      onClose={onClose}
+      header={
+        <View aria-hidden style={styles.row}>
+          {[t('dashboard.trend.day'), ...counts.map(nameOf)].map(
+            (name, place) => (
+              <AppText
+                key={name}
+                kind="fine"
+                tone="muted"
+                weight="bold"
+                style={place === 0 ? styles.day : styles.figure}
+              >
+                {name}
+              </AppText>
+            ),
+          )}
+        </View>
+      }
+    >
       <View role="list">{daysWith(days, counts).reverse().map(row)}</View>
     </Sheet>
   );

@@ -1,69 +1,149 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import FailurePanel from '../../components/query/FailurePanel';
 import RefreshButton from '../../components/query/RefreshButton';
+import Chip from '../../components/ui/Chip';
+import ChipRow from '../../components/ui/ChipRow';
+import GlyphButton from '../../components/ui/GlyphButton';
 import Page from '../../components/ui/Page';
-import StatePanel from '../../components/ui/StatePanel';
 import UnderlineTabs from '../../components/ui/UnderlineTabs';
+import {
+  alsoOnRefresh,
+  joinResults,
+  storedResult,
+  withData,
+} from '../../hooks/query/queryResult';
 import { useClock } from '../../hooks/query/useClock';
-import { useInboxRefresh } from '../../hooks/query/useInbox';
-import { queryFailure } from '../../store/fromWorkflow';
+import { useAlertRefresh, usePackageRefresh } from '../../hooks/query/useInbox';
+import { sameCause } from '../../rules/failures';
 import { useInboxListingQuery } from '../../store/inboxApi';
-import type { InboxState } from '../../types/inbox';
+import type { InboxFilter, InboxState } from '../../types/inbox';
+import BulkReviewSheet from './BulkReviewSheet';
+import { emptyInbox } from './emptyInbox';
 import InboxList from './InboxList';
+import { RemainingNotice, UncheckedNotice } from './InboxNotices';
 
 const SEGMENTS: InboxState[] = ['open', 'reviewed'];
-
-const startOf = (state: InboxState) => ({ state, limit: 50 });
+const KINDS = ['alert', 'cveGroup'] as const;
+const SUBJECTS = ['alerts', 'vulnerabilities'] as const;
+const FIRST_ROWS = 50;
 
 const InboxScreen: React.FC = () => {
   const { t } = useTranslation();
-  const { moment } = useClock();
-  const result = useInboxRefresh();
-  const [wanted, setWanted] = useState(startOf('open'));
-  const { data, error, isFetching, refetch } = useInboxListingQuery(wanted);
-  const checkedAt = data?.progress.alertsCheckedAt;
-
-  // The rows are always one consistent read. Doubling keeps a long scroll to a few of them.
-  const readMore = () => {
-    if (data?.rows.length === wanted.limit) {
-      setWanted({ ...wanted, limit: wanted.limit * 2 });
-    }
+  const { now, moment } = useClock();
+  const [filter, setFilter] = useState<InboxFilter>({
+    state: 'open',
+    limit: FIRST_ROWS,
+  });
+  const [choosing, setChoosing] = useState(false);
+  const checks = {
+    alerts: useAlertRefresh(),
+    vulnerabilities: usePackageRefresh(),
   };
+  const query = useInboxListingQuery(filter);
 
-  function body() {
-    if (error) {
-      return <FailurePanel failure={queryFailure(error)} onRetry={refetch} />;
-    }
-    return data?.state === wanted.state ? (
-      <InboxList
-        key={data.state}
-        listing={data}
-        reloading={isFetching}
-        result={result}
-        onEndReached={readMore}
-      />
-    ) : (
-      <StatePanel title={t('common.loading')} />
-    );
+  // A longer read of the same rows keeps the shorter one on screen.
+  const data =
+    query.data?.state === filter.state && query.data.kind === filter.kind
+      ? query.data
+      : undefined;
+  const listing = withData(storedResult(query), data);
+  const { counts, progress } =
+    query.data?.state === filter.state ? query.data : {};
+  const hasBothKinds = counts && KINDS.every(kind => counts[kind] > 0);
+  if (filter.kind && counts && !hasBothKinds) {
+    setFilter({ ...filter, kind: undefined });
   }
+
+  // A failure of one half has its own notice. The list shows one that both halves share.
+  const refresh = joinResults(checks.alerts, checks.vulnerabilities);
+  const { alerts, vulnerabilities } = checks;
+  const shared =
+    alerts.failure &&
+    vulnerabilities.failure &&
+    sameCause(alerts.failure, vulnerabilities.failure);
+  const result = {
+    ...alsoOnRefresh(withData(refresh, data?.rows), listing.refresh),
+    failure: listing.failure ?? (shared ? refresh.failure : undefined),
+  };
+  const isOpen = filter.state === 'open';
 
   return (
     <Page
       title={t('common.tabs.Inbox')}
       subtitle={
-        checkedAt
-          ? t('inbox.lastChecked', { time: moment(checkedAt) })
-          : data && t('inbox.neverChecked')
+        progress?.checkedAt
+          ? t('inbox.lastChecked', { time: moment(progress.checkedAt) })
+          : counts && t('inbox.neverChecked')
       }
-      actions={<RefreshButton result={result} />}
+      actions={
+        <>
+          {isOpen && !!counts?.alert && (
+            <GlyphButton
+              glyph="check-all"
+              label={t('inbox.bulk.title')}
+              onPress={() => setChoosing(true)}
+            />
+          )}
+          <RefreshButton result={result} />
+        </>
+      }
     >
       <UnderlineTabs
         tabs={SEGMENTS.map(key => ({ key, label: t(`inbox.segment.${key}`) }))}
-        selected={wanted.state}
-        onSelect={state => state !== wanted.state && setWanted(startOf(state))}
+        selected={filter.state}
+        onSelect={state =>
+          state !== filter.state && setFilter({ state, limit: FIRST_ROWS })
+        }
       />
-      {body()}
+      {hasBothKinds && (
+        <ChipRow>
+          {[undefined, ...KINDS].map(kind => (
+            <Chip
+              key={kind ?? 'all'}
+              label={
+                kind
+                  ? t(`inbox.kind.${kind}`, { amount: counts[kind] })
+                  : t('inbox.kind.all')
+              }
+              selected={kind === filter.kind}
+              onPress={() => setFilter({ ...filter, kind, limit: FIRST_ROWS })}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <InboxList
+        key={`${filter.state} ${filter.kind}`}
+        result={result}
+        headed={isOpen}
+        empty={emptyInbox(t, listing, checks, now)}
+        // The rows are always one consistent read. Doubling keeps a long scroll to a few reads.
+        onEndReached={() =>
+          data?.rows.length === filter.limit &&
+          setFilter({ ...filter, limit: filter.limit * 2 })
+        }
+        header={
+          <>
+            {SUBJECTS.map(subject => {
+              const { failure } = checks[subject];
+              return (
+                failure &&
+                !shared && (
+                  <UncheckedNotice
+                    key={subject}
+                    subject={subject}
+                    failure={failure}
+                    onRetry={result.refresh}
+                  />
+                )
+              );
+            })}
+            {isOpen && !!progress?.remaining && (
+              <RemainingNotice progress={progress} />
+            )}
+          </>
+        }
+      />
+      {choosing && <BulkReviewSheet onClose={() => setChoosing(false)} />}
     </Page>
   );
 };

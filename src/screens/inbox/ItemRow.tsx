@@ -9,6 +9,7 @@ import RowBody from '../../components/ui/RowBody';
 import { useClock } from '../../hooks/query/useClock';
 import { useOpen } from '../../hooks/ui/useOpen';
 import { useSetReviewState } from '../../hooks/ui/useSetReviewState';
+import { SEVERITIES } from '../../rules/severity';
 import { space } from '../../styles/tokens';
 import type { InboxRow } from '../../types/inbox';
 import { rowWords } from './rowWords';
@@ -40,20 +41,30 @@ const ItemRow: React.FC<{ row: InboxRow }> = ({ row }) => {
   const { to, words, ...mark } = MOVES[row.state];
   const label = t(words);
 
+  function openRow() {
+    const { rowKey, reviewedAt, lastArrival } = row;
+    if ('group' in subject) {
+      open.detail('PackageGroup', {
+        ...subject,
+        row: { severity: SEVERITIES.find(one => one === severity) },
+      });
+    } else if (count > 1) {
+      open.detail('InboxAlerts', { rowKey, reviewedAt, lastArrival });
+    } else {
+      open.detail('Alert', subject.alert);
+    }
+  }
+
   return (
     <SwipeRow
-      identity={`${row.lastArrival} ${count}`}
+      identity={`${row.lastArrival} ${count} ${row.reopenedAt}`}
       action={{
         ...mark,
         label,
         spokenLabel: t('inbox.actionOn', { action: label, title, detail }),
         run: () => move(row, to),
       }}
-      onPress={() =>
-        'group' in subject
-          ? open.detail('PackageGroup', subject)
-          : open.detail('Alert', subject.alert)
-      }
+      onPress={openRow}
     >
       <RowBody
         leading={<RoundGlyph glyph={GLYPHS[row.kind]} />}
@@ -63,6 +74,13 @@ const ItemRow: React.FC<{ row: InboxRow }> = ({ row }) => {
       >
         <View style={styles.marks}>
           {severity && <SeverityPill severity={severity} />}
+          {row.misses > 0 && (
+            <Pill
+              tone="muted"
+              glyph="shield-check-outline"
+              label={t('inbox.row.notReported')}
+            />
+          )}
           {count > 1 && (
             <Pill
               tone="ink"

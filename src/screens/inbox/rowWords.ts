@@ -1,4 +1,7 @@
 import type { TFunction } from 'i18next';
+import { originLabel } from '../../localization/describeInbox';
+import { ruleLabel } from '../../localization/describeView';
+import { reopenReason } from '../../rules/inbox/reopening';
 import type { InboxRow } from '../../types/inbox';
 import { formatMoment, joinFacts } from '../../utils/format';
 
@@ -9,7 +12,7 @@ function whenOf(t: TFunction, row: InboxRow, now: number): string {
     return t('inbox.reviewedAt', at(row.reviewedAt));
   }
   if (row.reopenedAt) {
-    return t('inbox.row.reopenedAt', at(row.reopenedAt));
+    return t(`inbox.row.${reopenReason(row)}`, at(row.reopenedAt));
   }
   if (row.kind === 'cveGroup') {
     return t('inbox.row.addedAt', at(row.createdAt));
@@ -23,13 +26,17 @@ export function rowWords(t: TFunction, row: InboxRow, now: number) {
   const { subject } = row;
 
   return {
-    title: row.title || t('inbox.row.untitled', { id: row.refKey }),
+    title:
+      row.title ||
+      (row.severity
+        ? t('alerts.noDescription')
+        : t('inbox.row.untitled', { id: row.refKey })),
     detail:
       'group' in subject
         ? subject.group.version || t('inbox.row.noVersion')
         : joinFacts(
-            subject.host,
-            subject.ruleId && t('inbox.row.rule', { id: subject.ruleId }),
+            originLabel(t, subject.host, subject.device),
+            subject.ruleId && ruleLabel(t, subject.ruleId),
             subject.level !== undefined &&
               t('inbox.row.level', { level: subject.level }),
           ),

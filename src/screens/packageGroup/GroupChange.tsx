@@ -1,20 +1,13 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/ui/Notice';
-import type { StatusStyle } from '../../components/ui/Pill';
 import { useClock } from '../../hooks/query/useClock';
 import { dayKeyOf, noonOf } from '../../rules/time';
 import { useLastGroupHistoryQuery } from '../../store/historyApi';
 import type { PackageGroup } from '../../types/vulnerability';
 import { formatDay } from '../../utils/format';
 
-const STYLES = {
-  more: { tone: 'caution', glyph: 'trending-up' },
-  fewer: { tone: 'good', glyph: 'trending-down' },
-  same: { tone: 'muted', glyph: 'trending-neutral' },
-} satisfies Record<string, StatusStyle>;
-
-/** How the group's CVE count differs from its last history row, if it has one. */
+/** How the package's CVEs and hosts differ from its last history row. Empty if they do not. */
 const GroupChange: React.FC<{ group: PackageGroup }> = ({ group }) => {
   const { t } = useTranslation();
   const today = dayKeyOf(useClock().now);
@@ -22,30 +15,38 @@ const GroupChange: React.FC<{ group: PackageGroup }> = ({ group }) => {
     key: group.key,
     today,
   });
-  if (!last) {
+  const changes = (['cve', 'host'] as const)
+    .map(what => ({
+      what,
+      gained:
+        group[`${what}Count`] -
+        (last?.[`${what}Count`] ?? group[`${what}Count`]),
+    }))
+    .filter(({ gained }) => gained !== 0);
+  if (!last || changes.length === 0) {
     return null;
   }
 
-  const gained = group.cveCount - last.cveCount;
-  const direction = gained > 0 ? 'more' : 'fewer';
-  const day = noonOf(last.date);
+  const worse = changes.some(({ gained }) => gained > 0);
+  const [first, second] = changes.map(({ what, gained }) =>
+    t(`vulnerabilities.change.${what}.${gained > 0 ? 'more' : 'fewer'}`, {
+      count: Math.abs(gained),
+    }),
+  );
   const when =
     last.date === today
       ? t('vulnerabilities.change.today')
-      : t('vulnerabilities.change.day', { day: formatDay(day) });
+      : t('vulnerabilities.change.day', { day: formatDay(noonOf(last.date)) });
 
-  return gained === 0 ? (
+  return (
     <Notice
       inset
-      {...STYLES.same}
-      title={t('vulnerabilities.change.same', { when })}
-    />
-  ) : (
-    <Notice
-      inset
-      {...STYLES[direction]}
-      title={t(`vulnerabilities.change.${direction}`, {
-        count: Math.abs(gained),
+      tone={worse ? 'caution' : 'good'}
+      glyph={worse ? 'trending-up' : 'trending-down'}
+      title={t('vulnerabilities.change.than', {
+        count: changes.length,
+        first,
+        second,
         when,
       })}
     />

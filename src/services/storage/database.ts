@@ -137,6 +137,8 @@ export function createDatabase(device: StorageDevice) {
         await close();
         const sql = await file.open();
         try {
+          // Android 11 and 12 give SQLite no temporary directory, so a large transaction would fail.
+          await sql.execute('PRAGMA temp_store = MEMORY');
           const version = await formatVersion(sql);
           if (version === 0) {
             await whenNew();

@@ -55,10 +55,10 @@ export async function readLastGroupHistory(
   { name, version = '' }: PackageKey,
   today: DayKey,
 ): Promise<GroupHistoryRow | null> {
-  const { date, cveCount, hostNames, packageName, packageVersion } =
+  const { date, cveCount, hostCount, hostNames, packageName, packageVersion } =
     groupHistory;
   const [row] = await db
-    .select({ date, cveCount, hostNames })
+    .select({ date, cveCount, hostCount, hostNames })
     .from(groupHistory)
     .where(and(eq(packageName, name), eq(packageVersion, version)))
     .orderBy(gte(date, today), desc(date))
@@ -79,12 +79,11 @@ export async function addGroupHistory(
     return;
   }
   await db.insert(groupHistory).values(
-    groups.map(({ key, cveCount, hostNames }) => ({
+    groups.map(({ key, ...counts }) => ({
       date,
       packageName: key.name,
       packageVersion: key.version ?? '',
-      cveCount,
-      hostNames,
+      ...counts,
     })),
   );
 }

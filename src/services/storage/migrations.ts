@@ -84,5 +84,45 @@ export const MIGRATIONS: string[][] = [
   [
     'ALTER TABLE endpoints ADD indices TEXT',
     `ALTER TABLE preferences ADD counts_read_at TEXT NOT NULL DEFAULT '{}'`,
+    `ALTER TABLE preferences ADD host_filter TEXT NOT NULL DEFAULT '{}'`,
+    'ALTER TABLE group_history ADD host_count INTEGER',
+    `UPDATE group_history SET host_count = json_array_length(host_names)
+      WHERE json_array_length(host_names) BETWEEN 1 AND 9`,
+
+    'ALTER TABLE inbox_items ADD contents TEXT',
+    'ALTER TABLE inbox_items ADD review TEXT',
+    'ALTER TABLE inbox_items ADD misses INTEGER NOT NULL DEFAULT 0',
+    `UPDATE inbox_items SET review = CASE
+        WHEN cve_ids NOTNULL THEN json_object('cveIds', json(cve_ids))
+        WHEN covers_until NOTNULL THEN json_object('detectedUntil', covers_until)
+        ELSE '{}'
+      END
+      WHERE kind = 'cveGroup' AND state = 'reviewed'`,
+    ...['covers_until', 'stamp', 'cve_count', 'cve_ids'].map(
+      column => `ALTER TABLE inbox_items DROP ${column}`,
+    ),
+    `UPDATE inbox_items
+      SET row_key = json_array(row_key ->> 0, row_key ->> 1, subject ->> 'host', NULL)
+      WHERE row_key LIKE '[%'`,
+    'DROP INDEX inbox_rows',
+    `CREATE INDEX inbox_rows
+      ON inbox_items (state, row_key, reviewed_at, happened_at, kind, severity)`,
+    'DROP INDEX inbox_window',
+    'CREATE INDEX inbox_window ON inbox_items (kind, severity, happened_at)',
+
+    'ALTER TABLE inbox_progress RENAME TO old_progress',
+    'CREATE TABLE inbox_progress (alerts TEXT, packages TEXT) STRICT',
+    `INSERT INTO inbox_progress (alerts)
+      SELECT json_object(
+        'checkedAt', alerts_checked_at,
+        'minLevel', coalesce(min_level, 0),
+        'since', min(alerts_checked_at - 86400000, coalesce(unchecked ->> 'from', alerts_checked_at)),
+        'done', json_object(),
+        'waiting', json_object(),
+        'remaining', remaining,
+        'remainingIn', json_object('from', alerts_checked_at - 86400000, 'to', alerts_checked_at)
+      )
+      FROM old_progress WHERE alerts_checked_at NOTNULL`,
+    'DROP TABLE old_progress',
   ],
 ];

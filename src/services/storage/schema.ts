@@ -1,7 +1,13 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { AlertBand, TimeWindow } from '../../types/alert';
+import type { AlertBand } from '../../types/alert';
 import type { EndpointSettings } from '../../types/connection';
-import type { InboxItem } from '../../types/inbox';
+import type { HostFacet } from '../../types/fleet';
+import type {
+  AlertProgress,
+  InboxItem,
+  PackageContents,
+  PackageProgress,
+} from '../../types/inbox';
 import type { Preferences } from '../../types/preferences';
 import type { EndpointName } from '../../types/transport';
 import type { Severity } from '../../types/vulnerability';
@@ -24,6 +30,9 @@ export const preferences = sqliteTable('preferences', {
   inboxMinLevel: integer().notNull(),
   inboxMinSeverity: text().$type<Preferences['inboxMinSeverity']>().notNull(),
   hostSort: text({ mode: 'json' }).$type<Preferences['hostSort']>().notNull(),
+  hostFilter: text({ mode: 'json' })
+    .$type<Partial<Record<HostFacet, string>>>()
+    .notNull(),
   lastRefresh: text(),
   countsReadAt: text({ mode: 'json' })
     .$type<Preferences['countsReadAt']>()
@@ -50,6 +59,7 @@ export const groupHistory = sqliteTable('group_history', {
   packageName: text().notNull(),
   packageVersion: text().notNull(),
   cveCount: integer().notNull(),
+  hostCount: integer(),
   hostNames: text({ mode: 'json' }).$type<string[]>().notNull(),
 });
 
@@ -75,20 +85,16 @@ export const inboxItems = sqliteTable('inbox_items', {
   happenedAt: integer().notNull(),
   source: text().$type<InboxItem['source']>().notNull(),
   createdAt: text().notNull(),
-  state: text().$type<InboxItem['state']>().notNull(),
+  state: text().$type<InboxItem['state'] | 'gone'>().notNull(),
   reviewedAt: text(),
   reopenedAt: text(),
-  coversUntil: integer(),
-  stamp: text(),
-  cveCount: integer(),
-  cveIds: text({ mode: 'json' }).$type<string[]>(),
+  contents: text({ mode: 'json' }).$type<PackageContents>(),
+  review: text({ mode: 'json' }).$type<PackageContents>(),
+  misses: integer().notNull(),
 });
 
 /** One row, from the first refresh on. */
 export const inboxProgress = sqliteTable('inbox_progress', {
-  alertsCheckedAt: integer(),
-  minLevel: integer(),
-  remaining: integer().notNull(),
-  unchecked: text({ mode: 'json' }).$type<TimeWindow>(),
-  findingsUntil: integer(),
+  alerts: text({ mode: 'json' }).$type<AlertProgress>(),
+  packages: text({ mode: 'json' }).$type<PackageProgress>(),
 });

@@ -159,8 +159,9 @@ async function mostSevereGroups(indexer: IndexerClient, signal: AbortSignal) {
   const groups = items.filter(group => group.by === 'package');
   const keys = groups.map(({ key }) => key);
   const names = await indexer.hostNames(keys, HOST_NAMES, signal);
-  return groups.map(({ key, cveCount }, place) => ({
+  return groups.map(({ key, cveCount, hostCount }, place) => ({
     key,
+    hostCount,
     cveCount,
     hostNames: names[place] ?? [],
   }));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { alertDocument } from '../../../dev/environment/alerts';
-import { parseAlertText } from '../../../src/rules/alerts';
 import { windowEndingAt } from '../../../src/rules/time';
+import { tidyPasted } from '../../../src/utils/text';
 import { ON_5, rule, stored } from '../generation';
 import { indexerUnderTest, NOW } from '../indexerUnderTest';
 import { alertRow, perBand } from '../tallies';
@@ -136,7 +136,7 @@ describe('the text filter', () => {
     ['\u200bAccount\u00a0failed to\u202flog\u200b on\u00a0', ['sysmon']],
     ['/etc/ssh/sshd_config', ['path']],
   ])('%j finds %j', async (text, ids) => {
-    expect(idsOf(await page(parseAlertText(text)))).toEqual(ids);
+    expect(idsOf(await page({ text: tidyPasted(text) }))).toEqual(ids);
   });
 
   test('any piece of a description finds just the descriptions that hold it', async () => {
@@ -190,6 +190,7 @@ describe('one alert', () => {
     expect(await indexer.client.alert(alertRow(document))).toEqual({
       ...alertRow(document),
       groups: ['windows', 'sysmon'],
+      evidence: expect.objectContaining({ log: [], source: [] }),
       full: stored(document)._source,
     });
   });
@@ -209,15 +210,32 @@ describe('one alert', () => {
   });
 });
 
-test('an alert with no agent still forms a pair, and can be asked for', async () => {
-  const filter = { window, ruleId: rule('7') };
-  const row = alertRow(byId('no-agent'));
-  const wanted = { pairs: [{ ruleId: rule('7') }], knownIds: [], limit: 10 };
+test('an alert’s evidence is found whichever fields hold it', async () => {
+  expect(
+    (await indexer.client.alert(alertRow(byId('sysmon')))).evidence,
+  ).toEqual({
+    log: [expect.stringMatching(/^An account failed/)],
+    source: [],
+    destination: ['198.51.100.77'],
+    user: ['J.Doe'],
+    program: [String.raw`C:\Temp\AddAdm.exe`],
+    file: [],
+    technique: ['T1078 Valid Accounts'],
+  });
+});
 
-  expect(await indexer.client.alertPairs(filter)).toEqual([
-    { newest: row, count: 1 },
-  ]);
-  expect(await indexer.client.unseenAlerts({ window }, wanted)).toEqual([row]);
+test.each([
+  [{ address: '198.51.100.77' }, ['office', 'sysmon']],
+  [{ address: '192.0.2.7' }, ['ids']],
+  [{ address: 'not an address' }, []],
+  [{ user: 'j.doe' }, ['sysmon']],
+  [{ user: 'j' }, []],
+  [{ device: 'FW-Edge' }, ['firewall']],
+  [{ hiddenRules: [rule('100101')] }, ['no-agent']],
+  [{ agentId: '002', agentName: 'DC01' }, ['sysmon']],
+  [{ agentId: '002', agentName: 'heir' }, []],
+])('the filter %j finds %j', async (criteria, ids) => {
+  expect(idsOf(await page(criteria))).toEqual(ids);
 });
 
 test("the web dashboard's demo alerts are left out", async () => {
@@ -244,7 +262,6 @@ test('a quiet period is zero, not a failure', async () => {
     Low: 0,
   });
   expect(await indexer.client.topHosts(quiet)).toEqual([]);
-  expect(await indexer.client.alertPairs({ window: quiet })).toEqual([]);
   expect(
     await indexer.client.searchAlerts(
       { window: quiet },

@@ -153,73 +153,63 @@ describe('pages', () => {
   );
 });
 
-describe('rule and host pairs', () => {
-  const filter = { window: month, minLevel: 5 };
-  const pairOf = ({ ruleId, agentId }) => ({ ruleId, agentId });
-  const pairs = groupBy(alertRows(alerts, filter), pairOf);
+describe('buckets', () => {
+  const HOUR = 3_600_000;
+  const period = { from: day.from + 1234, to: NOW };
+  const rows = alertRows(alerts, { window: period, minLevel: 7 });
+  const stepOf = ({ band, level = BAND_LEVELS[band].minLevel }) =>
+    Math.min(level, 15);
+  const read = async () =>
+    (
+      await indexer.client.alertBuckets({
+        minLevel: 7,
+        periods: [period],
+        intervalMs: HOUR,
+        recent: day,
+      })
+    ).items;
 
-  test('each of more than a thousand has its count and its newest alert', async () => {
-    const brief = (row, count) =>
-      [row.ruleId, row.agentId, row.timestamp, row.level, count].join();
-    const found = await indexer.client.alertPairs(filter);
-
-    expect(pairs.length).toBeGreaterThan(1024);
-    expect(
-      found.map(({ newest, count }) => brief(newest, count)).sort(),
-    ).toEqual(
-      pairs
-        .map(rows =>
-          brief(sortBy(rows, row => [-row.timestamp])[0], rows.length),
-        )
-        .sort(),
+  test('count each level’s alerts hour by hour, from the start of the period', async () => {
+    const found = (await read()).map(({ minLevel, from, count }) => [
+      `${minLevel} ${from}`,
+      count,
+    ]);
+    expect(Object.fromEntries(found)).toEqual(
+      countBy(
+        rows,
+        row =>
+          `${stepOf(row)} ${
+            row.timestamp - ((row.timestamp - period.from) % HOUR)
+          }`,
+      ),
     );
   });
 
-  test('unseen alerts are the newest of the wanted pairs that are not known', async () => {
-    const wanted = pairs.filter((_, index) => index % 5 > 0);
-    const known = wanted.map(([row]) => row.docId);
-    const unseen = sortBy(
-      wanted.flatMap(rows => rows.slice(1)),
-      row => [-row.timestamp],
+  test('give their unknown alerts, the most severe first', async () => {
+    const buckets = (await read()).slice(0, 50);
+    const held = buckets.flatMap(bucket =>
+      alertRows(alerts, { ...bucket, window: bucket }),
     );
-    const unseenIds = new Set(unseen.map(row => row.docId));
+    const known = held.filter((_, place) => place % 2).map(row => row.docId);
 
-    const found = await indexer.client.unseenAlerts(filter, {
-      pairs: wanted.map(([row]) => pairOf(row)),
-      knownIds: known,
-      limit: 1000,
-    });
-
-    expect(wanted.length).toBeGreaterThan(1024);
-    expect(found.filter(row => unseenIds.delete(row.docId))).toHaveLength(1000);
-    expect(found.map(row => row.timestamp)).toEqual(
-      unseen.slice(0, 1000).map(row => row.timestamp),
+    const { items } = await indexer.client.unseenAlerts(buckets, known, 1000);
+    expectListed(
+      items,
+      held.filter(row => !known.includes(row.docId)),
+      { field: 'level', dir: 'desc' },
     );
   });
 
-  test('unseen alerts take more rules than a query may have clauses, and 70,000 known ids', async () => {
-    const [rows] = sortBy(pairs, some => [-some.length]);
-    const idle = Array.from({ length: 600 }, (_, index) => ({
-      ruleId: String(index),
-      agentId: '001',
-    }));
-    const ask = wanted =>
-      indexer.client.unseenAlerts(filter, { limit: 1000, ...wanted });
-    const knownIds = Array.from(
-      { length: 70_000 },
-      (_, index) => `gone-${index}`,
-    );
+  test('give the newest alert of each rule and host', async () => {
+    const brief = row => [row.ruleId, row.agentId, row.timestamp].join();
+    const pairs = groupBy(rows, row => [row.ruleId, row.agentId]);
 
-    expectListed(
-      await ask({ pairs: [...idle, pairOf(rows[0])], knownIds: [] }),
-      rows,
-      NEWEST,
+    const { items } = await indexer.client.newestOfEachPair(
+      [{ ...period, minLevel: 7 }],
+      500,
     );
-    expectListed(
-      await ask({ pairs: [pairOf(rows[0])], knownIds }),
-      rows,
-      NEWEST,
+    expect(items.map(brief).sort()).toEqual(
+      pairs.map(some => brief(sortBy(some, row => [-row.timestamp])[0])).sort(),
     );
-    expect(await ask({ pairs: [], knownIds: [] })).toEqual([]);
   });
 });

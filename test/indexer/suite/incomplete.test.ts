@@ -27,22 +27,24 @@ const READS = {
     topHosts: [window],
     searchAlerts: [{ window }, { field: 'time', dir: 'desc' }],
     alert: [row],
-    alertPairs: [{ window }],
-    unseenAlerts: [{ window }, { pairs: [row], knownIds: [], limit: 5 }],
+    alertBuckets: [
+      { minLevel: 0, periods: [window], intervalMs: 3_600_000, recent: window },
+    ],
+    unseenAlerts: [[{ ...window, minLevel: 0 }], [], 5],
+    newestOfEachPair: [[{ ...window, minLevel: 0 }], 5],
   },
   vulnerabilities: {
     holds: ['vulnerabilities'],
-    newestDetectionAt: [],
     vulnerabilityCounts: [],
     searchVulns: [{ by: 'package', sort }],
     packageGroup: [key],
-    packageCves: [key],
+    everyAffectedHost: [{ key }],
     cve: [cveId],
     affectedHosts: [{ key }],
     hostNames: [[key], 10],
-    severeGroups: ['High'],
-    groupFingerprints: [[key]],
-    groupCves: [key],
+    changeTokens: [[]],
+    packageTokens: [{ ranges: [{ from: '' }], minSeverity: 'High', names: [] }],
+    packageContents: [[key], []],
   },
 };
 
@@ -82,7 +84,10 @@ test('empty indices are zero', async () => {
 
   expect(await indexer.client.holds('alerts')).toBe(false);
   expect(await indexer.client.newestAlertAt()).toBeUndefined();
-  expect(await indexer.client.newestDetectionAt()).toBeUndefined();
+  expect(
+    await indexer.client.alertBuckets(...READS.alerts.alertBuckets),
+  ).toEqual({ items: [] });
+  expect((await indexer.client.changeTokens([])).whole).toMatch(/^0 /);
   expect(await indexer.client.searchVulns({ by: 'cve', sort })).toEqual({
     items: [],
   });

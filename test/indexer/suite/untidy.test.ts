@@ -115,7 +115,7 @@ test('records in another format are counted, and never listed as alerts', async 
         _index,
         _id: 'flat',
         _source: {
-          timestamp: at,
+          ...(!ON_5 && { timestamp: at }),
           '@timestamp': at,
           wazuh,
           message: 'rule_level=15',

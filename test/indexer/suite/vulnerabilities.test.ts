@@ -1,4 +1,6 @@
-import { FINDINGS, RESCORED, WIDESPREAD } from '../findingsUnderTest';
+import fc from 'fast-check';
+import { tidyVulnText } from '../../../src/rules/vulnerabilities';
+import { finding, FINDINGS, RESCORED, WIDESPREAD } from '../findingsUnderTest';
 import { ON_5 } from '../generation';
 import { everyRow, HOSTS, indexerUnderTest } from '../indexerUnderTest';
 import {
@@ -40,10 +42,79 @@ test('findings are counted by severity, the unrated too', async () => {
   );
 });
 
-test('the time of the newest finding', async () => {
-  expect(await indexer.client.newestDetectionAt()).toBe(
-    Math.max(...rows.map(row => row.detectedAt)),
+test('every count is exact under any combination of filters', async () => {
+  const maybe = (...values) => fc.constantFrom(undefined, ...values);
+  const filters = fc.record({
+    by: fc.constantFrom('package', 'cve'),
+    sort: fc.record({
+      field: fc.constantFrom('severity', 'name'),
+      dir: fc.constantFrom('asc', 'desc'),
+    }),
+    severity: maybe('Critical', 'Medium', 'Unrated'),
+    host: fc.constantFrom(...HOSTS.slice(0, 4)),
+    text: maybe('LINUX', 'a@', 'CVE-2020-1000', 'e'),
+    review: maybe('reviewed', 'unreviewed'),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(filters, async ({ host, ...criteria }) => {
+      const filter = {
+        ...criteria,
+        agentId: host.id,
+        agentName: host.name,
+        reviewed: keys.filter((_, place) => place % 2),
+      };
+      expect(
+        await everyRow(from => indexer.client.searchVulns(filter, from)),
+      ).toEqual(vulnRows(rows, filter));
+    }),
+    { seed: 15, numRuns: 40, endOnFailure: true },
   );
+});
+
+test('a first page counts its findings, and gives its names before their counts', async () => {
+  const filter = {
+    by: 'package',
+    severity: 'Critical',
+    sort: { field: 'name', dir: 'asc' },
+  };
+  const onNames = jest.fn();
+  const { items, findings } = await indexer.client.searchVulns(
+    filter,
+    undefined,
+    undefined,
+    onNames,
+  );
+
+  expect(findings).toBe(countBy(rows, row => row.severity).Critical);
+  expect(onNames.mock.calls).toEqual([
+    [items.map(({ key, severity }) => ({ key, severity }))],
+  ]);
+});
+
+test('a CVE is found by its id as pasted, and with patterns off a package by its whole name', async () => {
+  const { cveId } = rows[0];
+  const find = (by, typed) =>
+    indexer.client.searchVulns({
+      by,
+      text: tidyVulnText(typed),
+      sort: { field: 'name', dir: 'asc' },
+    });
+
+  for (const typed of [
+    ` (${cveId.toLowerCase().replaceAll('-', '\u2011')}),\u00a0`,
+    cveId.replaceAll('-', ' – '),
+    cveId.slice(4),
+  ]) {
+    expect((await find('cve', typed)).items).toMatchObject([{ cveId }]);
+  }
+  expect((await find('cve', cveId.slice(0, -1))).items).toEqual([]);
+
+  await indexer.limit({ expensiveQueries: false });
+  expect(await find('package', 'WideSpread')).toMatchObject({
+    items: [{ key: WIDESPREAD }],
+    wholeValuesOnly: true,
+  });
 });
 
 describe.each(['package', 'cve'])('the list by %s', by => {
@@ -94,35 +165,31 @@ describe.each(SOME_KEYS)('the group of $name $version', key => {
   const cves = groupBy(rowsOf(key), row => row.cveId);
 
   test('has its counts', async () => {
-    expect([await indexer.client.packageGroup(key)]).toEqual(
-      packageGroups(rowsOf(key)),
+    expect([await indexer.client.packageGroup(key)]).toMatchObject(
+      JSON.parse(JSON.stringify(packageGroups(rowsOf(key)))),
     );
   });
 
   test('lists each CVE once, highest score first', async () => {
-    expect(
-      await everyRow(from => indexer.client.packageCves(key, from)),
-    ).toEqual(
+    expect((await indexer.client.packageGroup(key)).cves).toEqual(
       sortBy(cves.map(cveOf), ({ score = -1, cveId }) => [-score, cveId]),
     );
   });
 
   test('lists each host once', async () => {
-    const hosts = groupBy(rowsOf(key), row => row.host.id).map(
-      ([row]) => row.host,
-    );
+    const hosts = distinct(rowsOf(key), row => row.host);
     expect(
       await everyRow(from => indexer.client.affectedHosts({ key }, from)),
-    ).toEqual(sortBy(hosts, host => [host.id]));
+    ).toEqual(sortBy(hosts, host => [host.id, host.name]));
   });
 
-  test('dates each CVE by its first detection', async () => {
-    const expected = cves.map(group => ({
-      cveId: group[0].cveId,
-      firstDetectedAt: Math.min(...group.map(row => row.detectedAt)),
-    }));
-    expect(await indexer.client.groupCves(key)).toEqual(
-      sortBy(expected, cve => [cve.cveId]),
+  test('gives the Inbox all its CVE ids', async () => {
+    const [{ contents }] = await indexer.client.packageContents(
+      [key, GONE],
+      [key],
+    );
+    expect(contents.cveIds.sort()).toEqual(
+      cves.map(([row]) => row.cveId).sort(),
     );
   });
 });
@@ -134,6 +201,11 @@ test.each(['CVE-2020-1', 'CVE-2020-3', 'CVE-2020-6', 'CVE-2019-7'])(
 
     expect(await indexer.client.cve(cveId)).toEqual({
       ...cveGroups(own)[0],
+      packages: cveGroups(own)[0].packages.map(key => ({
+        ...key,
+        remedy: { unfixed: true, types: ['deb'], paths: [] },
+      })),
+      advisory: `https://cti.example.org/cves/${cveId}`,
       description: ON_5
         ? undefined
         : FINDINGS.at(-1)._source.vulnerability.description,
@@ -152,11 +224,9 @@ test.each(['CVE-2020-1', 'CVE-2020-3', 'CVE-2020-6', 'CVE-2019-7'])(
 test('what is no longer reported is undefined or empty', async () => {
   expect(await indexer.client.packageGroup(GONE)).toBeUndefined();
   expect(await indexer.client.cve('CVE-1999-1')).toBeUndefined();
-  expect(await indexer.client.packageCves(GONE)).toEqual({ items: [] });
   expect(await indexer.client.affectedHosts({ key: GONE })).toEqual({
     items: [],
   });
-  expect(await indexer.client.groupCves(GONE)).toEqual([]);
 });
 
 test("host names come in the keys' order, up to the limit", async () => {
@@ -176,24 +246,50 @@ test.each([
 ])('the groups that are at least %s', async (atLeast, severities) => {
   const expected = packageGroups(rows)
     .filter(group => severities.includes(group.severity))
-    .map(({ key, severity }) => ({ key, severity }));
-  expect(await indexer.client.severeGroups(atLeast)).toEqual(
-    sortBy(expected, group => nameOf(group.key)),
-  );
+    .map(({ key }) => key);
+  const wanted = {
+    ranges: [{ from: '', to: 'm' }, { from: 'm' }],
+    minSeverity: atLeast,
+    names: [],
+  };
+
+  const { items } = await indexer.client.packageTokens(wanted);
+  expect(items.map(({ key }) => key)).toEqual(sortBy(expected, nameOf));
 });
 
-test('stamps come for just the reported groups among thousands of keys', async () => {
-  const wanted = keys.filter(key => key.name !== 'a' || key.version !== 'c');
-  const gone = Array.from({ length: 3900 }, (_, index) => ({
-    name: `gone-${index}`,
-    version: `${index}`,
-  }));
-
-  expect(await indexer.client.groupFingerprints([...gone, ...wanted])).toEqual(
-    wanted.map(key => ({
-      key,
-      findings: rowsOf(key).length,
-      lastDetectedAt: Math.max(...rowsOf(key).map(row => row.detectedAt)),
-    })),
+test.each([
+  [
+    [
+      'Package less than 3.0.9',
+      'Package less than 3.0.10~rc1',
+      'Package less than 3.0.10',
+    ],
+    { fixedIn: '3.0.10', unfixed: false },
+  ],
+  [
+    ['Package less than or equal to 4', 'Package equal to 3'],
+    { fixedIn: undefined, unfixed: true },
+  ],
+  [
+    ['Package less than 2', 'Package default status'],
+    { fixedIn: '2', unfixed: true },
+  ],
+])('the conditions %j give the remedy %j', async (conditions, remedy) => {
+  const key = { name: 'urllib3', version: '1' };
+  const path = '/opt/app/site-packages/urllib3';
+  const findings = conditions.map((condition, place) =>
+    finding({
+      ...key,
+      condition,
+      cveId: `CVE-2025-${place}`,
+      type: 'pypi',
+      path,
+    }),
   );
+  await indexer.add({ findings });
+
+  const detail = await indexer.client
+    .packageGroup(key)
+    .finally(() => indexer.remove(findings));
+  expect(detail.remedy).toEqual({ ...remedy, types: ['pypi'], paths: [path] });
 });

@@ -1,31 +1,26 @@
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { nanoid } from 'nanoid/non-secure';
-import type { StoredCounts } from '../../../rules/inbox/intake';
-import type { TimeWindow } from '../../../types/alert';
+import type { AlertBucket, AlertRef } from '../../../types/alert';
 import type { InboxFacts, InboxItem, InboxRef } from '../../../types/inbox';
 import type { Db } from '../database';
-import { among, eachOf, rowsFor } from '../longLists';
+import { eachOf, rowsFor } from '../longLists';
 import { inboxItems as items } from '../schema';
 
 export const isItem = ({ kind, refKey }: InboxRef) =>
   and(eq(items.kind, kind), eq(items.refKey, refKey));
 
-const isAlertIn = ({ from, to }: TimeWindow) =>
-  and(eq(items.kind, 'alert'), between(items.happenedAt, from, to));
-
-/**
- * Adds as open whatever is not stored yet. A stored item keeps its state, and takes the new facts
- * only if they bring another severity, as they do for one that was made without any.
- */
+/** Adds as open whatever is not stored yet. A stored item takes the new facts only if it was made without any. */
 export async function addItems(
   db: Db,
   facts: InboxFacts[],
   source: InboxItem['source'],
+  now: number,
 ): Promise<void> {
   const common = {
     source,
     state: 'open' as const,
-    createdAt: new Date().toISOString(),
+    createdAt: new Date(now).toISOString(),
+    misses: 0,
   };
   const rows = facts.map(each => ({ id: nanoid(), ...each, ...common }));
   await db
@@ -40,25 +35,17 @@ export async function addItems(
         rowKey: sql`excluded.row_key`,
         happenedAt: sql`excluded.happened_at`,
       },
-      setWhere: sql`excluded.severity <> coalesce(${items.severity}, '')`,
+      setWhere: isNull(items.severity),
     });
 }
 
-export type ReviewStatus = Pick<
-  InboxItem,
-  'title' | 'state' | 'reviewedAt' | 'reopenedAt'
-> | null;
+export type StoredItem = typeof items.$inferSelect;
 
-/** Null when the Inbox has no such item. */
-export async function readReviewStatus(
+export async function readItem(
   db: Db,
   ref: InboxRef,
-): Promise<ReviewStatus> {
-  const { title, state, reviewedAt, reopenedAt } = items;
-  const [row] = await db
-    .select({ title, state, reviewedAt, reopenedAt })
-    .from(items)
-    .where(isItem(ref));
+): Promise<StoredItem | null> {
+  const [row] = await db.select().from(items).where(isItem(ref));
   return row ?? null;
 }
 
@@ -69,34 +56,58 @@ export async function removeItem(db: Db, ref: InboxRef): Promise<void> {
 export const countOpen = async (db: Db): Promise<number> =>
   db.$count(items, eq(items.state, 'open'));
 
-/** One index search for each row, so the cost does not grow with the days before the window. */
-export async function countAlerts(
+/** For each bucket, `what` over the stored alerts in it. */
+const perBucket = <Value>(db: Db, buckets: AlertBucket[], what: SQL) =>
+  db.values<[Value]>(sql`select (
+    select ${what} from ${items}
+    where kind = 'alert' and happened_at between value ->> 'from' and value ->> 'to'
+      and severity = value ->> 'band'
+      and coalesce(subject ->> 'level', value ->> 'minLevel')
+        between value ->> 'minLevel' and coalesce(value ->> 'maxLevel', 99)
+  ) from ${eachOf(buckets)}`);
+
+export const countAlertsIn = async (
   db: Db,
-  rowKeys: string[],
-  period: TimeWindow,
-): Promise<StoredCounts> {
-  return new Map(
-    await db.values<[string, number]>(
-      sql`select value, (
-        select count(*) from ${items}
-        where ${items.rowKey} = value and ${isAlertIn(period)}
-      ) from ${eachOf(rowKeys)}`,
-    ),
+  buckets: AlertBucket[],
+): Promise<number[]> =>
+  (await perBucket<number>(db, buckets, sql`count(*)`)).flat();
+
+export const readAlertIdsIn = async (
+  db: Db,
+  buckets: AlertBucket[],
+): Promise<string[]> =>
+  (
+    await perBucket<string>(db, buckets, sql`json_group_array(ref_key)`)
+  ).flatMap(([list]) => JSON.parse(list));
+
+/** The latest few alerts that format 1 stored with nothing but their id. */
+export async function readUntitledAlerts(db: Db): Promise<AlertRef[]> {
+  const rows = await db
+    .select({ subject: items.subject })
+    .from(items)
+    .where(and(eq(items.kind, 'alert'), isNull(items.severity)))
+    .orderBy(desc(items.happenedAt))
+    .limit(5);
+  return rows.flatMap(({ subject }) =>
+    'alert' in subject ? [subject.alert] : [],
   );
 }
 
-/** The ids of the stored alerts that are in these rows and this period, or among these ids. */
-export async function readAlertIds(
+const isReviewedAlertBefore = (time: number) =>
+  and(
+    eq(items.state, 'reviewed'),
+    eq(items.kind, 'alert'),
+    lt(items.happenedAt, time),
+  );
+
+export const countReviewedAlertsBefore = async (
   db: Db,
-  wanted: { rowKeys: string[]; period: TimeWindow } | { ids: string[] },
-): Promise<string[]> {
-  const rows = await db
-    .select({ id: items.refKey })
-    .from(items)
-    .where(
-      'ids' in wanted
-        ? and(eq(items.kind, 'alert'), among(items.refKey, wanted.ids))
-        : and(isAlertIn(wanted.period), among(items.rowKey, wanted.rowKeys)),
-    );
-  return rows.map(({ id }) => id);
+  time: number,
+): Promise<number> => db.$count(items, isReviewedAlertBefore(time));
+
+export async function removeReviewedAlertsBefore(
+  db: Db,
+  time: number,
+): Promise<void> {
+  await db.delete(items).where(isReviewedAlertBefore(time));
 }

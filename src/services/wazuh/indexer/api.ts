@@ -96,7 +96,15 @@ export function createApi({
         ? index.endsWith(`-${cluster.toLowerCase()}`)
         : !period || mayCover(index, period);
     }
-    return { subject, schema, pattern, matters, warn() {}, ...options };
+    return {
+      subject,
+      schema,
+      pattern,
+      matters,
+      warn() {},
+      confirmed: async () => false,
+      ...options,
+    };
   }
 
   /** For when the manager has never answered. Only Wazuh 5 has these indices, or refuses them. */
@@ -182,12 +190,15 @@ export function createApi({
       return install;
     }
 
-    async function readFrom({
-      generation,
-      tooOld,
-      cluster,
-      clusters,
-    }: Install) {
+    const checked = check();
+
+    async function readFrom(install: Install) {
+      const { generation, tooOld, cluster, clusters } = install;
+      const confirmed = () =>
+        checked.then(
+          actual => JSON.stringify(actual) === JSON.stringify(install),
+          () => false,
+        );
       if (tooOld) {
         throw new FailureError({
           kind: 'unsupportedVersion',
@@ -203,6 +214,7 @@ export function createApi({
         searchOf({
           ...target,
           cluster,
+          confirmed,
           warn: warning => warnings.push(warning),
         }),
       );
@@ -211,7 +223,7 @@ export function createApi({
 
     const result = await withAssumption(
       assumedInstall(subject),
-      check,
+      () => checked,
       readFrom,
     );
     stopIfCancelled(options.signal);

@@ -1,15 +1,17 @@
 import { isIndexPattern } from '../../../rules/connection/indexPattern';
 import type { TimeWindow } from '../../../types/alert';
 import type { BrokenIndex, DataWarning } from '../../../types/dataWarning';
+import type { IndexedSubject } from '../../../types/indexerClient';
 import type { HttpReply } from '../../../types/transport';
 import type { Query } from '../http/createHttp';
 import { daysOfSeriesBefore, seriesOf } from './indexDates';
-import { brokenIndicesIn } from './refusals';
+import { brokenIndicesIn, refusalOf } from './refusals';
 
 /** A request line may hold 4 kB. */
 const MOST_EXCLUSIONS = 40;
 
 export interface IndexSearch {
+  subject: IndexedSubject;
   pattern: string;
   period?: TimeWindow;
   /** Whether the result would lack something without this index. */
@@ -46,11 +48,14 @@ export function createIndexWorkarounds() {
     const earlier = Array.from(seriesWithClosed).flatMap(series =>
       period ? daysOfSeriesBefore(series, period.from) : [],
     );
-    const [closed] = brokenIndicesIn(
-      await probe(without(pattern, [...earlier, ...passed]), {
-        expand_wildcards: 'closed',
-      }),
-    );
+    const reply = await probe(without(pattern, [...earlier, ...passed]), {
+      expand_wildcards: 'open,closed',
+    });
+    const broken = brokenIndicesIn(reply);
+    if (reply.status !== 200 && broken.length === 0) {
+      throw refusalOf(reply, search.subject);
+    }
+    const closed = broken.find(({ cause }) => cause === 'closed');
     if (!closed) {
       return [];
     }
@@ -99,20 +104,18 @@ export function createIndexWorkarounds() {
     const harmless = await notMattering(search, names);
     const missed = broken.filter(({ index }) => !harmless.includes(index));
     // A block fails the whole search, even if partial results are allowed.
-    const rest =
-      broken.some(({ cause }) => cause === 'blocked') &&
-      canExclude(pattern, [...excluded, ...names])
-        ? await attempt(search, [...excluded, ...names])
-        : {
-            reply: await send(
-              canExclude(pattern, [...excluded, ...harmless])
-                ? without(target, harmless)
-                : target,
-              { allow_partial_search_results: true },
-            ),
-            missed: [],
-            partial: true,
-          };
+    const blocked = broken.some(({ cause }) => cause === 'blocked');
+    if (!blocked || !canExclude(pattern, [...excluded, ...names])) {
+      const readable = canExclude(pattern, [...excluded, ...harmless])
+        ? without(target, harmless)
+        : target;
+      return {
+        reply: await send(readable, { allow_partial_search_results: true }),
+        missed,
+        partial: true,
+      };
+    }
+    const rest = await attempt(search, [...excluded, ...names]);
     return { ...rest, missed: [...missed, ...rest.missed] };
   }
 

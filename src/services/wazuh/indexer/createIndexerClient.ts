@@ -8,6 +8,7 @@ import { isAlert } from './alerts/query';
 import { alertReads } from './alerts/reads';
 import { readAlertCounts } from './alerts/totals';
 import { createApi, type IndexerAccess } from './api';
+import { hostHistoryReads } from './hostHistory/reads';
 import { inventoryIndexOf, readIndexedInventory } from './inventory';
 import type { Clause } from './query/clauses';
 import { findHits } from './query/hits';
@@ -41,6 +42,7 @@ export function createIndexerClient(access: IndexerAccess): IndexerClient {
   return {
     ...alertReads(api, access.clock),
     ...vulnerabilityReads(api),
+    ...hostHistoryReads(api),
     identify: signal => identify(access.http, signal),
     async health(signal) {
       const reply = await api.send(
@@ -62,10 +64,10 @@ export function createIndexerClient(access: IndexerAccess): IndexerClient {
           })
         : api.readWhole(subject, hasAny, { signal });
     },
-    inventory: (id, kind, signal) =>
+    inventory: (host, kind, signal) =>
       api.readWhole(
         'inventory',
-        search => readIndexedInventory(search, id, kind),
+        search => readIndexedInventory(search, host, kind),
         { suffix: inventoryIndexOf(kind), signal },
       ),
   };

@@ -1,3 +1,4 @@
+import type { EvidenceKind } from '../../../types/alert';
 import type { IndexedSubject } from '../../../types/indexerClient';
 import { type AlertLevels, namedLevels, numericLevels } from './alerts/levels';
 
@@ -23,7 +24,12 @@ export interface Schema {
     ruleId: string;
     description: string;
     groups: string[];
+    /** The host name in a syslog line. */
+    device: string[];
     text: TextFields;
+    /** The fields that can hold each kind of evidence. */
+    evidence: Record<Exclude<EvidenceKind, 'technique'>, string[]>;
+    techniques: { id: string; name: string }[];
   };
   levels: AlertLevels;
 }
@@ -42,6 +48,11 @@ export const VULNERABILITY = {
   detectedAt: 'vulnerability.detected_at',
   packageName: 'package.name',
   packageVersion: 'package.version',
+  packageType: 'package.type',
+  packagePath: 'package.path',
+  condition: 'vulnerability.scanner.condition',
+  /** Wazuh's own page from 4.12 on, and before 5.0 a list of others. */
+  advisories: ['vulnerability.scanner.reference', 'vulnerability.reference'],
 };
 
 const names = (list: string) => list.trim().split(/\s+/);
@@ -62,6 +73,27 @@ const WAZUH_4: Schema = {
     ruleId: 'rule.id',
     description: 'rule.description',
     groups: ['rule.groups'],
+    device: ['predecoder.hostname'],
+    evidence: {
+      log: names('full_log data.win.system.message'),
+      source: names(`
+        data.srcip data.src_ip data.win.eventdata.ipAddress data.win.eventdata.sourceIp
+        data.office365.ClientIP data.aws.sourceIPAddress
+        data.gcp.protoPayload.requestMetadata.callerIp`),
+      destination: names(
+        'data.dstip data.dest_ip data.win.eventdata.destinationIp',
+      ),
+      user: names(`
+        data.srcuser data.dstuser data.win.eventdata.subjectUserName
+        data.win.eventdata.targetUserName data.win.eventdata.user data.office365.UserId
+        data.aws.userIdentity.userName data.github.actor syscheck.audit.user.name
+        data.gcp.protoPayload.authenticationInfo.principalEmail`),
+      program: names(`
+        predecoder.program_name data.command data.audit.exe data.win.eventdata.image
+        data.win.eventdata.processName data.win.eventdata.newProcessName`),
+      file: names('syscheck.path data.file data.win.eventdata.targetFilename'),
+    },
+    techniques: [{ id: 'rule.mitre.id', name: 'rule.mitre.technique' }],
     text: {
       anywhere: names(`
         agent.name full_log predecoder.hostname syscheck.path data.*user data.*User data.message
@@ -92,6 +124,21 @@ const WAZUH_5: Schema = {
     ruleId: 'wazuh.rule.id',
     description: 'wazuh.rule.title',
     groups: ['wazuh.integration.name', 'wazuh.integration.category'],
+    device: names('log.syslog.hostname observer.hostname host.hostname'),
+    evidence: {
+      log: names('message event.original'),
+      source: names('source.ip client.ip'),
+      destination: names('destination.ip server.ip'),
+      user: names(
+        'user.name user.email user.target.name user.effective.name source.user.name',
+      ),
+      program: names('process.name process.executable'),
+      file: names('file.path'),
+    },
+    techniques: ['technique', 'subtechnique'].map(kind => ({
+      id: `wazuh.rule.mitre.${kind}.id`,
+      name: `wazuh.rule.mitre.${kind}.name`,
+    })),
     // The raw log, `event.original`, is stored but not indexed.
     text: {
       anywhere: names(`

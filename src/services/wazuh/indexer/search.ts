@@ -26,10 +26,12 @@ export interface Search {
   schema: Schema;
   /** Notes that the caller's result is not the whole truth. */
   warn(warning: DataWarning): void;
+  /** Whether the schema and the cluster that it assumed have turned out to be right. */
+  confirmed(): Promise<boolean>;
 }
 
 export interface SearchTarget
-  extends Pick<Search, 'schema' | 'warn'>,
+  extends Pick<Search, 'schema' | 'warn' | 'confirmed'>,
     Pick<IndexSearch, 'pattern' | 'period' | 'matters'> {
   subject: IndexedSubject;
   /** Limits every search to this cluster's documents. */
@@ -57,7 +59,7 @@ export function createSearcher(send: Http['send']) {
   const searchAroundFaults = createIndexWorkarounds();
 
   return (target: SearchTarget): Search => {
-    const { subject, cluster, schema, warn, signal } = target;
+    const { subject, cluster, schema, warn, confirmed, signal } = target;
     const post = (indices: string, query: Query, body: object) =>
       send(
         { method: 'POST', path: `/${indices}/_search`, query, body },
@@ -95,7 +97,7 @@ export function createSearcher(send: Http['send']) {
           post(
             indices,
             { filter_path: 'error', ...more },
-            { size: 0, track_total_hits: false },
+            { size: 0, track_total_hits: false, query: { match_none: {} } },
           ),
       });
 
@@ -127,6 +129,6 @@ export function createSearcher(send: Http['send']) {
       return result.output;
     }
 
-    return Object.assign(search, { schema, warn });
+    return Object.assign(search, { schema, warn, confirmed });
   };
 }

@@ -6,6 +6,8 @@ import { type Hit, textAt, textsAt } from '../query/hits';
 /** How one generation of Wazuh stores an alert's severity. */
 export interface AlertLevels {
   bands: readonly BandRange[];
+  /** The finest steps of severity from this level up, most severe first. */
+  stepsFrom(minLevel: number): BandRange[];
   /** The fields that `read` needs. */
   fields: string[];
   read(hit: Hit): Pick<Alert, 'band' | 'level'>;
@@ -17,9 +19,20 @@ export interface AlertLevels {
   ): { key: object; query: Clause };
 }
 
+const HIGHEST_LEVEL = 15;
+
 /** Levels from 0 to 16. An alert of level 0 has no level field, which both bounds must let through. */
 export const numericLevels = (field: string): AlertLevels => ({
   bands: NUMERIC_BANDS,
+  stepsFrom: minLevel =>
+    Array.from({ length: HIGHEST_LEVEL + 1 - minLevel }, (_, step) => {
+      const level = HIGHEST_LEVEL - step;
+      return {
+        band: bandOf(level),
+        minLevel: level,
+        maxLevel: step === 0 ? undefined : level,
+      };
+    }),
   fields: [field],
   read(hit) {
     // Filters match a list of levels by its highest.
@@ -53,6 +66,7 @@ export function namedLevels(field: string, tags: string): AlertLevels {
 
   return {
     bands: NAMED_BANDS,
+    stepsFrom: minLevel => NAMED_BANDS.slice(0, placeOf(minLevel) + 1),
     fields: [field, tags],
     read(hit) {
       const given = textsAt(hit, textAt(hit, field) ? field : tags);
@@ -70,11 +84,9 @@ export function namedLevels(field: string, tags: string): AlertLevels {
       query: {
         bool: {
           filter: [query],
-          should: words
-            .slice(1)
-            .map((_, place) => ({
-              constant_score: { filter: highest(place + 1) },
-            })),
+          should: words.slice(1).map((_, place) => ({
+            constant_score: { filter: highest(place + 1) },
+          })),
         },
       },
     }),

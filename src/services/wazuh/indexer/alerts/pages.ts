@@ -31,7 +31,11 @@ interface CursorState extends Listing {
 }
 
 /** The time is always the last sort value. The extra row tells whether another page follows. */
-function rowsBy(schema: Schema, { field, dir }: AlertSort, query: Clause) {
+export function rowsBy(
+  schema: Schema,
+  { field, dir }: AlertSort,
+  query: Clause,
+) {
   const rows = { size: PAGE_SIZE + 1, _source: rowFields(schema) };
   if (field === 'time') {
     return { ...rows, query, sort: byTime(schema, dir) };

@@ -6,7 +6,18 @@ import type {
   TimeWindow,
 } from '../../../../types/alert';
 import { DOCUMENTS, filtered, mapped } from '../query/aggregations';
-import { all, type Clause, either, has, is, not } from '../query/clauses';
+import {
+  all,
+  type Clause,
+  either,
+  has,
+  hasPhrase,
+  is,
+  isInAnyCase,
+  isOneOf,
+  not,
+  ofHost,
+} from '../query/clauses';
 import { type Schema, SHIPPER_TIME } from '../schema';
 import type { Search } from '../search';
 import { mentions } from './text';
@@ -14,7 +25,10 @@ import { mentions } from './text';
 /** Enough for a node whose clock was set by hand in the wrong time zone. */
 const MOST_CLOCK_LEAD_MS = hoursToMilliseconds(24);
 
-const during = (field: string, { from, to, endsNow }: TimeWindow): Clause => ({
+export const during = (
+  field: string,
+  { from, to, endsNow }: TimeWindow,
+): Clause => ({
   range: {
     [field]: {
       gte: from,
@@ -36,13 +50,19 @@ export function alertsMatching(
   filter: AlertFilter,
   narrowed?: NarrowSearch,
 ): Clause {
-  const { minLevel = 0, maxLevel, agentId } = filter;
+  const { minLevel = 0, maxLevel, device, hiddenRules, address, user } = filter;
+  const { evidence } = schema.alert;
   const ruleId = filter.ruleId?.trim();
   const text = filter.text?.trim();
   return all(
     within(schema, filter.window),
     schema.levels.between(minLevel, maxLevel),
-    agentId && is(schema.agent.id, agentId),
+    ofHost(schema, filter),
+    device && hasPhrase(schema.alert.device, device),
+    address &&
+      hasPhrase([...evidence.source, ...evidence.destination], address),
+    user && either(evidence.user.flatMap(field => isInAnyCase(field, user))),
+    hiddenRules && not(isOneOf(schema.alert.ruleId, hiddenRules)),
     ruleId && is(schema.alert.ruleId, ruleId),
     text && mentions(schema, text, narrowed),
   );

@@ -1,9 +1,13 @@
-import { windowEndingAt } from '../../../../rules/time';
+import { spanOf, windowEndingAt } from '../../../../rules/time';
 import type { ServerClock } from '../../../../types/connection';
 import type { AlertReads } from '../../../../types/indexerClient';
 import type { IndexerApi } from '../api';
+import {
+  readAlertBuckets,
+  readNewestOfEachPair,
+  readUnseenAlerts,
+} from './buckets';
 import { readAlertPage } from './pages';
-import { readAlertPairs, readUnseenAlerts } from './pairs';
 import { readAlert } from './record';
 import { readAlertCounts, readNewestTime, readTopHosts } from './totals';
 
@@ -17,16 +21,14 @@ export function alertReads(
         period,
         signal,
       }),
-    async newestAlertAt(signal) {
-      // The last day comes first, so that a broken old index does not matter while alerts are arriving.
-      const period = windowEndingAt(clock.now(), '24h');
-      return (
-        (await readWhole('alerts', search => readNewestTime(search, period), {
-          period,
+    // An alert that is missed in a broken index can only make the flow look slower than it is.
+    newestAlertAt: async signal =>
+      (
+        await readPartly('alerts', readNewestTime, {
+          period: windowEndingAt(clock.now(), '24h'),
           signal,
-        })) ?? (await readPartly('alerts', readNewestTime, { signal })).value
-      );
-    },
+        })
+      ).value,
     topHosts: (period, signal) =>
       readWhole('alerts', search => readTopHosts(search, period), {
         period,
@@ -43,15 +45,22 @@ export function alertReads(
         matters: index => index === ref.index,
         signal,
       }),
-    alertPairs: (filter, signal) =>
-      readWhole('alerts', search => readAlertPairs(search, filter), {
-        period: filter.window,
+    alertBuckets: (wanted, signal) =>
+      readWarned('alerts', search => readAlertBuckets(search, wanted), {
+        period: wanted.recent,
         signal,
       }),
-    unseenAlerts: (filter, wanted, signal) =>
-      readWhole('alerts', search => readUnseenAlerts(search, filter, wanted), {
-        period: filter.window,
-        signal,
-      }),
+    unseenAlerts: (buckets, knownIds, limit, signal) =>
+      readWarned(
+        'alerts',
+        search => readUnseenAlerts(search, buckets, knownIds, limit),
+        { period: spanOf(buckets), signal },
+      ),
+    newestOfEachPair: (buckets, limit, signal) =>
+      readWarned(
+        'alerts',
+        search => readNewestOfEachPair(search, buckets, limit),
+        { period: spanOf(buckets), signal },
+      ),
   };
 }

@@ -13,13 +13,31 @@ export const rowFields = ({ alert, agent, levels }: Schema) => [
   alert.description,
   agent.id,
   agent.name,
+  ...alert.device,
 ];
+
+const valuesAt = (hit: Hit, fields: string[]) =>
+  // Windows writes a dash for "none".
+  Array.from(
+    new Set(
+      fields.flatMap(field => textsAt(hit, field)).map(text => text.trim()),
+    ),
+  ).filter(text => text && text !== '-');
+
+/** Whether two names are the same but for case and domain. */
+function sameMachine(one: string, other = '') {
+  const [shorter = '', longer = ''] = [one, other]
+    .map(name => `${name.toLowerCase()}.`)
+    .sort();
+  return longer.startsWith(shorter);
+}
 
 export function toAlert({ alert, agent, levels }: Schema, hit: Hit): Alert {
   const timestamp = hit.sort.at(-1);
   if (timestamp === undefined) {
     throw new FailureError({ kind: 'malformed', endpoint: 'indexer' });
   }
+  const agentName = textAt(hit, agent.name);
   return {
     docId: hit._id,
     index: hit._index,
@@ -28,16 +46,33 @@ export function toAlert({ alert, agent, levels }: Schema, hit: Hit): Alert {
     ruleId: textAt(hit, alert.ruleId),
     description: textAt(hit, alert.description),
     agentId: textAt(hit, agent.id),
-    agentName: textAt(hit, agent.name),
+    agentName,
+    device: valuesAt(hit, alert.device).find(
+      name => !sameMachine(name, agentName),
+    ),
   };
 }
 
-/** Rule files list groups with stray spaces, and sometimes twice. */
-function groupsOf({ alert }: Schema, hit: Hit): string[] {
-  const names = alert.groups
-    .flatMap(field => textsAt(hit, field))
-    .map(name => name.trim());
-  return Array.from(new Set(names)).filter(Boolean);
+function evidenceOf(
+  { alert: { evidence, techniques } }: Schema,
+  hit: Hit,
+): AlertDetail['evidence'] {
+  // Windows events double their backslashes.
+  const paths = (fields: string[]) =>
+    valuesAt(hit, fields).map(path => path.replaceAll('\\\\', '\\'));
+  return {
+    log: valuesAt(hit, evidence.log).slice(0, 1),
+    source: valuesAt(hit, evidence.source),
+    destination: valuesAt(hit, evidence.destination),
+    user: valuesAt(hit, evidence.user),
+    program: paths(evidence.program),
+    file: paths(evidence.file),
+    technique: techniques.flatMap(({ id, name }) =>
+      textsAt(hit, id).map((code, place) =>
+        `${code} ${textsAt(hit, name)[place] ?? ''}`.trim(),
+      ),
+    ),
+  };
 }
 
 /** The index and the id came from a server, so they go in the body and never in the path. */
@@ -53,7 +88,8 @@ export async function readAlert(
   return (
     hit && {
       ...toAlert(search.schema, hit),
-      groups: groupsOf(search.schema, hit),
+      groups: valuesAt(hit, search.schema.alert.groups),
+      evidence: evidenceOf(search.schema, hit),
       full: hit._source,
     }
   );

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { AlertFilter, NarrowSearch } from '../../../../types/alert';
-import { type Clause, either } from '../query/clauses';
+import { type Clause, either, hasPhrase } from '../query/clauses';
 import { literalPattern } from '../query/pattern';
 import type { Schema } from '../schema';
 
@@ -28,14 +28,7 @@ export function mentions(
     narrowed === 'tooManyFields'
       ? fields.filter(field => !field.includes('*'))
       : fields;
-  const asPhrase = (fields: string[]) => ({
-    multi_match: {
-      query: text,
-      type: 'phrase',
-      lenient: true,
-      fields: usable(fields),
-    },
-  });
+  const asPhrase = (fields: string[]) => hasPhrase(usable(fields), text);
   if (narrowed === 'noPatterns') {
     return asPhrase([alert.description, ...anywhere, ...phrase, ...fromStart]);
   }

@@ -56,10 +56,10 @@ export const readTopHosts = (search: Search, period: TimeWindow) =>
   );
 
 /** A sort lets the indexer skip the older indices, where a `max` would visit them all. */
-export async function readNewestTime(search: Search, period?: TimeWindow) {
+export async function readNewestTime(search: Search) {
   const [hit] = await findHits(search, {
     size: 1,
-    query: period ? within(search.schema, period) : isAlert(search.schema),
+    query: isAlert(search.schema),
     sort: byTime(search.schema),
     _source: false,
   });

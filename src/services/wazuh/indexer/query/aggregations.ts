@@ -93,10 +93,17 @@ export const bucketsOf = <Bucket>(bucket: v.GenericSchema<unknown, Bucket>) =>
 export const BY_NAME = { order: { _key: 'asc' } };
 
 /** Up to `size` values of a field, the commonest first unless the options say otherwise. */
-export const valuesOf = (field: string, size: number, options?: object) =>
+export const valuesOf = (
+  field: string,
+  size: number,
+  {
+    name = 'of',
+    ...options
+  }: { name?: string; order?: object; shard_size?: number } = {},
+) =>
   mapped(
     namedAggregation(
-      'of',
+      name,
       { terms: { field, size, ...options } },
       ['buckets.key'],
       bucketsOf(v.object({ key: v.string() })),
@@ -143,3 +150,22 @@ export const filtered = <Value>(
   filter: Clause,
   { aggs, keep, read }: Aggregation<Value>,
 ) => namedAggregation(name, { filter, aggs }, [...keep, 'doc_count'], read);
+
+export const NUMERIC_KEY: Aggregation<number> = {
+  keep: ['key'],
+  read: v.pipe(
+    v.object({ key: v.number() }),
+    v.transform(bucket => bucket.key),
+  ),
+};
+
+export const sumOf = (name: string, field: string) =>
+  mapped(
+    namedAggregation(
+      name,
+      { sum: { field } },
+      ['value'],
+      v.object({ value: v.number() }),
+    ),
+    ({ value }) => value,
+  );

@@ -1,3 +1,7 @@
+import { MANAGER_ID } from '../../../../rules/hosts/status';
+import type { HostChoice } from '../../../../types/savedView';
+import type { Schema } from '../schema';
+
 /** A condition in OpenSearch's query language. */
 export type Clause = object;
 
@@ -33,3 +37,20 @@ export function isOneOf(
   const listed = { terms: { [field]: Array.from(distinct) } };
   return distinct.has('') ? either([listed, not(has(field))]) : listed;
 }
+
+/** Every manager node reports as agent 000 under its own name, so that id stands for them all. */
+export const ofHost = ({ agent }: Schema, { agentId, agentName }: HostChoice) =>
+  agentId &&
+  all(
+    is(agent.id, agentId),
+    agentName && agentId !== MANAGER_ID && hasPhrase([agent.name], agentName),
+  );
+
+export const isInAnyCase = (field: string, value: string): Clause => ({
+  term: { [field]: { value, case_insensitive: true } },
+});
+
+/** A whole value, or a run of words in a text field. Fields of a type that cannot hold it are skipped. */
+export const hasPhrase = (fields: string[], query: string): Clause => ({
+  multi_match: { query, type: 'phrase', lenient: true, fields },
+});

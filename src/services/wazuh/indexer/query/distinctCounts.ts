@@ -16,7 +16,7 @@ import { allGroups } from './groups';
 import { inParts } from './paging';
 
 /** Larger than any real count, so that the indexer fails on too many buckets instead of truncating. */
-const EVERY_VALUE = 1_000_000;
+export const EVERY_VALUE = 1_000_000;
 
 /**
  * The indexer lists the values, counts the list and sends only the count. Its `cardinality`

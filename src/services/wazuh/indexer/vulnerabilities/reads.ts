@@ -2,20 +2,19 @@ import type { Warned } from '../../../../types/dataWarning';
 import type { VulnerabilityReads } from '../../../../types/indexerClient';
 import type { IndexerApi } from '../api';
 import type { Search } from '../search';
-import { readCve } from './cveGroups';
+import {
+  readChangeTokens,
+  readPackageContents,
+  readPackageTokens,
+} from './changes';
+import { readCveDetail, readPackageDetail } from './details';
 import {
   readAffectedHosts,
-  readGroupCves,
-  readPackageCves,
-} from './groupMembers';
-import {
-  readGroupFingerprints,
+  readEveryAffectedHost,
   readHostNames,
-  readPackageGroup,
-  readSevereGroups,
-} from './packageGroups';
+} from './hosts';
 import { readVulnPage } from './pages';
-import { readNewestDetection, readVulnerabilityCounts } from './totals';
+import { readVulnerabilityCounts } from './totals';
 
 export function vulnerabilityReads(api: IndexerApi): VulnerabilityReads {
   const warned = <T extends Warned | undefined>(
@@ -29,23 +28,23 @@ export function vulnerabilityReads(api: IndexerApi): VulnerabilityReads {
 
   return {
     vulnerabilityCounts: signal => warned(readVulnerabilityCounts, signal),
-    newestDetectionAt: signal => whole(readNewestDetection, signal),
-    searchVulns: (filter, from, signal) =>
-      warned(search => readVulnPage(search, filter, from), signal),
+    searchVulns: (filter, from, signal, onNames) =>
+      warned(search => readVulnPage(search, filter, from, onNames), signal),
     packageGroup: (key, signal) =>
-      warned(search => readPackageGroup(search, key), signal),
-    packageCves: (key, from, signal) =>
-      warned(search => readPackageCves(search, key, from), signal),
-    cve: (cveId, signal) => warned(search => readCve(search, cveId), signal),
+      warned(search => readPackageDetail(search, key), signal),
+    cve: (cveId, signal) =>
+      warned(search => readCveDetail(search, cveId), signal),
     affectedHosts: (of, from, signal) =>
       warned(search => readAffectedHosts(search, of, from), signal),
+    everyAffectedHost: (of, signal) =>
+      whole(search => readEveryAffectedHost(search, of), signal),
     hostNames: (keys, limit, signal) =>
       whole(search => readHostNames(search, keys, limit), signal),
-    severeGroups: (atLeast, signal) =>
-      whole(search => readSevereGroups(search, atLeast), signal),
-    groupFingerprints: (keys, signal) =>
-      whole(search => readGroupFingerprints(search, keys), signal),
-    groupCves: (key, signal) =>
-      whole(search => readGroupCves(search, key), signal),
+    changeTokens: (ranges, signal) =>
+      whole(search => readChangeTokens(search, ranges), signal),
+    packageTokens: (wanted, from, signal) =>
+      whole(search => readPackageTokens(search, wanted, from), signal),
+    packageContents: (keys, inFull, signal) =>
+      whole(search => readPackageContents(search, keys, inFull), signal),
   };
 }

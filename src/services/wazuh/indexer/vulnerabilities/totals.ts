@@ -4,9 +4,7 @@ import type {
   VulnerabilityCounts,
 } from '../../../../types/vulnerability';
 import {
-  aggregateAll,
   bucketsOf,
-  extreme,
   namedAggregation,
   ofAllMatches,
   together,
@@ -22,9 +20,6 @@ const PER_SEVERITY = namedAggregation(
   ['buckets'],
   bucketsOf(v.object({ key: v.string(), doc_count: v.number() })),
 );
-
-export const readNewestDetection = (search: Search) =>
-  aggregateAll(search, extreme('max', VULNERABILITY.detectedAt));
 
 export async function readVulnerabilityCounts(
   search: Search,

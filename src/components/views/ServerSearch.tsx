@@ -1,43 +1,58 @@
 import React, { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useCapabilities } from '../../hooks/query/useApp';
-import { LONGEST_ALERT_TEXT, parseAlertText } from '../../rules/alerts';
 import { GUTTER, space } from '../../styles/tokens';
 import AppText from '../ui/AppText';
 import SearchField from '../ui/SearchField';
 
 const TYPING_PAUSE_MS = 350;
 
-interface AlertSearchProps {
+/** The indexer refuses patterns that are much longer. */
+const LONGEST_TEXT = 100;
+
+interface ServerSearchProps {
+  label: string;
+  placeholder: string;
+  /** Shown under the field while it has text. */
+  note?: string;
   initialText?: string;
+  tidy(typed: string): string;
   onChange(change: { text?: string }): void;
 }
 
-/** Searches once the typing pauses, or at once on Enter or Clear. */
-const AlertSearch: React.FC<AlertSearchProps> = ({
+/** A search that the indexer runs: once the typing pauses, or at once on Enter or Clear. */
+const ServerSearch: React.FC<ServerSearchProps> = ({
+  label,
+  placeholder,
+  note,
   initialText = '',
+  tidy,
   onChange,
 }) => {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(initialText);
-  const { searchesRawLog } = useCapabilities();
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(pause.current), []);
+  const isTooLong = (text: string) =>
+    Array.from(tidy(text)).length > LONGEST_TEXT;
+  const error =
+    isTooLong(typed) && t('views.searchTooLong', { most: LONGEST_TEXT });
 
   function search(text: string, afterMs: number) {
-    const change = parseAlertText(text);
     clearTimeout(pause.current);
-    if (change) {
-      pause.current = setTimeout(() => onChange(change), afterMs);
+    if (!isTooLong(text)) {
+      pause.current = setTimeout(
+        () => onChange({ text: tidy(text) || undefined }),
+        afterMs,
+      );
     }
   }
 
   return (
     <>
       <SearchField
-        label={t('alerts.search.label')}
-        placeholder={t('alerts.search.placeholder')}
+        label={label}
+        placeholder={placeholder}
         value={typed}
         onChangeText={text => {
           setTyped(text);
@@ -45,16 +60,16 @@ const AlertSearch: React.FC<AlertSearchProps> = ({
         }}
         onSubmitEditing={() => search(typed, 0)}
       />
-      {typed !== '' && !searchesRawLog && (
-        <AppText kind="detail" tone="muted" style={styles.note}>
-          {t('alerts.search.noRawLog')}
+      {typed && (error || note) ? (
+        <AppText
+          kind="detail"
+          tone={error ? 'danger' : 'muted'}
+          role={error ? 'alert' : undefined}
+          style={styles.note}
+        >
+          {error || note}
         </AppText>
-      )}
-      {!parseAlertText(typed) && (
-        <AppText kind="detail" tone="danger" role="alert" style={styles.note}>
-          {t('alerts.search.tooLong', { most: LONGEST_ALERT_TEXT })}
-        </AppText>
-      )}
+      ) : null}
     </>
   );
 };
@@ -63,4 +78,4 @@ const styles = StyleSheet.create({
   note: { paddingHorizontal: GUTTER, paddingTop: space(1) },
 });
 
-export default AlertSearch;
+export default ServerSearch;

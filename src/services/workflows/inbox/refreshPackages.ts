@@ -1,0 +1,239 @@
+import { hidesData } from '../../../rules/failures';
+import { groupFacts } from '../../../rules/inbox/facts';
+import { rangeStarts } from '../../../rules/inbox/intake';
+import { reaches } from '../../../rules/severity';
+import { allAmong, packageRefKey } from '../../../rules/vulnerabilities';
+import type { PackageProgress } from '../../../types/inbox';
+import type { Cursor } from '../../../types/paging';
+import type {
+  NameRange,
+  PackageDetail,
+  PackageKey,
+} from '../../../types/vulnerability';
+import { batchesOf } from '../../../utils/batches';
+import { addItems, readItem } from '../../storage/inbox/items';
+import {
+  MISSES_UNTIL_GONE,
+  notePackagesMissed,
+  readTrackedPackages,
+  type TrackedPackage,
+  updatePackages,
+} from '../../storage/inbox/packages';
+import { readProgress, writeProgress } from '../../storage/inbox/progress';
+import type { Runtime } from '../runtime';
+import { inSteps, type Steps } from './steps';
+
+const PACKAGES_PER_REQUEST = 100;
+const NAMES_PER_LISTING = 500;
+
+const rangesFrom = (starts: string[]): NameRange[] =>
+  starts.map((from, place) => ({ from, to: starts[place + 1] }));
+
+const isIn = ({ from, to }: NameRange, { key: { name } }: TrackedPackage) =>
+  name >= from && (to === undefined || name < to);
+
+/** Whether the Inbox knows too little of a package to go by change tokens. */
+const needsAsking = ({
+  changeToken,
+  reviewed,
+  hasIds,
+  misses,
+}: TrackedPackage) =>
+  misses < MISSES_UNTIL_GONE &&
+  (misses > 0 || !changeToken || (reviewed && !hasIds));
+
+async function refresh(
+  { database, clock }: Runtime,
+  { ask, store }: Steps,
+  minSeverity: PackageProgress['minSeverity'],
+) {
+  const tracked = await database.read(readTrackedPackages);
+  const byKey = new Map(tracked.map(one => [packageRefKey(one.key), one]));
+  const trackedAmong = (keys: PackageKey[]) =>
+    keys.flatMap(key => byKey.get(packageRefKey(key)) ?? []);
+  const unasked = new Set(tracked.filter(needsAsking));
+
+  async function fetchContents(keys: PackageKey[]) {
+    for (const batch of batchesOf(keys, PACKAGES_PER_REQUEST)) {
+      const known = trackedAmong(batch);
+      const reviewed = known.filter(one => one.reviewed).map(({ key }) => key);
+      const found = await ask((indexer, signal) =>
+        indexer.packageContents(batch, reviewed, signal),
+      );
+      const isFound = allAmong(found.map(({ key }) => key));
+      const now = clock.now();
+      const severe = found.filter(({ severity }) =>
+        reaches(severity, minSeverity),
+      );
+      await store(async db => {
+        await addItems(
+          db,
+          severe.map(({ key, severity }) =>
+            groupFacts(key, severity, startedAt),
+          ),
+          'auto',
+          now,
+        );
+        await updatePackages(db, found, now);
+        await notePackagesMissed(
+          db,
+          known.filter(({ key }) => !isFound([key])),
+        );
+      });
+      known.forEach(one => unasked.delete(one));
+    }
+  }
+
+  async function compare(ranges: NameRange[]) {
+    const unlisted = new Set(
+      tracked.filter(one => ranges.some(range => isIn(range, one))),
+    );
+    const names = Array.from(unlisted, ({ key }) => key.name);
+    let from: Cursor | undefined;
+    do {
+      const page = await ask((indexer, signal) =>
+        indexer.packageTokens({ ranges, minSeverity, names }, from, signal),
+      );
+      const changed = page.items.filter(({ key, changeToken }) => {
+        const [known] = trackedAmong([key]);
+        return known?.changeToken !== changeToken || known.misses > 0;
+      });
+      trackedAmong(page.items.map(({ key }) => key)).forEach(one =>
+        unlisted.delete(one),
+      );
+      await fetchContents(changed.map(({ key }) => key));
+      from = page.next;
+    } while (from);
+    unlisted.forEach(one => unasked.delete(one));
+    return Array.from(unlisted);
+  }
+
+  /** Lists only the ranges of names whose token has changed, and stores each token as its range is done. */
+  async function followChanges(whole: string, before?: PackageProgress) {
+    const cuts =
+      before?.ranges.map(({ from }) => from) ??
+      rangeStarts(tracked.map(({ key }) => key.name));
+    const now =
+      cuts.length > 1
+        ? await ask((indexer, signal) =>
+            indexer.changeTokens(rangesFrom(cuts), signal),
+          )
+        : { whole, each: undefined };
+    const ranges = rangesFrom(now.each ? cuts : ['']).map((range, place) => ({
+      ...range,
+      wanted: now.each?.[place] ?? now.whole,
+      changeToken: now.each && before?.ranges[place]?.changeToken,
+    }));
+
+    const changed = ranges.filter(range => range.changeToken !== range.wanted);
+    for (const batch of batchesOf(
+      changed,
+      NAMES_PER_LISTING,
+      range => tracked.filter(one => isIn(range, one)).length,
+    )) {
+      const missed = await compare(batch.map(({ from, to }) => ({ from, to })));
+      batch.forEach(range => (range.changeToken = range.wanted));
+      await store(async db => {
+        await notePackagesMissed(db, missed);
+        await writeProgress(db, { packages: progressOf(ranges) });
+      });
+    }
+    return progressOf(
+      (await recut(ranges.length, now.whole)) ?? ranges,
+      now.whole,
+    );
+  }
+
+  /** More ranges, once the Inbox has outgrown the old ones. Their tokens count only if nothing changed meanwhile. */
+  async function recut(count: number, whole: string) {
+    const cuts = rangeStarts(
+      (await database.read(readTrackedPackages)).map(({ key }) => key.name),
+    );
+    const now =
+      cuts.length > 2 * count
+        ? await ask((indexer, signal) =>
+            indexer.changeTokens(rangesFrom(cuts), signal),
+          )
+        : undefined;
+    return now?.whole === whole
+      ? now.each?.map((changeToken, place) => ({
+          from: cuts[place] ?? '',
+          changeToken,
+        }))
+      : undefined;
+  }
+
+  const progressOf = (
+    ranges: PackageProgress['ranges'],
+    whole?: string,
+  ): PackageProgress => ({
+    minSeverity,
+    changeToken: whole,
+    ranges: ranges.map(({ from, changeToken }) => ({ from, changeToken })),
+  });
+
+  const { packages } = await database.read(readProgress);
+  const before = packages?.minSeverity === minSeverity ? packages : undefined;
+  const { whole } = await ask((indexer, signal) =>
+    indexer.changeTokens([], signal),
+  );
+  const startedAt = clock.now();
+  if (whole !== before?.changeToken) {
+    const progress = await followChanges(whole, before);
+    await store(db => writeProgress(db, { packages: progress }));
+  }
+  await fetchContents(Array.from(unasked, ({ key }) => key));
+}
+
+/** Adds the packages that reach `minSeverity`, and brings every stored one and its review up to date. */
+export const refreshPackages = (
+  runtime: Runtime,
+  minSeverity: PackageProgress['minSeverity'],
+  signal?: AbortSignal,
+): Promise<void> =>
+  inSteps(runtime, signal, steps => refresh(runtime, steps, minSeverity));
+
+/** The same for one package, if the Inbox has it. */
+export const refreshPackage = (
+  runtime: Runtime,
+  key: PackageKey,
+  signal?: AbortSignal,
+): Promise<void> =>
+  inSteps(runtime, signal, async ({ ask, store }) => {
+    const found = await ask((indexer, inner) =>
+      indexer.packageContents([key], [key], inner),
+    );
+    await store(db => updatePackages(db, found, runtime.clock.now()));
+  });
+
+/** Reads a package's detail, and lets its Inbox item follow so that the two never disagree. */
+export async function readPackageAndFollow(
+  runtime: Runtime,
+  key: PackageKey,
+  signal?: AbortSignal,
+): Promise<PackageDetail | null> {
+  const { clients, database, clock } = runtime;
+  return clients.withIndexer(async (indexer, inner) => {
+    const detail = await indexer.packageGroup(key, inner);
+    const item = await database.read(db =>
+      readItem(db, groupFacts(key, undefined, 0)),
+    );
+    const cveIds = detail?.cves.map(({ cveId }) => cveId).sort();
+    const unchanged =
+      item?.severity === detail?.severity &&
+      String(item?.contents?.cveIds?.slice().sort()) === String(cveIds);
+    if (detail && item && !unchanged && !detail.warnings?.some(hidesData)) {
+      // A review without ids can be compared only by token, which the detail lacks.
+      const found =
+        item.review && !item.review.cveIds
+          ? await indexer.packageContents([key], [key], inner)
+          : [{ key, severity: detail.severity, contents: { cveIds } }];
+      await database.write(
+        ['inbox'],
+        db => updatePackages(db, found, clock.now()),
+        inner,
+      );
+    }
+    return detail ?? null;
+  }, signal);
+}
