@@ -52,7 +52,7 @@ function condition(dice: Dice): AgentSketch {
       silentForMs: days * DAY + dice.between(60 * MINUTE, DAY),
     };
   }
-  const seconds = dice.chance(0.2)
+  const seconds = dice.chance(0.01)
     ? dice.between(360, 840)
     : dice.between(0, 20);
   return {
@@ -98,6 +98,7 @@ export function seedFleet({
   seed = 1,
   now = Date.now(),
   version = CURRENT_VERSION,
+  deadNode = '',
 } = {}): FleetAgent[] {
   const dice = createDice(seed);
   const pastVersions = PAST_VERSIONS.filter(past => isAtLeast(version, past));
@@ -108,6 +109,9 @@ export function seedFleet({
     serial += dice.chance(10) ? dice.between(2, 5) : 1;
     serial = Math.max(serial, fleet.length === size - 3 ? 999 : 0);
     const sketch = crowdMember(dice, fleet.length, now, pastVersions);
+    if (sketch.node === deadNode && sketch.status === 'active') {
+      sketch.lastKeepAlive = now - 8 * MINUTE - (sketch.silentForMs ?? 0);
+    }
     fleet.push(makeAgent(sketch, { serial, now, version }));
   }
   return fleet;

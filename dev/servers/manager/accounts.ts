@@ -50,6 +50,9 @@ export function mayDo({ policies, rbacMode }: Account, action: string) {
   return effect ? effect === 'allow' : rbacMode === 'black';
 }
 
+export const mayReadNode = (account: Account, node: string) =>
+  permitted(account, 'cluster:read')({ id: node });
+
 type AgentTest = (agent: Pick<FleetAgent, 'id' | 'groups'>) => boolean;
 
 /** Which agents the account may do this to. The last policy that covers an agent decides. */

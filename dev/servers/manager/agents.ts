@@ -2,6 +2,7 @@ import { type FleetAgent, MANAGER_AGENT } from '../../environment/agent';
 import type { StandInReply } from '../exchange';
 import { permitted } from './accounts';
 import { agentTable } from './agentTable';
+import { agentCondition } from './conditions';
 import { allowOnly, listOf, pageOf, PAGING } from './listing';
 import {
   dataReply,
@@ -26,39 +27,34 @@ function enrolled(state: ManagerState): FleetAgent[] {
 const readable = ({ state, account }: Call) =>
   enrolled(state).filter(permitted(account, 'agent:read'));
 
-/** Asking for an agent by id is refused, where a list would only leave it out. */
-export function namedAgent(call: Call, action: string, id: string) {
-  if (!/^\d{3,}$/.test(id)) {
-    throw new Refusal(400, `'${id}' is not an agent ID`);
+/** Asking only for agents that the account may not read is refused, where a list would leave them out. */
+export function namedAgents(call: Call, action: string, ids: string[]) {
+  const odd = ids.find(id => !/^\d{3,}$/.test(id));
+  if (odd !== undefined) {
+    throw new Refusal(400, `'${odd}' is not an agent ID`);
   }
-  const agent = enrolled(call.state).find(candidate => candidate.id === id);
-  if (!permitted(call.account, action)(agent ?? { id })) {
+  const wanted = new Set(ids);
+  const found = new Map(
+    enrolled(call.state)
+      .filter(({ id }) => wanted.has(id))
+      .map(agent => [agent.id, agent]),
+  );
+  const mayRead = permitted(call.account, action);
+  const allowed = ids.filter(id => mayRead(found.get(id) ?? { id }));
+  if (allowed.length === 0) {
     throw forbidden('agent:id');
   }
-  return agent;
-}
-
-function idCondition(text: string): (id: number) => boolean {
-  const [, operator, digits] = /^id(!=|=|<|>)(\d+)$/.exec(text) ?? [];
-  const limit = Number(digits);
-  switch (operator) {
-    case '!=':
-      return id => id !== limit;
-    case '=':
-      return id => id === limit;
-    case '<':
-      return id => id < limit;
-    case '>':
-      return id => id > limit;
-    default:
-      throw /.[=<>~]./.test(text)
-        ? new Refusal(501, `The stand-in compares only ids, not ${text}`)
-        : nodeRefusal(
-            400,
-            1407,
-            `Query does not match expected format: ${text}`,
-          );
-  }
+  return {
+    agents: allowed.flatMap(id => found.get(id) ?? []),
+    failed: [
+      missingAgents(allowed.filter(id => !found.has(id))),
+      {
+        code: 4000,
+        message: 'Permission denied: Resource type: agent:id',
+        ids: ids.filter(id => !allowed.includes(id)),
+      },
+    ],
+  };
 }
 
 export function listAgents(call: Call): StandInReply {
@@ -69,20 +65,19 @@ export function listAgents(call: Call): StandInReply {
   if (unknown !== undefined) {
     throw new Refusal(400, `'${unknown}' is not one of ${STATUSES}`);
   }
-  const q = query.get('q');
-  const conditions = q ? q.split(';').map(idCondition) : [];
-
   const ids = listOf(query, 'agents_list');
-  const named = ids.map(id => namedAgent(call, 'agent:read', id));
-  const rows = (ids.length ? named.filter(agent => !!agent) : readable(call))
+  const { agents, failed } = ids.length
+    ? namedAgents(call, 'agent:read', ids)
+    : { agents: readable(call), failed: [] };
+  const rows = agents
     .filter(({ status }) => !statuses.length || statuses.includes(status))
-    .filter(({ id }) => conditions.every(holds => holds(Number(id))))
+    .filter(agentCondition(call))
     .sort((left, right) => Number(left.id) - Number(right.id));
 
   return listReply(
     pageOf(rows, agentTable(state), query),
     rows.length,
-    missingAgents(ids.filter((_, index) => !named[index])),
+    ...failed,
   );
 }
 
@@ -104,14 +99,22 @@ export function summariseAgents(call: Call): StandInReply {
 }
 
 export function distinctAgentValues(call: Call): StandInReply {
-  allowOnly(call.query, ['fields']);
-  const field = call.query.get('fields')!;
+  allowOnly(call.query, ['fields', 'q']);
+  const fields = listOf(call.query, 'fields');
   const { read } = agentTable(call.state);
-  const values = readable(call).map(agent => read(agent, field) ?? 'N/A');
+  const agents = readable(call).filter(agentCondition(call));
+  const groups = new Map<string, { count: number }>();
+  for (const agent of agents) {
+    const values = fields.map(field => [field, read(agent, field) ?? 'N/A']);
+    const group = groups.get(values.join()) ?? {
+      ...Object.fromEntries(values),
+      count: 0,
+    };
+    group.count += 1;
+    groups.set(values.join(), group);
+  }
   return listReply(
-    Array.from(new Set(values), value => ({
-      [field]: value,
-      count: values.filter(other => other === value).length,
-    })),
+    [...groups.values()],
+    isFive(call.state) ? groups.size : agents.length,
   );
 }

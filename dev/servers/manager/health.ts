@@ -1,7 +1,7 @@
 import { isAtLeast } from '../../../src/rules/versions';
-import { MASTER_NODE } from '../../environment/agent';
+import { type FleetAgent, MASTER_NODE } from '../../environment/agent';
 import type { StandInReply } from '../exchange';
-import { mayDo } from './accounts';
+import { mayDo, mayReadNode } from './accounts';
 import { allowOnly } from './listing';
 import {
   dataReply,
@@ -20,17 +20,24 @@ const OFF_BY_DEFAULT = [
   'maild',
   'reportd',
 ];
-const ONLY_4 = ['execd', 'logcollector', 'syscheckd', ...OFF_BY_DEFAULT];
+const ONLY_4 = [
+  'execd',
+  'logcollector',
+  'monitord',
+  'syscheckd',
+  ...OFF_BY_DEFAULT,
+];
 const IN_BOTH = [
   'analysisd',
   'authd',
-  'monitord',
   'remoted',
   'clusterd',
   'modulesd',
   'db',
   'apid',
 ];
+
+const RUNNING = ['running', 'starting', 'notReady'];
 
 const isClustered = (state: ManagerState) => state.cluster || isFive(state);
 
@@ -41,15 +48,20 @@ function daemonsOf(state: ManagerState) {
     status:
       state.daemons[short] ?? (off.includes(short) ? 'stopped' : 'running'),
     core: CORE.includes(short),
+    short,
   }));
 }
 
-/** With a core daemon down, even logins and the daemon list itself fail. */
-export function requireCoreDaemons(state: ManagerState): void {
+/** What 5.0 answers whatever is down. Before it, even logins and the daemon list fail. */
+const ALWAYS_ANSWERED =
+  /^\/(security\/user\/authenticate|cluster\/[^/]+\/status)?$/;
+
+export function requireCoreDaemons(state: ManagerState, path: string): void {
+  if (isFive(state) && ALWAYS_ANSWERED.test(path)) {
+    return;
+  }
   const down = daemonsOf(state)
-    .filter(
-      ({ core, status }) => core && !['running', 'starting'].includes(status),
-    )
+    .filter(({ core, status }) => core && !RUNNING.includes(status))
     .map(({ name, status }) => `${name}->${status}`)
     .join(', ');
   if (down) {
@@ -61,12 +73,25 @@ export function requireCoreDaemons(state: ManagerState): void {
   }
 }
 
+const WHY_NOT_READY: Record<string, object> = {
+  db: { reason: 'status endpoint unreachable' },
+  modulesd: {
+    modules: {
+      'vulnerability-detector': { available: false, status: 'failed' },
+      'inventory-sync': { available: true },
+    },
+  },
+};
+
 function daemonReply(state: ManagerState): StandInReply {
   const daemons = daemonsOf(state);
-  const entries = daemons.map(({ name, status }) => {
-    const ready = status === 'running';
-    const running = ready || status === 'starting';
-    return [name, isFive(state) ? { running, ready } : status];
+  const entries = daemons.map(({ name, short, status }) => {
+    const facts = {
+      running: RUNNING.includes(status),
+      ready: status === 'running',
+      ...(status === 'notReady' && WHY_NOT_READY[short]),
+    };
+    return [name, isFive(state) ? facts : status];
   });
   const ready = daemons.every(({ status }) => status === 'running');
   return listReply([
@@ -74,35 +99,76 @@ function daemonReply(state: ManagerState): StandInReply {
   ]);
 }
 
-function requireCluster({ query, state, account }: Call): void {
+const clusterRuns = (state: ManagerState) =>
+  isClustered(state) && RUNNING.includes(state.daemons.clusterd ?? 'running');
+
+const nodesOf = ({ agents, missingNodes }: ManagerState) =>
+  [...new Set([MASTER_NODE, ...agents.map(({ node }) => node)])].filter(
+    node => node !== 'unknown' && !missingNodes.includes(node),
+  );
+
+function requireCluster({ query, state }: Call): void {
   allowOnly(query);
-  if (!isClustered(state)) {
+  if (!clusterRuns(state)) {
     throw new Refusal(400, 'Cluster is not running', { error: 3013 });
   }
-  if (!mayDo(account, 'cluster:read')) {
+}
+
+function requireRightTo(node: string, { account }: Call): void {
+  if (!mayReadNode(account, node)) {
     throw forbidden('node:id');
+  }
+}
+
+/** A worker holds the inventory of its own agents, and the master forwards the request. */
+export function requireNodeOf({ node }: FleetAgent, state: ManagerState): void {
+  if (state.missingNodes.includes(node)) {
+    throw new Refusal(400, 'Unknown node ID', {
+      title: 'Wazuh Cluster Error',
+      error: 3022,
+    });
+  }
+  if (state.cluster && !clusterRuns(state) && node !== MASTER_NODE) {
+    throw nodeRefusal(500, 3012, 'Cluster is not running');
   }
 }
 
 export function localNode(call: Call): StandInReply {
   requireCluster(call);
+  requireRightTo(MASTER_NODE, call);
   return listReply([{ node: MASTER_NODE, cluster: 'wazuh', type: 'master' }]);
+}
+
+/** Nodes that the account may not read are left out, just as dead ones are. */
+export function listNodes(call: Call): StandInReply {
+  requireCluster(call);
+  const { version } = call.state;
+  return listReply(
+    nodesOf(call.state)
+      .map((name, place) => ({
+        name,
+        type: place ? 'worker' : 'master',
+        version,
+        ip: `10.0.1.${place + 1}`,
+      }))
+      .filter(({ name }) => mayReadNode(call.account, name)),
+  );
 }
 
 export function nodeStatus(call: Call, node: string): StandInReply {
   requireCluster(call);
+  requireRightTo(node, call);
   const missing = { code: 1730, message: 'Node does not exist', ids: [node] };
-  return node === MASTER_NODE
+  return nodesOf(call.state).includes(node)
     ? daemonReply(call.state)
     : listReply([], 0, missing);
 }
 
 export function managerStatus(call: Call): StandInReply {
-  if (call.state.cluster) {
-    return nodeStatus(call, MASTER_NODE);
-  }
   allowOnly(call.query);
-  if (!mayDo(call.account, 'manager:read')) {
+  if (call.state.cluster) {
+    requireRightTo(MASTER_NODE, call);
+  } else if (!mayDo(call.account, 'manager:read')) {
     throw forbidden('*:*');
   }
   return daemonReply(call.state);
@@ -113,6 +179,7 @@ export function clusterStatus({ query, state, account }: Call): StandInReply {
   if (!mayDo(account, 'cluster:status')) {
     throw forbidden('*:*');
   }
-  const running = isClustered(state) ? 'yes' : 'no';
-  return dataReply(isFive(state) ? { running } : { enabled: running, running });
+  const enabled = isClustered(state) ? 'yes' : 'no';
+  const running = clusterRuns(state) ? 'yes' : 'no';
+  return dataReply(isFive(state) ? { running } : { enabled, running });
 }

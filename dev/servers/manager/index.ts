@@ -5,6 +5,7 @@ import { distinctAgentValues, listAgents, summariseAgents } from './agents';
 import { createGatekeeper } from './gatekeeper';
 import {
   clusterStatus,
+  listNodes,
   localNode,
   managerStatus,
   nodeStatus,
@@ -52,6 +53,7 @@ const ROUTES: Route[] = [
   [/^\/agents\/summary\/status$/, summariseAgents],
   [/^\/agents\/stats\/distinct$/, distinctAgentValues],
   [/^\/cluster\/status$/, clusterStatus],
+  [/^\/cluster\/nodes$/, listNodes],
   [/^\/cluster\/local\/info$/, localNode],
   [/^\/cluster\/([^/]+)\/status$/, nodeStatus],
 ];
@@ -87,7 +89,7 @@ export function createManagerStandIn(initial: Partial<ManagerState> = {}) {
       return { status: 500, body: 'Internal Server Error' };
     }
     allowOnly(query);
-    requireCoreDaemons(state);
+    requireCoreDaemons(state, LOGIN_PATH);
     return dataReply({ token: gatekeeper.logIn(headers.authorization) });
   }
 
@@ -111,7 +113,7 @@ export function createManagerStandIn(initial: Partial<ManagerState> = {}) {
     }
     requireMethod(method === 'GET');
     const account = gatekeeper.bearerOf(headers.authorization);
-    requireCoreDaemons(state);
+    requireCoreDaemons(state, path);
     const [pattern, answer] = route;
     return answer({ query, state, account }, ...pattern.exec(path)!.slice(1));
   }

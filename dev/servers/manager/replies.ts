@@ -54,9 +54,9 @@ export const missingAgents = (ids: string[]): Missing => ({
 export function listReply(
   items: object[],
   total = items.length,
-  missing?: Missing,
+  ...missing: Missing[]
 ): StandInReply {
-  const { ids = [], ...error } = missing ?? {};
+  const failed = missing.filter(({ ids }) => ids.length > 0);
   const outcome = items.length ? 2 : 1;
   return {
     status: 200,
@@ -64,11 +64,11 @@ export function listReply(
       data: {
         affected_items: items,
         total_affected_items: total,
-        total_failed_items: ids.length,
-        failed_items: ids.length ? [{ error, id: ids }] : [],
+        total_failed_items: failed.flatMap(({ ids }) => ids).length,
+        failed_items: failed.map(({ ids, ...error }) => ({ error, id: ids })),
       },
       message: `${items.length ? 'The' : 'No'} information was returned`,
-      error: ids.length ? outcome : 0,
+      error: failed.length ? outcome : 0,
     },
   };
 }

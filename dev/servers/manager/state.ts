@@ -22,10 +22,14 @@ export interface ManagerState {
   requestsPerMinute: number;
   /** Error 3021 on reads of agents and inventory. */
   timingOut: boolean;
-  /** Departures from a healthy install, by short name: `{ analysisd: 'stopped' }` gives error 1017. */
+  /** Departures from a healthy install, by short name: `{ analysisd: 'stopped' }` gives error 1017. On 5.0 one can be `notReady`. */
   daemons: Record<string, string>;
   /** From 5.0 the cluster is on whatever this says. */
   cluster: boolean;
+  /** Workers that have left the cluster. Every other node that an agent names is in it. */
+  missingNodes: string[];
+  /** How long each read takes. As on a real manager, they are served one at a time. */
+  readMs: number;
 }
 
 export const healthyManager = (): ManagerState => ({
@@ -40,6 +44,8 @@ export const healthyManager = (): ManagerState => ({
   timingOut: false,
   daemons: {},
   cluster: false,
+  missingNodes: [],
+  readMs: 0,
 });
 
 /** A request whose token was accepted. */

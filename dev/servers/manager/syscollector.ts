@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { startOfHour } from 'date-fns/startOfHour';
 import type { FleetAgent } from '../../environment/agent';
 import { INVENTORY, type InventoryKind } from '../../environment/inventory';
 import { familyOf } from '../../environment/systems';
 import type { StandInReply } from '../exchange';
-import { namedAgent } from './agents';
+import { namedAgents } from './agents';
+import { requireNodeOf } from './health';
 import { allowOnly, pageOf, PAGING } from './listing';
 import { listReply, missingAgents, nodeRefusal } from './replies';
 import { type Call, reportedTime } from './state';
@@ -39,19 +41,23 @@ export function readInventory(
   const { query, state } = call;
   const kind = part as InventoryKind;
   allowOnly(query, kind === 'os' || kind === 'hardware' ? ['select'] : PAGING);
-  const agent = namedAgent(call, 'syscollector:read', id);
+  const [agent] = namedAgents(call, 'syscollector:read', [id]).agents;
   if (!agent) {
     return listReply([], 0, missingAgents([id]));
   }
+  requireNodeOf(agent, state);
   if (agent.inventory === 'noDatabase') {
     throw nodeRefusal(400, 2007, `There is no database for agent ${id}`);
   }
 
   const scannedAt = startOfHour(agent.lastKeepAlive ?? Date.now()).getTime();
+  // A row keeps the time at which it last changed. The others change at every scan.
+  const unchangedFor =
+    kind === 'packages' || kind === 'ports' ? 70 * millisecondsInDay : 0;
   const common: Record<string, string | number> = {
     agent_id: id,
     'scan.id': 0,
-    'scan.time': reportedTime(state, scannedAt),
+    'scan.time': reportedTime(state, scannedAt - unchangedFor),
   };
   const rows = agent.inventory === 'notScanned' ? [] : INVENTORY[kind](agent);
   const items = pageOf(
