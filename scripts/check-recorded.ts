@@ -4,7 +4,7 @@
  */
 import { existsSync } from 'node:fs';
 import { clientChecks } from './recorded/clientChecks';
-import { type Check, FOLDER } from './recorded/recordings';
+import { type Check, FOLDER, RELEASES } from './recorded/recordings';
 import { standInChecks } from './recorded/standInChecks';
 
 async function report(subject: string, checks: Check[]) {
@@ -24,7 +24,7 @@ async function report(subject: string, checks: Check[]) {
 }
 
 async function checkAll() {
-  for (const release of ['4.14', '5.0'] as const) {
+  for (const release of RELEASES) {
     await report(`The stand-in as ${release}`, standInChecks(release));
     await report(`The client reading ${release}`, clientChecks(release));
   }

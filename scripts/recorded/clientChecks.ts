@@ -1,15 +1,17 @@
 import assert from 'node:assert/strict';
-import { createNodeDevice } from '../../dev/device/nodeDevice';
 import { bareClients } from '../../dev/bareClients';
+import { createNodeDevice } from '../../dev/device/nodeDevice';
+import type { StandInRequest } from '../../dev/servers/exchange';
 import { startStandIns } from '../../dev/servers/startStandIns';
 import { failureOf } from '../../src/utils/failure';
+import { liveReadings } from './liveReadings';
 import { type Reading, READINGS } from './readings';
 import {
   type Check,
   recording,
   type Release,
   targetOf,
-  VERSIONS,
+  versionOf,
 } from './recordings';
 
 /** Of `actual`, only what `expected` mentions. */
@@ -28,10 +30,21 @@ function partOf(actual: unknown, expected: unknown): unknown {
   );
 }
 
+/** Which agents a request asks for, whatever the times in it. */
+const selectionOf = (query: URLSearchParams) =>
+  ['q', 'status', 'agents_list']
+    .map(name =>
+      query
+        .get(name)
+        ?.replace(/(time|dateAdd)>[^,]+/g, time => time.replace(/\d/g, '0')),
+    )
+    .concat(String(query.get('select') === 'id'))
+    .join();
+
 /** The recordings answer for their own paths, and the stand-in for what leads up to them. */
 async function compare(release: Release, [names, read, expected]: Reading) {
   const { manager, setup, stop } = await startStandIns({
-    version: VERSIONS[release],
+    version: versionOf(release, String(names)),
     agents: [],
     alerts: 0,
   });
@@ -43,30 +56,37 @@ async function compare(release: Release, [names, read, expected]: Reading) {
     const token = earlier.session.read().token!.value;
     manager.log.length = 0;
 
-    const paths = [names].flat().map(name => {
-      const recorded = recording(release, name);
+    const replies = [names].flat().map(name => recording(release, name));
+    const matchers = replies.map(recorded => {
       const { status, headers, body } = recorded.response;
-      const { pathname } = targetOf(recorded);
+      const { pathname, searchParams } = targetOf(recorded);
+      const alone = replies.every(
+        other => other === recorded || targetOf(other).pathname !== pathname,
+      );
+      const isFor = ({ path, query }: StandInRequest) =>
+        path === pathname &&
+        (alone || selectionOf(query) === selectionOf(searchParams));
       manager.faults.always(
         {
           status,
           headers: { 'content-type': headers?.['content-type'] ?? '' },
           body: JSON.stringify(body).replace('<TOKEN>', token),
         },
-        ({ path }) => path === pathname,
+        isFor,
       );
-      return pathname;
+      return isFor;
     });
 
     const { clients } = bareClients(device, setup());
     const actual = await read(clients.manager).catch(failureOf);
     assert.deepEqual(partOf(actual, expected), expected);
-    for (const wanted of paths) {
-      assert(
-        manager.log.some(({ path }) => path === wanted),
-        `It never asked for ${wanted}`,
-      );
-    }
+    const unasked = replies.filter(
+      (_, place) => !manager.log.some(matchers[place]!),
+    );
+    assert.deepEqual(
+      unasked.map(({ name }) => `It never asked for ${name}`),
+      [],
+    );
   } finally {
     controls.kill();
     await stop();
@@ -74,7 +94,7 @@ async function compare(release: Release, [names, read, expected]: Reading) {
 }
 
 export const clientChecks = (release: Release): Check[] =>
-  READINGS[release].map(reading => ({
-    name: `client ${release} ${reading[0]}`,
+  (release === 'live' ? liveReadings() : READINGS[release]).map(reading => ({
+    name: `client ${release} ${[reading[0]].flat().at(-1)}`,
     run: () => compare(release, reading),
   }));

@@ -1,7 +1,7 @@
+import { managerHealth } from '../../src/rules/dashboard/health';
 import type { ManagerClient } from '../../src/types/managerClient';
-import type { Release } from './recordings';
 
-type Read = (client: ManagerClient) => Promise<unknown>;
+export type Read = (client: ManagerClient) => Promise<unknown>;
 
 /** The recorded replies that the client gets, what it is asked, and part of its result or failure. */
 export type Reading = [
@@ -20,7 +20,7 @@ const byId: Read = async client => {
   return Object.fromEntries(items.map(agent => [agent.id, agent]));
 };
 
-const daemons: Read = async client => {
+export const daemons: Read = async client => {
   const all = await client.daemonStatus();
   const faulty = all.filter(
     ({ state, optional }) =>
@@ -172,10 +172,29 @@ const FROM_5_0: Reading[] = [
       'manager-cluster: /cluster/local/info',
       'manager-cluster: /cluster/node01/status',
     ],
-    daemons,
-    { count: 8, faulty: 'starting,starting' },
+    async client => managerHealth(await client.daemonStatus()),
+    {
+      verdict: 'notReady',
+      running: 4,
+      unhealthy: [
+        { name: 'wazuh-manager-analysisd', reason: undefined },
+        { reason: 'vulnerability-detector failed' },
+        { name: 'wazuh-manager-db', state: 'notReady' },
+      ],
+    },
   ],
-  ['manager-cluster: analysisd stopped: login', login, { kind: 'daemonsDown' }],
+  ['manager-cluster: analysisd stopped: login', login, undefined],
+  [
+    'manager-cluster: analysisd stopped: node status',
+    daemons,
+    { faulty: 'stopped,notReady,notReady' },
+  ],
+  [
+    'manager-cluster: analysisd stopped: /cluster/local/info',
+    daemons,
+    { kind: 'daemonsDown' },
+  ],
+  ['limits: over the limit: login', login, { kind: 'rateLimited' }],
   ['agents: status summary', counts, COUNTS],
   [
     'agents: every field',
@@ -185,7 +204,7 @@ const FROM_5_0: Reading[] = [
   ['agents: agent 000', client => client.agent('000'), null],
 ];
 
-export const READINGS: Record<Release, Reading[]> = {
+export const READINGS = {
   '4.14': FROM_4_14,
   '5.0': FROM_5_0,
 };

@@ -1,5 +1,5 @@
 /** Puts the stand-in manager in the state that the real one was in for a recording. */
-import { NO_CONTACT, type AgentSketch } from '../../dev/environment/agent';
+import { type AgentSketch, NO_CONTACT } from '../../dev/environment/agent';
 import { listFleet } from '../../dev/environment/fleet';
 import type { OperatingSystem } from '../../dev/environment/systems';
 import { LOGINS } from '../../dev/logins';
@@ -13,7 +13,7 @@ import {
   type Recording,
   type Release,
   targetOf,
-  VERSIONS,
+  versionOf,
 } from './recordings';
 
 interface RecordedAgent
@@ -22,15 +22,16 @@ interface RecordedAgent
   group?: string[];
   group_config_status: string;
   lastKeepAlive?: string;
+  disconnection_time?: string;
+  dateAdd?: string;
+  status_code?: number;
 }
 
-const dataOf = <Data>(name: string) =>
-  (recording('4.14', name).response.body as { data: Data }).data;
+const dataOf = <Data>(name: string, release: Release = '4.14') =>
+  (recording(release, name).response.body as { data: Data }).data;
 
-const recordedAgents = () =>
-  dataOf<{ affected_items: RecordedAgent[] }>(
-    'agents: every agent, every field',
-  ).affected_items.slice(1);
+export const recordedAgents = (release: Release, name: string) =>
+  dataOf<{ affected_items: RecordedAgent[] }>(name, release).affected_items;
 
 const sketchOf = (agent: RecordedAgent): AgentSketch => ({
   ...agent,
@@ -44,7 +45,66 @@ const sketchOf = (agent: RecordedAgent): AgentSketch => ({
   ...(!agent.os && NO_CONTACT),
 });
 
+/** The reply that holds the whole fleet of a live recording, where one does. */
+export function fleetBehind(name: string): string | undefined {
+  const [topic = '', stage = ''] = name.split(': ');
+  if (topic.startsWith('refresh') && !stage.includes('deleted')) {
+    return `${topic}: full list, ${
+      stage.includes('after') ? 'after' : 'before'
+    }`;
+  }
+  return topic === 'agents-q-dates'
+    ? `${topic}: the host asked about`
+    : undefined;
+}
+
+/** Lists do not give the time of enrolment. In each that was recorded, the last agent had just enrolled. */
+const liveSketchOf = (
+  agent: RecordedAgent,
+  place: number,
+  { length }: RecordedAgent[],
+): AgentSketch => ({
+  id: agent.id,
+  status: agent.status,
+  statusCode: agent.status_code ?? 0,
+  groups: agent.group,
+  enrolledAt: Date.parse(
+    agent.dateAdd ?? (place === length - 1 ? '2028' : '2027'),
+  ),
+  ...(Number(agent.id) >= 10 && { node: 'node02' }),
+  ...(agent.disconnection_time && {
+    lastKeepAlive: Date.parse(agent.lastKeepAlive ?? ''),
+    disconnectedAt: Date.parse(agent.disconnection_time),
+  }),
+});
+
+const agentsFor = (release: Release, name: string) =>
+  release === 'live'
+    ? recordedAgents(
+        release,
+        fleetBehind(name) ?? 'refresh-4.14: full list, before',
+      ).map(liveSketchOf)
+    : recordedAgents('4.14', 'agents: every agent, every field')
+        .slice(1)
+        .map(sketchOf);
+
+/** Roles whose policies were not recorded. */
+const ROLES: Record<string, Account['policies']> = {
+  'cluster-status': { 'cluster:status': { '*:*:*': 'allow' } },
+  'cluster-read': { 'cluster:read': { 'node:id:*': 'allow' } },
+  'manager-read': { 'manager:read': { '*:*:*': 'allow' } },
+  'one-node': { 'cluster:read': { 'node:id:node01': 'allow' } },
+};
+
 const STATES: [RegExp, Partial<ManagerState>][] = [
+  [/^cluster-healthy/, { cluster: true }],
+  [/^cluster-worker/, { cluster: true, missingNodes: ['node02'] }],
+  [/^cluster-master/, { cluster: true, daemons: { clusterd: 'stopped' } }],
+  [
+    /^auth: (token after (the same|a role|a password|revoke)|fresh token issued in|expired token)/,
+    { reject: 'tokens' },
+  ],
+  [/: over the limit/, { requestsPerMinute: 0 }],
   [/^cluster:/, { cluster: true }],
   [/: rate limited/, { requestsPerMinute: 0 }],
   [/: blocked/, { addressBlocked: true }],
@@ -89,22 +149,27 @@ export function standInReplyTo(
   recorded: Recording,
 ): StandInReply {
   const { handle, state } = createManagerStandIn({
-    version: VERSIONS[release],
-    agents: listFleet(recordedAgents().map(sketchOf)),
+    version: versionOf(release, recorded.name),
+    agents: listFleet(agentsFor(release, recorded.name)),
   });
-  const login = handle({
-    method: 'POST',
-    path: LOGIN_PATH,
-    query: new URLSearchParams(),
-    headers: { authorization: credentialsFor('') },
-    body: '',
-  });
+  const logIn = (placeholder = '') =>
+    handle({
+      method: 'POST',
+      path: LOGIN_PATH,
+      query: new URLSearchParams(),
+      headers: { authorization: credentialsFor(placeholder) },
+      body: '',
+    });
+  const login = logIn();
+  if (/^limits: (wrong password number 11|meanwhile)/.test(recorded.name)) {
+    Array.from({ length: 10 }, () => logIn('WRONG'));
+  }
   const { token } = (login.body as { data: { token: string } }).data;
 
   const { method, headers, body = '' } = recorded.request;
   const role = /TOKEN:(.+)>/.exec(headers?.authorization ?? '')?.[1];
-  if (role && recorded.name.includes(`: ${role}: `)) {
-    state.accounts.accented.policies = policiesOf(role);
+  if (role && `: ${recorded.name}`.includes(`: ${role}: `)) {
+    state.accounts.accented.policies = ROLES[role] ?? policiesOf(role);
   }
   Object.assign(
     state,

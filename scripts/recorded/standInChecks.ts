@@ -9,19 +9,26 @@ import {
   type Release,
   targetOf,
 } from './recordings';
-import { standInReplyTo } from './staging';
+import { fleetBehind, standInReplyTo } from './staging';
 
-const PARAMETERS = [...PAGING, 'status', 'agents_list', 'q'];
+const PARAMETERS = [...PAGING, 'status', 'agents_list', 'q', 'fields'];
 
-/** Advice for people and detail that the app never reads, which the stand-in leaves out. */
-const UNREAD = ['remediation', 'dapi_errors', 'modules'];
+/** These ask a worker, or depend on another fleet, on the hour of the recording or on a change of settings. */
+const NOT_STAGED =
+  /^agents-10000|^tokens-across-nodes|asked of the worker|older than 6h|lifetime changed/;
+
+/** Advice for people, which the stand-in leaves out, and detail that it gives only for a daemon that is not ready. */
+const UNREAD = ['remediation', 'dapi_errors', 'modules', 'reason'];
 
 function appCouldAsk(recorded: Recording): boolean {
   const { pathname, searchParams: query } = targetOf(recorded);
   return (
     isAllowed('manager', recorded.request.method, pathname) &&
     Array.from(query.keys()).every(name => PARAMETERS.includes(name)) &&
-    /^(id(!=|<|>)\d+;?)*$/.test(query.get('q') ?? '') &&
+    /^(\(?(id|status|status_code|lastKeepAlive|dateAdd|disconnection_time)[!=<>]+[\w:-]+\)?[;,]?)*$/.test(
+      query.get('q') ?? '',
+    ) &&
+    /^((status|version|node_name),?)*$/.test(query.get('fields') ?? '') &&
     // The app sorts versions itself, and sends ids back as it got them.
     !/sort=-?version|agents_list=0\d{3}/.test(query.toString())
   );
@@ -85,7 +92,12 @@ export function standInChecks(release: Release): Check[] {
     const kind = /(syscollector\/\d+|me)(\/\w+)$/.exec(
       targetOf(recorded).pathname,
     )?.[2];
-    if (kind) {
+    if (release === 'live') {
+      // Rows can be compared only where the whole fleet was recorded.
+      if (fleetBehind(recorded.name)) {
+        assert.deepEqual(rowsOf(ours), rowsOf(real));
+      }
+    } else if (kind) {
       // Inventories and roles differ from host to host, so here it may only not invent a field.
       const known = loadRecordings('4.14')
         .filter(each => targetOf(each).pathname.endsWith(kind))
@@ -96,17 +108,16 @@ export function standInChecks(release: Release): Check[] {
       );
     } else {
       assert.deepEqual(shapeOf(ours.body), shapeOf(real.body));
-      assert.deepEqual(rowsOf(ours), rowsOf(real));
+      if (!recorded.ofRelease) {
+        assert.deepEqual(rowsOf(ours), rowsOf(real));
+      }
     }
   }
 
-  return (
-    recordings
-      // These are of another fleet, which was not recorded whole.
-      .filter(({ name }) => !name.startsWith('agents-10000'))
-      .map(recorded => ({
-        name: `stand-in ${release} ${recorded.name}`,
-        run: () => compare(recorded),
-      }))
-  );
+  return recordings
+    .filter(({ name }) => !NOT_STAGED.test(name))
+    .map(recorded => ({
+      name: `stand-in ${release} ${recorded.name}`,
+      run: () => compare(recorded),
+    }));
 }

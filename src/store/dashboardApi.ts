@@ -1,9 +1,9 @@
 import { windowEndingAt } from '../rules/time';
 import type { ManagerAccess } from '../types/access';
-import type { AgentCounts } from '../types/agent';
+import type { AgentCounts, SilentCounts } from '../types/agent';
 import type { TimeRange } from '../types/alert';
 import type { AlertTally } from '../types/dashboard';
-import type { Daemon, IndexerHealth } from '../types/health';
+import type { ClusterNodes, Daemon, IndexerHealth } from '../types/health';
 import type { VulnerabilityCounts } from '../types/vulnerability';
 import { fromIndexer, fromManager, remoteApi } from './remoteApi';
 
@@ -12,6 +12,8 @@ export const {
   useClusterTileQuery,
   useNewestAlertTileQuery,
   useAgentsTileQuery,
+  useClusterNodesQuery,
+  useSilentCountsQuery,
   useAccessQuery,
   useAlertsTileQuery,
   useVulnerabilitiesTileQuery,
@@ -33,6 +35,16 @@ export const {
     }),
     agentsTile: build.query<AgentCounts, void>({
       queryFn: fromManager((manager, _, signal) => manager.agentCounts(signal)),
+    }),
+    clusterNodes: build.query<ClusterNodes, void>({
+      queryFn: fromManager((manager, _, signal) =>
+        manager.clusterNodes(signal),
+      ),
+    }),
+    silentCounts: build.query<SilentCounts, void>({
+      queryFn: fromManager((manager, _, signal) =>
+        manager.silentCounts(signal),
+      ),
     }),
     access: build.query<ManagerAccess, void>({
       queryFn: fromManager((manager, _, signal) => manager.access(signal)),

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { InventoryKind } from '../types/inventory';
+import { remoteApi } from './remoteApi';
 
 /** How the last host's detail was left. The next one opens the same way. */
 export interface HostView {
@@ -22,6 +23,8 @@ export const hostViewSlice = createSlice({
   reducers: {
     hostViewChanged: (_, { payload }: PayloadAction<HostView>) => payload,
   },
+  extraReducers: builder =>
+    builder.addCase(remoteApi.util.resetApiState, () => initialState),
 });
 
 export const { hostViewChanged } = hostViewSlice.actions;

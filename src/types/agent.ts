@@ -36,6 +36,8 @@ export interface Agent {
   groups: string[];
   node?: string;
   lastKeepAlive?: number;
+  /** It is known only to have checked in during the minute before `readAt`. `lastKeepAlive` is the middle of that. */
+  keepAliveEstimated?: boolean;
   /** When the manager marked it disconnected. */
   disconnectedAt?: number;
   /** When the server said all this. Ages are measured from here. */
@@ -51,7 +53,23 @@ export interface AgentDetail extends Agent {
 export interface AgentPage extends Page<Agent> {
   /** How many more agents follow this page. */
   remaining: number;
+  /** Rows that were left out because they have no usable id. */
+  unreadable?: number;
 }
+
+/** Enough to bring a list of every agent up to date. */
+export interface AgentChanges {
+  /** Those that dropped or enrolled since, and those that are pending, refused or late to check in. */
+  changed: AgentPage;
+  /** Every agent that is disconnected or has never connected. */
+  absentIds: string[];
+  /** The number of agents with each status. */
+  counts: Partial<Record<Agent['status'], number>>;
+  readAt: number;
+}
+
+/** The numbers of hosts that dropped in the last day, and that are quiet. */
+export type SilentCounts = Record<'dropped' | 'quiet', number>;
 
 export type HostRef = Pick<Agent, 'id' | 'name'>;
 

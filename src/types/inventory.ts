@@ -61,6 +61,7 @@ export type InventoryKind = keyof InventoryItems;
 export interface Inventory<Kind extends InventoryKind = InventoryKind> {
   kind: Kind;
   items: InventoryItems[Kind][];
+  /** The time of the last scan, which only the OS part can have. */
   scannedAt?: number;
   /** When a row was last added or changed. */
   changedAt?: number;

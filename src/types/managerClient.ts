@@ -1,11 +1,25 @@
 import type { ManagerAccess } from './access';
-import type { Agent, AgentCounts, AgentDetail, AgentPage } from './agent';
-import type { Daemon } from './health';
+import type {
+  Agent,
+  AgentChanges,
+  AgentCounts,
+  AgentDetail,
+  AgentPage,
+  SilentCounts,
+} from './agent';
+import type { ClusterNodes, Daemon } from './health';
 import type { Inventory, InventoryKind } from './inventory';
 import type { Cursor } from './paging';
 
 export interface AgentRange {
   from?: Cursor;
+  limit: number;
+}
+
+export interface ChangesAfter {
+  /** When the oldest row that is held was read, on the server's clock. */
+  since: number;
+  highestId: string;
   limit: number;
 }
 
@@ -23,12 +37,24 @@ export interface ManagerClient {
   unscannedAgents(id?: string, signal?: AbortSignal): Promise<number>;
   access(signal?: AbortSignal): Promise<ManagerAccess>;
   daemonStatus(signal?: AbortSignal): Promise<Daemon[]>;
+  /** Only for a manager with a running daemon that `joinsNodes`. */
+  clusterNodes(signal?: AbortSignal): Promise<ClusterNodes>;
   /** Rejects with `forbidden` where the server would answer an account without rights with zeros. */
   agentCounts(signal?: AbortSignal): Promise<AgentCounts>;
   /** A page of agents in order of id, without the manager itself. */
   listAgents(range: AgentRange, signal?: AbortSignal): Promise<AgentPage>;
   /** The disconnected agents that were heard from last, newest first. */
   latestDisconnected(limit: number, signal?: AbortSignal): Promise<Agent[]>;
+  /** The agents that dropped in the last day or are quiet, in order of id. */
+  silentAgents(limit: number, signal?: AbortSignal): Promise<AgentPage>;
+  silentCounts(signal?: AbortSignal): Promise<SilentCounts>;
+  agentChanges(
+    after: ChangesAfter,
+    signal?: AbortSignal,
+  ): Promise<AgentChanges>;
+  /** Those of the agents that are still enrolled and that the account may read. */
+  agentsById(ids: string[], signal?: AbortSignal): Promise<Agent[]>;
+  agentIds(signal?: AbortSignal): Promise<string[]>;
   /** Null if no agent has this id. The manager itself is `000`. */
   agent(id: string, signal?: AbortSignal): Promise<AgentDetail | null>;
   /** Every row of one part of an agent's last scan. Only Wazuh 4 has this. */

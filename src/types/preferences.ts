@@ -1,4 +1,5 @@
 import type { TimeRange } from './alert';
+import type { HostFacets } from './fleet';
 import type { TrendSubject } from './history';
 import type { Sort } from './paging';
 
@@ -15,6 +16,7 @@ export interface Preferences {
   inboxMinLevel: number;
   inboxMinSeverity: 'Critical' | 'High';
   hostSort: HostSort;
+  hostFilter: HostFacets;
   /** ISO time of the Dashboard's last successful refresh. */
   lastRefresh: string | null;
   /** When each subject's counts were last read, on the server's clock. */

@@ -16,15 +16,25 @@ export function orderBy<Item, Key extends string | number>(
   keyOf: (item: Item) => Key | undefined,
   dir: Sort<string>['dir'] = 'asc',
 ): Item[] {
-  const known: { key: Key; item: Item }[] = [];
+  // Sorting places in a list of keys makes no object for each item, which tells at 100,000 of them.
+  const keys: Key[] = [];
+  const known: Item[] = [];
   const unknown: Item[] = [];
   items.forEach(item => {
     const key = keyOf(item);
-    return key === undefined ? unknown.push(item) : known.push({ key, item });
+    if (key === undefined) {
+      unknown.push(item);
+    } else {
+      keys.push(key);
+      known.push(item);
+    }
   });
   const after = dir === 'asc' ? 1 : -1;
-  return known
-    .sort((a, b) => (a.key > b.key ? after : a.key === b.key ? 0 : -after))
-    .map(({ item }) => item)
+  return keys
+    .map((_, place) => place)
+    .sort((a, b) =>
+      keys[a]! > keys[b]! ? after : keys[a] === keys[b] ? 0 : -after,
+    )
+    .map<Item>(place => known[place]!)
     .concat(unknown);
 }

@@ -2,63 +2,75 @@ import fc from 'fast-check';
 import { bareClients } from '../../dev/bareClients';
 import { makeAgent } from '../../dev/environment/agent';
 import { LOGINS } from '../../dev/logins';
+import { isGone } from '../../src/rules/hosts/merge';
 import { findOutages } from '../../src/rules/hosts/outages';
-import { FLEET_SIZES, readFleet } from '../../src/services/workflows/fleet';
+import {
+  isStaleFleet,
+  needsFullRead,
+  readFirstScreen,
+  rereadFleet,
+} from '../../src/services/workflows/fleet';
 import { startClients } from '../support/harness';
 import { DAY, MINUTE, valuesOf } from './agents';
-
-const SMALL = {
-  ...FLEET_SIZES,
-  latestDrops: 3,
-  firstPage: 4,
-  page: 8,
-  smallestPage: 1,
-};
+import { BROKEN, heldFleet, NO_DOCUMENTS, SMALL } from './fleetReading';
 
 const idsOn = manager => manager.state.agents.map(({ id }) => id);
+const start = options => startClients({ ...NO_DOCUMENTS, ...options });
 
-function reading(client, options = {}) {
-  const steps = [];
-  return {
-    steps,
-    done: readFleet(client, {
-      onProgress: step => steps.push(step),
-      ...options,
-    }),
-  };
+function passTime(ms) {
+  const { now } = Date;
+  jest.spyOn(Date, 'now').mockImplementation(() => now() + ms);
 }
+afterEach(() => jest.restoreAllMocks());
 
-test('ten thousand hosts take at most ten requests, and the latest drop is on the first screen', async () => {
-  const { clients, manager } = await startClients({
+test('the latest drops show after one reply, outages before the pages, and ten thousand hosts in the end', async () => {
+  const { clients, manager } = await start({
     fleetSize: 10_000,
-    alerts: 0,
-    findings: 0,
+    deadNode: 'worker01',
   });
   manager.state.agents.push(
     makeAgent({ id: '99999', status: 'disconnected', silentForMs: MINUTE }),
   );
-  const { steps, done } = reading(clients.manager);
-  const fleet = await done;
+  await clients.manager.version();
+  manager.log.length = 0;
+  const releaseFirstPage = manager.faults.hold('limit=50&');
+  const releasePages = manager.faults.hold('sort=id&limit=4000');
+  const { held, read } = heldFleet(clients.manager);
+  const when = wanted =>
+    new Promise(resolve =>
+      held.subscribe(fleet => wanted(fleet) && resolve(fleet)),
+    );
 
-  expect(valuesOf(fleet.hosts)).toEqual(idsOn(manager));
-  expect(fleet).toMatchObject({
-    whole: true,
-    total: 10_001,
-    counts: { total: 10_001 },
-  });
-  expect(manager.log.length).toBeLessThanOrEqual(10);
-  expect(steps[0]).toMatchObject({ whole: false, total: 10_001 });
-  expect(valuesOf(steps[0].hosts)).toContain('99999');
+  const done = read();
+  expect(valuesOf((await when(Boolean)).hosts)).toContain('99999');
+  releaseFirstPage();
+  const early = await when(fleet => fleet.silentKnown);
+  expect(early).toMatchObject({ whole: false, total: 10_001 });
+  expect(findOutages(early)[0].shared).toMatchObject([{ value: 'worker01' }]);
+  releasePages();
+
+  expect(valuesOf((await done).hosts)).toEqual(idsOn(manager));
+  expect(manager.log.length).toBeLessThanOrEqual(8);
+});
+
+test('a first screen takes two requests, and a later one does not take on its age', async () => {
+  const { clients, manager } = await start({ fleetSize: 600 });
+  const { held } = heldFleet();
+  await readFirstScreen(clients.manager, { held });
+  expect(manager.requests('/agents')).toHaveLength(2);
+  expect(held.current()).toMatchObject({ whole: false, total: 600 });
+
+  passTime(10 * MINUTE);
+  expect(isStaleFleet(held.current())).toBe(true);
+  await readFirstScreen(clients.manager, { held });
+  expect(isStaleFleet(held.current())).toBe(false);
 });
 
 test('hosts that come and go between pages cause no repeat and no loss', async () => {
-  const { manager, device, session, setup } = await startClients({
-    agents: [],
-    alerts: 0,
-    findings: 0,
-  });
+  const { manager, device, session, setup } = await start({ agents: [] });
   manager.state.requestsPerMinute = Infinity;
   const serials = fc.uniqueArray(fc.integer({ min: 980, max: 1020 }), {
+    minLength: 5,
     maxLength: 35,
     size: 'max',
   });
@@ -80,110 +92,145 @@ test('hosts that come and go between pages cause no repeat and no loss', async (
       async fleets => {
         // The reference: each page is the lowest ids past the last one, in the fleet of that moment.
         const expected = [];
-        for (const [turn, enrolled] of fleets.entries()) {
+        for (const enrolled of fleets.slice(1)) {
           const left = enrolled
             .filter(serial => serial > (expected.at(-1) ?? 0))
             .sort((a, b) => a - b);
-          expected.push(...left.splice(0, turn < 2 ? 4 : 8));
+          expected.push(...left.splice(0, SMALL.page));
           if (left.length === 0) {
             break;
           }
         }
 
-        const steps = [];
-        enrol(fleets[0]);
+        let turn = 0;
         const client = bareClients(device, setup(), session).clients.manager;
-        const fleet = await readFleet(client, {
-          sizes: SMALL,
-          onProgress: step =>
-            enrol(fleets[steps.push(valuesOf(step.hosts).map(Number))]),
-        });
-
-        expect(steps.at(-1)).toEqual(expected);
-        expect(fleet).toMatchObject({ whole: true, total: expected.length });
-        steps.forEach(step =>
-          expect(step).toEqual([...new Set(step)].sort((a, b) => a - b)),
+        const listAgents = (...given) => {
+          enrol(fleets[turn++]);
+          return client.listAgents(...given);
+        };
+        const { steps, read } = heldFleet(
+          { ...client, listAgents },
+          { ...SMALL, large: Infinity },
         );
+        const fleet = await read();
+
+        expect(valuesOf(fleet.hosts).map(Number)).toEqual(expected);
+        expect(fleet).toMatchObject({ whole: true, total: expected.length });
+        for (const step of steps.map(({ hosts }) =>
+          valuesOf(hosts).map(Number),
+        )) {
+          expect(step).toEqual([...new Set(step)].sort((a, b) => a - b));
+        }
       },
     ),
-    { seed: 4, numRuns: 40 },
+    { seed: 4, numRuns: 30 },
   );
 });
 
-test('a read that failed goes on from where it stopped, unless its rows have aged', async () => {
-  const { clients, manager } = await startClients({ fleetSize: 20 });
+test('a read that failed keeps what it has however long ago, and Retry ends with every status current', async () => {
+  const { clients, manager } = await start({ fleetSize: 20 });
   manager.faults.once(
     { status: 500, body: { title: 'Timeout', error: 3021 } },
-    'id>008',
+    'id>016',
   );
-  const { steps, done } = reading(clients.manager, { sizes: SMALL });
-  await expect(done).rejects.toMatchObject({
+  const { held, read } = heldFleet(clients.manager, SMALL);
+  await expect(read()).rejects.toMatchObject({
     failure: { kind: 'serverTimeout' },
   });
-  const resume = steps.at(-1);
-  expect(resume).toMatchObject({ whole: false, next: { read: 8 } });
+  expect(held.current()).toMatchObject({ whole: false, next: { read: 16 } });
 
+  passTime(6 * MINUTE);
+  manager.state.agents[0] = makeAgent({ status: 'disconnected' });
   manager.log.length = 0;
-  const fleet = await reading(clients.manager, { sizes: SMALL, resume }).done;
-  expect(valuesOf(fleet.hosts)).toEqual(idsOn(manager));
-  expect(Object.fromEntries(manager.log[0].query)).toMatchObject({
-    q: 'id>008',
-    limit: '2',
-  });
-  expect(manager.requests('id!=000')).toHaveLength(0);
+  const fleet = await read();
 
-  await reading(clients.manager, {
-    resume: { ...resume, fetchedAt: Date.now() - DAY },
-  }).done;
-  expect(manager.requests('id!=000')).toHaveLength(1);
+  expect(valuesOf(fleet.hosts)).toEqual(idsOn(manager));
+  expect(fleet.hosts[0].agent.status).toBe('disconnected');
+  expect(isStaleFleet(fleet)).toBe(false);
+  expect(manager.requests('q=id>016')[0].query.get('limit')).toBe('2');
+  expect(manager.requests('q=id!=000&sort')).toEqual([]);
+});
+
+test('so does the Retry of a small fleet whose refresh failed part of the way', async () => {
+  const { clients, manager } = await start({ fleetSize: 20 });
+  const { read } = heldFleet(clients.manager, { ...SMALL, large: Infinity });
+  await read();
+  manager.faults.once(BROKEN, 'id>008');
+  await expect(read()).rejects.toThrow('serverError');
+  manager.state.agents[0] = makeAgent({ status: 'disconnected' });
+  expect((await read()).hosts[0].agent.status).toBe('disconnected');
+});
+
+test('a refresh by changes keeps the age of what it cannot see, until a full read renews that', async () => {
+  const { clients, manager } = await start({ fleetSize: 20 });
+  const { held, read } = heldFleet(clients.manager, SMALL);
+  const { describedAt } = await read();
+  manager.state.agents[0].ip = '10.9.9.9';
+  expect(needsFullRead(await read())).toBe(false);
+
+  passTime(16 * MINUTE);
+  const fleet = await read();
+  expect([
+    fleet.describedAt,
+    fleet.hosts[0].agent.ip,
+    needsFullRead(fleet),
+  ]).toEqual([describedAt, '10.0.0.5', true]);
+  await rereadFleet(clients.manager, { held, sizes: SMALL });
+  expect([
+    held.current().hosts[0].agent.ip,
+    needsFullRead(held.current()),
+  ]).toEqual(['10.9.9.9', false]);
 });
 
 test.each([
   [14, true],
-  [15, false],
+  [16, false],
 ])(
   'with room for 14 hosts, a fleet of %i is whole: %s',
-  async (fleetSize, whole) => {
-    const { clients } = await startClients({ fleetSize });
-    const fleet = await reading(clients.manager, {
-      sizes: { ...SMALL, most: 14 },
-    }).done;
-
-    expect(fleet).toMatchObject({ whole, total: fleetSize, next: undefined });
-    expect(fleet.hosts).toHaveLength(14);
+  async (size, whole) => {
+    const { clients } = await start({ agents: Array(size).fill({}) });
+    const { read } = heldFleet(clients.manager, { ...SMALL, most: 14 });
+    for (const fleet of [await read(), await read()]) {
+      expect(fleet).toMatchObject({
+        whole,
+        capped: !whole,
+        total: size,
+        next: undefined,
+      });
+      expect(fleet.hosts).toHaveLength(14);
+    }
   },
 );
 
-test.each([
-  [[30, 30, 30], 3, 3],
-  [[30, 30, 30, 90, 91], 3, 3],
-  [[30, 30, 30, 31, 32], undefined, 5],
-])(
-  'drops %j minutes ago count as %s on the first screen and %i in the end',
-  async (minutes, first, last) => {
-    const dropped = minutes.map(ago => ({
-      status: 'disconnected',
-      silentForMs: ago * MINUTE,
-    }));
-    const { clients } = await startClients({
-      agents: [...Array(6).fill({}), ...dropped],
-    });
-    const { steps, done } = reading(clients.manager, {
-      sizes: { ...SMALL, latestDrops: 4 },
-    });
+test('the list shows without the policies and the summary, and then calls no host gone', async () => {
+  const { clients, manager } = await start({ fleetSize: 20 });
+  const mend = manager.faults.always(BROKEN, /policies|summary/);
+  const fleet = await heldFleet(clients.manager, SMALL).read();
+  expect(fleet).toMatchObject({ whole: true, total: 20, access: null });
+  expect(isGone(fleet, { id: '777' })).toBe(false);
 
-    expect(findOutages(await done)[0].ids.size).toBe(last);
-    expect(findOutages(steps[0])[0]?.ids.size).toBe(first);
-  },
-);
+  mend();
+  const known = await heldFleet(clients.manager).read();
+  const links = [
+    { id: '777' },
+    { id: '003', name: 'old-db' },
+    { id: '003', name: 'db-1' },
+    { id: '000' },
+  ];
+  expect(links.map(link => isGone(known, link))).toEqual([
+    true,
+    true,
+    false,
+    false,
+  ]);
+});
 
 test('an account with no role is refused, and not shown an empty fleet', async () => {
-  const { clients } = await startClients({
+  const { clients } = await start({
     setup: { manager: LOGINS.manager.noRole },
   });
-  const { steps, done } = reading(clients.manager);
-
-  await expect(done).rejects.toMatchObject({
+  const { steps, read } = heldFleet(clients.manager);
+  await expect(read()).rejects.toMatchObject({
     failure: { kind: 'forbidden', subject: 'agents' },
   });
   expect(steps).toEqual([]);

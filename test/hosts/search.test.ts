@@ -2,8 +2,11 @@ import fc from 'fast-check';
 import {
   facetChoices,
   filterHosts,
+  HOST_FACETS,
   trueCounts,
 } from '../../src/rules/hosts/filter';
+import { addressPatternOf, addressTermOf } from '../../src/rules/hosts/ipKeys';
+import { inventoryLines } from '../../src/screens/host/inventoryLines';
 import { hostsOf, valuesOf } from './agents';
 
 const names = (hosts, filter) =>
@@ -36,6 +39,11 @@ test.each([
   ['172.16.0.0/12', ['a;b']],
   ['10.0.0.0/33', []],
   ['10.10/8', []],
+  ['10.1.*', ['web-1']],
+  ['10.*.0.4', ['web-1', 'web_1']],
+  ['192.168.1.*', ['firewall']],
+  ['*', []],
+  ['::ffff:10.0.0.10', ['eu-db']],
   ['2001:DB8::', ['Büro-MÜNCHEN']],
   ['2001:0DB8:0000', ['Büro-MÜNCHEN']],
   ['2001:db8:0:0:0:0:0:17', ['Büro-MÜNCHEN']],
@@ -44,6 +52,29 @@ test.each([
   ['::/0', ['Büro-MÜNCHEN']],
 ])('searching for %j finds %j', (text, expected) => {
   expect(names(FLEET, { text })).toEqual(expected);
+});
+
+test.each([
+  ['DB-1', ['db-1', 'db-10', 'mongodb-1']],
+  ['10.0.0.5', ['mongodb-1', 'db-10']],
+  ['2', ['mongodb-1', 'db-10']],
+])('the host that is exactly %j comes first', (text, expected) => {
+  const hosts = hostsOf([
+    { name: 'db-10', ip: '10.0.0.52' },
+    { name: 'mongodb-1', ip: '10.0.0.5' },
+    { name: 'db-1' },
+  ]);
+  expect(names(hosts, { text })).toEqual(expected);
+});
+
+test('a port on an IPv4 address in IPv6 form is shown and found as IPv4', () => {
+  const items = ['::ffff:10.0.0.5', '0:0:0:0:0:FFFF:0A00:0005'].map(ip => ({
+    local: { ip, port: 80 },
+  }));
+  for (const line of inventoryLines(String, { kind: 'ports', items })) {
+    expect(line.title).toBe('10.0.0.5:80');
+    expect(line.searchText).toContain(addressTermOf('[::ffff:10.0.0.5]:80'));
+  }
 });
 
 const word = fc.string({
@@ -84,6 +115,7 @@ test('search and filters agree with a plain reference', () => {
       (sketches, filter) => {
         const hosts = hostsOf(sketches);
         const typed = filter.text.trim().toUpperCase();
+        fc.pre(!addressPatternOf(typed));
         const anyStatus = hosts.filter(
           ({ agent: a }) =>
             [a.name, a.id, a.ip ?? ''].some(text =>
@@ -98,7 +130,14 @@ test('search and filters agree with a plain reference', () => {
           anyStatus.filter(host => !status || host.agent.status === status);
 
         const { shown, tally } = filterHosts(hosts, filter);
-        expect(valuesOf(shown)).toEqual(valuesOf(having(filter.status)));
+        expect(valuesOf(shown).sort()).toEqual(valuesOf(having(filter.status)));
+        for (const facet of HOST_FACETS) {
+          for (const [value, count] of facetChoices(hosts, facet, filter)) {
+            expect(
+              filterHosts(hosts, { ...filter, [facet]: value }).shown,
+            ).toHaveLength(count);
+          }
+        }
         expect(tally).toMatchObject({
           total: anyStatus.length,
           disconnected: having('disconnected').length,
@@ -178,12 +217,21 @@ test('the OS filter offers short names, each with its hosts', () => {
       'Red Hat Enterprise Linux Server',
       'Debian GNU/Linux',
       undefined,
-    ].map(osName => ({ osName })),
+    ]
+      .map(osName => ({ osName }))
+      .concat(
+        ['22.04.5 LTS', '24.04.1 LTS'].map(osVersion => ({
+          osName: 'Ubuntu',
+          osVersion,
+        })),
+      ),
   );
 
   expect(facetChoices(hosts, 'system')).toEqual([
     ['Debian', 1],
     ['RHEL', 1],
+    ['Ubuntu 22.04', 1],
+    ['Ubuntu 24.04', 1],
     ['Windows 11', 1],
     ['Windows Server 2022', 2],
   ]);

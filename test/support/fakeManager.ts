@@ -58,6 +58,17 @@ export const cannedManager = (): ManagerClient => ({
   listAgents: async () => ({ items: CANNED_AGENTS, remaining: 0 }),
   latestDisconnected: async () =>
     CANNED_AGENTS.filter(({ status }) => status === 'disconnected'),
+  clusterNodes: async () => ({ listed: 1, missing: [], unchecked: false }),
+  silentAgents: async () => ({ items: CANNED_AGENTS.slice(2), remaining: 0 }),
+  silentCounts: async () => ({ dropped: 1, quiet: 0 }),
+  agentChanges: async () => ({
+    changed: { items: [], remaining: 0 },
+    absentIds: ['003'],
+    counts: { active: 2, disconnected: 1 },
+    readAt: READ_AT,
+  }),
+  agentsById: async ids => CANNED_AGENTS.filter(({ id }) => ids.includes(id)),
+  agentIds: async () => CANNED_AGENTS.map(({ id }) => id),
   agent: async wanted => CANNED_AGENTS.find(({ id }) => id === wanted) ?? null,
   inventory: async (_, kind) => ({ kind, items: [] }),
 });

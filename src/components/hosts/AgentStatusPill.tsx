@@ -11,6 +11,11 @@ export const AGENT_STYLES: Record<Agent['status'], StatusStyle> = {
   unknown: { tone: 'muted', glyph: 'help-circle-outline' },
 };
 
+export const QUIET_STYLE: StatusStyle = {
+  tone: 'caution',
+  glyph: 'clock-alert-outline',
+};
+
 /** An `old` status is grey, because it may no longer hold. */
 const AgentStatusPill: React.FC<Pick<Agent, 'status'> & { old: boolean }> = ({
   status,

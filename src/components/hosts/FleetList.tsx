@@ -3,8 +3,10 @@ import React, { useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { withData } from '../../hooks/query/queryResult';
+import { isUnfinished } from '../../rules/hosts/merge';
+import type { HostHeading } from '../../rules/hosts/order';
 import type { HostRef } from '../../types/agent';
-import type { AttentionGroup, Host } from '../../types/fleet';
+import type { Host } from '../../types/fleet';
 import QueryList from '../query/QueryList';
 import SectionHeading from '../ui/SectionHeading';
 import FleetProgress from './FleetProgress';
@@ -13,7 +15,7 @@ import HostRow from './HostRow';
 import { noHostsPanel } from './noHostsPanel';
 import type { HostList } from './useHostList';
 
-type Row = Host | AttentionGroup;
+type Row = Host | HostHeading;
 
 interface FleetListProps {
   list: HostList;
@@ -38,7 +40,7 @@ const FleetList: React.FC<FleetListProps> = ({
   onClear,
 }) => {
   const { t } = useTranslation();
-  const { result, fleet, rows, view, touch } = list;
+  const { result, fleet, rows, view, touch, dropsOf } = list;
   const scroller = useRef<FlashListRef<Row>>(null);
 
   useLayoutEffect(() => {
@@ -63,11 +65,12 @@ const FleetList: React.FC<FleetListProps> = ({
         <HostRow
           host={item}
           old={result.old}
+          drops={dropsOf?.(item)}
           selected={item.agent.id === selectedId}
           onPick={onPick}
         />
       ),
-    [onPick, result.old, selectedId, t],
+    [dropsOf, onPick, result.old, selectedId, t],
   );
 
   return (
@@ -75,10 +78,10 @@ const FleetList: React.FC<FleetListProps> = ({
       <QueryList<Row>
         ref={scroller}
         testID="host-list"
-        result={withData(result, fleet && rows)}
+        result={withData(result, rows)}
         filteredOnDevice
-        partial={fleet?.next !== undefined}
-        empty={noHostsPanel(t, fleet, result.failure !== undefined, onClear)}
+        partial={isUnfinished(fleet)}
+        empty={noHostsPanel(t, list, onClear)}
         maintainVisibleContentPosition={ANCHORED}
         header={
           <>
@@ -90,8 +93,8 @@ const FleetList: React.FC<FleetListProps> = ({
         getItemType={typeOf}
         renderItem={renderRow}
       />
-      {fleet?.next && !result.failure && (
-        <FleetProgress read={fleet.next.read} total={fleet.total} />
+      {isUnfinished(fleet) && fleet?.total !== undefined && !result.failure && (
+        <FleetProgress read={fleet.hosts.length} total={fleet.total} />
       )}
     </View>
   );

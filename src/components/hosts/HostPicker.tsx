@@ -1,7 +1,7 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MANAGER_ID } from '../../rules/hosts/status';
-import type { HostRef } from '../../types/agent';
+import type { HostLink } from '../../types/agent';
 import type { HostFilter } from '../../types/fleet';
 import { searchTermOf, searchTextOf } from '../../utils/text';
 import Button from '../ui/Button';
@@ -15,7 +15,7 @@ import { useHostList } from './useHostList';
 interface HostPickerProps {
   selectedId?: string;
   /** Undefined means all hosts. `onClose` follows each pick. */
-  onPick(host: HostRef | undefined): void;
+  onPick(host: HostLink | undefined): void;
   onClose(): void;
 }
 
@@ -28,13 +28,13 @@ const HostPicker: React.FC<HostPickerProps> = ({
   const { t } = useTranslation();
   const [filter, setFilter] = useState<HostFilter>({});
   const list = useHostList(filter, { field: 'name', dir: 'asc' });
-  // The manager is in no list of hosts, but it has alerts of its own.
+  // The manager is in no list of hosts, but it has alerts of its own, under each node's name.
   const manager = { id: MANAGER_ID, name: t('hosts.picker.manager') };
   const offersManager = searchTextOf(manager.id, manager.name).includes(
     searchTermOf(filter.text),
   );
 
-  function pick(host?: HostRef) {
+  function pick(host?: HostLink) {
     onPick(host);
     onClose();
   }
@@ -62,7 +62,7 @@ const HostPicker: React.FC<HostPickerProps> = ({
               title={manager.name}
               tag={manager.id}
               selected={manager.id === selectedId}
-              onPress={() => pick(manager)}
+              onPress={() => pick({ id: manager.id })}
             />
           )
         }

@@ -65,18 +65,26 @@ function toneOf({ agent, attention }: Host): Tone {
   return attention === 'quiet' ? 'caution' : 'muted';
 }
 
-/** On a narrower screen the name needs the whole line that the badge leaves. */
+/** On a narrower screen even a short name needs the whole line that the badge leaves. */
 const ID_BESIDE_NAME_FROM = 360;
 
 interface HostRowProps {
   host: Host;
   /** The list is out of date, so the status is only the last one known. */
   old: boolean;
+  /** Its drops in the last week, where the list is about those. */
+  drops?: number;
   selected: boolean;
   onPick(host: HostRef): void;
 }
 
-const HostRow: React.FC<HostRowProps> = ({ host, old, selected, onPick }) => {
+const HostRow: React.FC<HostRowProps> = ({
+  host,
+  old,
+  drops,
+  selected,
+  onPick,
+}) => {
   const { now } = useClock();
   const { t } = useTranslation();
   const { id, name, ip, status, reason, version, outdated } = host.agent;
@@ -89,7 +97,7 @@ const HostRow: React.FC<HostRowProps> = ({ host, old, selected, onPick }) => {
       onPress={() => onPick({ id, name })}
       leading={<RoundGlyph glyph={glyphOf(host.agent)} />}
       title={name}
-      titleLines={3}
+      wholeTitle
       tag={cramped ? undefined : id}
       badge={<AgentStatusPill status={status} old={old} />}
       detail={joinFacts(
@@ -106,6 +114,14 @@ const HostRow: React.FC<HostRowProps> = ({ host, old, selected, onPick }) => {
           reason && t(`hosts.reason.${reason}`),
         )}
       </AppText>
+      {drops !== undefined && (
+        <AppText kind="detail" tone="caution">
+          {t('host.history.dropped', {
+            count: drops,
+            range: t('host.history.range.7d'),
+          })}
+        </AppText>
+      )}
     </ListRow>
   );
 };

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HostFilter } from '../../types/fleet';
 import SearchField from '../ui/SearchField';
@@ -11,13 +11,26 @@ export interface FilterControl {
 
 const HostSearch: React.FC<FilterControl> = ({ filter, onChange }) => {
   const { t } = useTranslation();
+  const [typed, setTyped] = useState<string>();
+
+  // The field shows a keystroke at once. The list follows in a task of its own, and skips keystrokes that it is late for.
+  useEffect(() => {
+    if (typed === undefined) {
+      return undefined;
+    }
+    const timer = setTimeout(() => {
+      onChange({ ...filter, text: typed });
+      setTyped(undefined);
+    });
+    return () => clearTimeout(timer);
+  }, [typed, filter, onChange]);
 
   return (
     <SearchField
       label={t('hosts.search.label')}
       placeholder={t('hosts.search.placeholder')}
-      value={filter.text ?? ''}
-      onChangeText={text => onChange({ ...filter, text })}
+      value={typed ?? filter.text ?? ''}
+      onChangeText={setTyped}
     />
   );
 };

@@ -1,20 +1,37 @@
 import type { TFunction } from 'i18next';
-import type { Fleet } from '../../types/fleet';
+import { isUnfinished } from '../../rules/hosts/merge';
 import type { StatePanelProps } from '../ui/StatePanel';
+import type { HostList } from './useHostList';
+
+function whyNoMatch({ complete, criteria }: HostList) {
+  if (!complete) {
+    return 'notLoaded';
+  }
+  if (criteria.outage?.hosts.length === 0) {
+    return 'outageOver';
+  }
+  return criteria.keepsDropping ? 'noneKeepDropping' : 'noMatch';
+}
+
+const WHY_EMPTY = {
+  all: 'noneEnrolled',
+  some: 'noneReadable',
+  none: 'noneReadable',
+  unknown: 'noneListed',
+} as const;
 
 /** Why there are no rows. Only a whole fleet can be said to have no match. */
 export function noHostsPanel(
   t: TFunction,
-  fleet: Fleet | undefined,
-  failed: boolean,
+  list: HostList,
   onClear: () => void,
 ): StatePanelProps {
-  if (!fleet || (fleet.next && !failed)) {
+  const { fleet, result } = list;
+  if (!fleet || (isUnfinished(fleet) && !result.failure)) {
     return { title: t('hosts.stillLooking') };
   }
-  if (fleet.hosts.length === 0) {
-    const why =
-      fleet.access.agents === 'some' ? 'noneReadable' : 'noneEnrolled';
+  if (fleet.whole && fleet.hosts.length === 0) {
+    const why = WHY_EMPTY[fleet.access?.agents ?? 'unknown'];
     return {
       glyph: 'server-off',
       ...t(`hosts.${why}`, { returnObjects: true }),
@@ -22,9 +39,7 @@ export function noHostsPanel(
   }
   return {
     glyph: 'magnify',
-    ...t(`hosts.${fleet.whole ? 'noMatch' : 'notLoaded'}`, {
-      returnObjects: true,
-    }),
+    ...t(`hosts.${whyNoMatch(list)}`, { returnObjects: true }),
     actions: [{ label: t('hosts.showAll'), onPress: onClear }],
   };
 }

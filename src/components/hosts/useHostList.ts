@@ -1,47 +1,96 @@
 import { useMemo } from 'react';
+import { joinResults } from '../../hooks/query/queryResult';
 import { useFleet } from '../../hooks/query/useFleet';
-import { filterHosts, trueCounts } from '../../rules/hosts/filter';
+import { useScreenQuery } from '../../hooks/query/useScreenQuery';
+import { hidesData } from '../../rules/failures';
+import {
+  filterHosts,
+  type HostCriteria,
+  trueCounts,
+} from '../../rules/hosts/filter';
+import { frequentDrops } from '../../rules/hosts/history';
 import { sortHosts, withHeadings } from '../../rules/hosts/order';
-import type { HostFilter } from '../../types/fleet';
+import { findOutages, followOutage } from '../../rules/hosts/outages';
+import { useDropCountsQuery } from '../../store/hostsApi';
+import type { Host, HostFilter } from '../../types/fleet';
 import type { HostSort } from '../../types/preferences';
 import { useFrozenWhileTouching } from './useFrozenWhileTouching';
 
 export type HostList = ReturnType<typeof useHostList>;
 
+const NO_HOSTS: Host[] = [];
+
 /**
- * The fleet, sorted and then filtered, so that a keystroke costs one pass and no sort. Nothing here may
- * be deferred: FlashList changes its own state while it renders, and crashes if React discards that render.
+ * The fleet, sorted and then filtered, so that a keystroke costs no sort. Nothing here may be
+ * deferred: FlashList changes its own state while it renders, and crashes if React discards that render.
  */
 export function useHostList(
   filter: HostFilter,
   { field, dir }: HostSort,
   countedAt?: number,
 ) {
-  const result = useFleet(countedAt);
-  const { steady: fleet, touch } = useFrozenWhileTouching(result.data);
+  const fleetResult = useFleet(countedAt);
+  const { steady: fleet, touch } = useFrozenWhileTouching(fleetResult.data);
+  const outages = useMemo(() => (fleet ? findOutages(fleet) : []), [fleet]);
 
+  const { keepsDropping = false } = filter;
+  const drops = useScreenQuery(
+    useDropCountsQuery(undefined, { skip: !keepsDropping }),
+    'hostHistory',
+  );
+  const dropsOf = useMemo(
+    () => (keepsDropping && drops.data ? frequentDrops(drops.data) : undefined),
+    [keepsDropping, drops.data],
+  );
+  const decided = !keepsDropping || dropsOf !== undefined;
+
+  const criteria = useMemo(
+    (): HostCriteria => ({
+      ...filter,
+      outage:
+        filter.outage &&
+        followOutage(filter.outage, outages, fleet?.hosts ?? NO_HOSTS),
+      among: keepsDropping ? host => dropsOf?.(host) !== undefined : undefined,
+    }),
+    [filter, outages, fleet?.hosts, keepsDropping, dropsOf],
+  );
   const sorted = useMemo(
-    () => sortHosts(fleet?.hosts ?? [], { field, dir }),
+    () => sortHosts(fleet?.hosts ?? NO_HOSTS, { field, dir }),
     [fleet?.hosts, field, dir],
   );
-  const { shown, tally } = useMemo(
-    () => filterHosts(sorted, filter),
-    [sorted, filter],
+  const { shown, exact, tally } = useMemo(
+    () => filterHosts(sorted, criteria),
+    [sorted, criteria],
   );
   const rows = useMemo(
-    () => (field === 'attention' ? withHeadings(shown) : shown),
-    [shown, field],
+    () => withHeadings(shown, field === 'attention', exact),
+    [shown, field, exact],
   );
 
   return {
-    result,
+    result: keepsDropping
+      ? { ...joinResults(fleetResult, drops), fetchedAt: fleetResult.fetchedAt }
+      : fleetResult,
     fleet,
+    outages,
+    criteria,
+    dropsOf,
     shown,
-    rows,
+    /** Absent until it is known which hosts pass the filter. */
+    rows: fleet && decided ? rows : undefined,
+    /** Whether `shown` is every host that passes the filter. */
+    complete:
+      fleet?.whole === true &&
+      decided &&
+      !(keepsDropping && drops.warnings?.some(hidesData)),
     /** Absent where they cannot be known yet. */
-    counts: fleet && trueCounts(fleet, filter, tally),
+    counts: fleet && decided ? trueCounts(fleet, criteria, tally) : undefined,
     /** Changes when the user asks for other rows, and not when the same ones are refreshed. */
-    view: JSON.stringify([filter, field, dir]),
+    view: JSON.stringify([
+      { ...filter, outage: filter.outage?.at },
+      field,
+      dir,
+    ]),
     touch,
   };
 }

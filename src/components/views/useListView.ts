@@ -72,7 +72,16 @@ export function useListView<Screen extends ViewScreen>(
       ),
     [stored, usual.screen],
   );
-  const alike = savedViews.filter(saved => sameView(viewOf(saved), view));
+  // Another host's view can lend this list its filters, but not its name.
+  const isOfOtherHost = ({
+    filters: { agentId, agentName },
+  }: SavedView<Screen>) =>
+    agentId !== undefined &&
+    (agentId !== view.filters.agentId ||
+      (agentName !== undefined && agentName !== view.filters.agentName));
+  const alike = savedViews.filter(
+    saved => !isOfOtherHost(saved) && sameView(viewOf(saved), view),
+  );
 
   return {
     view,

@@ -6,7 +6,7 @@ const SILENT_AFTER_MS = millisecondsInHour;
 const CLOCK_SLACK_MS = 5 * millisecondsInMinute;
 
 export interface ManagerHealth {
-  verdict: 'healthy' | 'starting' | 'faulty';
+  verdict: 'healthy' | 'starting' | 'notReady' | 'faulty';
   running: number;
   optionalStopped: number;
   /** Every daemon that is in neither count. */
@@ -19,13 +19,21 @@ const isOffByChoice = ({ state, optional }: Daemon) =>
 const isStarting = ({ state }: Daemon) =>
   state === 'starting' || state === 'restarting';
 
+function verdictOn(unhealthy: Daemon[]): ManagerHealth['verdict'] {
+  if (unhealthy.every(isStarting)) {
+    return unhealthy.length === 0 ? 'healthy' : 'starting';
+  }
+  return unhealthy.every(({ state }) => state === 'notReady')
+    ? 'notReady'
+    : 'faulty';
+}
+
 export function managerHealth(daemons: Daemon[]): ManagerHealth {
   const unhealthy = daemons.filter(
     one => !isRunning(one) && !isOffByChoice(one),
   );
-  const trouble = unhealthy.every(isStarting) ? 'starting' : 'faulty';
   return {
-    verdict: unhealthy.length === 0 ? 'healthy' : trouble,
+    verdict: verdictOn(unhealthy),
     running: daemons.filter(isRunning).length,
     optionalStopped: daemons.filter(isOffByChoice).length,
     unhealthy,

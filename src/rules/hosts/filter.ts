@@ -1,12 +1,30 @@
-import type { Agent, AgentCounts } from '../../types/agent';
-import type { Fleet, Host, HostFacet, HostFilter } from '../../types/fleet';
+import type { Agent } from '../../types/agent';
+import type {
+  AttentionGroup,
+  Fleet,
+  Host,
+  HostFacet,
+  HostFilter,
+  StatusChoice,
+  StatusCounts,
+} from '../../types/fleet';
 import { naturalKey, orderBy } from '../../utils/naturalOrder';
-import { searchTermOf, searchTextOf } from '../../utils/text';
-import { fullSpelling, ipKeyOf, keyRangeOf, parseIp } from './ipKeys';
+import { searchTextOf } from '../../utils/text';
+import {
+  addressPatternOf,
+  addressTermOf,
+  fullSpelling,
+  ipKeyOf,
+  keyRangeOf,
+  parseIp,
+} from './ipKeys';
 import { attentionGroupOf } from './status';
-import { systemName } from './system';
+import { systemLabel } from './system';
 
 type Test = (host: Host) => boolean;
+
+/** A filter, and a further test that depends on more than the hosts themselves. */
+export type HostCriteria = HostFilter & { among?: Test };
 
 export const HOST_FACETS: readonly HostFacet[] = ['group', 'system', 'node'];
 
@@ -16,88 +34,153 @@ const VALUES: Record<HostFacet, (host: Host) => (string | undefined)[]> = {
   node: host => [host.agent.node],
 };
 
-function searchFor(needle: string): Test {
-  const range = keyRangeOf(needle);
+const STATUS_OF: Record<AttentionGroup, Agent['status']> = {
+  dropped: 'disconnected',
+  away: 'disconnected',
+  quiet: 'active',
+  active: 'active',
+  pending: 'pending',
+  never_connected: 'never_connected',
+  unknown: 'unknown',
+};
+
+const hasStatus = ({ attention }: Host, status?: StatusChoice) =>
+  !status || status === attention || status === STATUS_OF[attention];
+
+function searchFor(term: string): Test {
+  const pattern = addressPatternOf(term);
+  if (pattern) {
+    return ({ agent }) => pattern.test(agent.ip ?? '');
+  }
+  const range = keyRangeOf(term);
   return ({ searchText, ipKey = '' }) =>
-    searchText.includes(needle) ||
+    searchText.includes(term) ||
     (range !== undefined && ipKey >= range[0] && ipKey <= range[1]);
 }
 
 /** Everything but the status, which the chips count across. */
-function testsFor(filter: HostFilter): Test[] {
-  const { outage, outdated } = filter;
-  const needle = searchTermOf(filter.text);
-  const tests = HOST_FACETS.filter(facet => filter[facet] !== undefined).map(
-    (facet): Test =>
-      host =>
-        VALUES[facet](host).includes(filter[facet]),
-  );
-  if (outage) {
-    tests.push(host => outage.ids.has(host.agent.id));
-  }
-  if (outdated) {
-    tests.push(host => host.agent.outdated);
-  }
-  return needle ? [...tests, searchFor(needle)] : tests;
+function testsFor(filter: HostCriteria): Test[] {
+  const { outage, outdated, among } = filter;
+  const term = addressTermOf(filter.text);
+  const members = new Set(outage?.hosts.map(({ serial }) => serial));
+  const tests: (Test | false | undefined)[] = [
+    outage && (host => members.has(host.serial)),
+    among,
+    ...HOST_FACETS.map(
+      facet =>
+        filter[facet] !== undefined &&
+        ((host: Host) => VALUES[facet](host).includes(filter[facet])),
+    ),
+    outdated && (host => host.agent.outdated),
+    term !== '' && searchFor(term),
+  ];
+  return tests.filter(test => typeof test === 'function');
 }
 
-/** The hosts that pass the filter, and how many would under each status. */
-export function filterHosts(hosts: readonly Host[], filter: HostFilter) {
-  const candidates = testsFor(filter).reduce(
-    (left, test) => left.filter(test),
-    hosts,
-  );
-  const tally = {
-    active: 0,
-    disconnected: 0,
+const allOf = ([first = () => true, ...others]: Test[]): Test =>
+  others.reduce((earlier, test) => host => earlier(host) && test(host), first);
+
+/** A test of whether one host passes the whole filter. */
+export const passes = (filter: HostCriteria): Test =>
+  allOf([host => hasStatus(host, filter.status), ...testsFor(filter)]);
+
+/** A test of whether the term is a host's whole name, ID or address. `7` is the ID `007`. */
+function isExactly(term: string): Test {
+  const field = `\n${term}\n`;
+  const serial = /^\d+$/.test(term) ? Number(term) : undefined;
+  return host => host.serial === serial || host.searchText.includes(field);
+}
+
+/**
+ * The hosts that pass the filter, of which the first `exact` are exactly what was typed, and how many would
+ * under each status. It visits each host once, because a large fleet does not fit in the processor's cache.
+ */
+export function filterHosts(hosts: readonly Host[], filter: HostCriteria) {
+  const isCandidate = allOf(testsFor(filter));
+  const term = addressTermOf(filter.text);
+  const isExact = term ? isExactly(term) : undefined;
+  const under = {
+    dropped: 0,
+    quiet: 0,
     pending: 0,
+    active: 0,
+    away: 0,
     never_connected: 0,
     unknown: 0,
-    total: candidates.length,
   };
-  const shown = candidates.filter(({ agent: { status } }) => {
-    tally[status] += 1;
-    return !filter.status || status === filter.status;
+  const exact: Host[] = [];
+  const others: Host[] = [];
+  hosts.forEach(host => {
+    if (isCandidate(host)) {
+      under[host.attention] += 1;
+      if (hasStatus(host, filter.status)) {
+        (isExact?.(host) ? exact : others).push(host);
+      }
+    }
   });
-  return { shown, tally };
+  const tally: StatusCounts = {
+    total: Object.values(under).reduce((sum, count) => sum + count),
+    active: under.active + under.quiet,
+    disconnected: under.dropped + under.away,
+    pending: under.pending,
+    never_connected: under.never_connected,
+    dropped: under.dropped,
+    quiet: under.quiet,
+  };
+  return {
+    shown: exact.length > 0 ? exact.concat(others) : others,
+    exact: exact.length,
+    tally,
+  };
 }
 
 /** A tally of part of the fleet is too low. The server's summary stands in where it can. */
 export function trueCounts(
   fleet: Fleet,
-  filter: HostFilter,
-  tally: AgentCounts,
-): AgentCounts | undefined {
+  filter: HostCriteria,
+  tally: StatusCounts,
+): StatusCounts | undefined {
   if (fleet.whole) {
     return tally;
   }
-  return testsFor(filter).length === 0 ? fleet.counts : undefined;
+  if (testsFor(filter).length > 0 || !fleet.counts) {
+    return undefined;
+  }
+  return fleet.silentKnown
+    ? { ...fleet.counts, dropped: tally.dropped, quiet: tally.quiet }
+    : fleet.counts;
 }
 
-/** The values that hosts have for a facet, in natural order, each with its number of hosts. */
+/** The values that hosts have for a facet, in natural order, each with the number that choosing it would show. */
 export function facetChoices(
   hosts: readonly Host[],
   facet: HostFacet,
+  filter: HostCriteria = {},
 ): [string, number][] {
-  const counts = new Map<string, number>();
-  hosts.forEach(host =>
-    VALUES[facet](host).forEach(
-      value => value && counts.set(value, (counts.get(value) ?? 0) + 1),
-    ),
-  );
+  const chosen = filter[facet];
+  const counted = passes({ ...filter, [facet]: undefined });
+  const counts = new Map<string, number>(chosen ? [[chosen, 0]] : []);
+  for (const host of hosts) {
+    const more = counted(host) ? 1 : 0;
+    for (const value of VALUES[facet](host)) {
+      if (value) {
+        counts.set(value, (counts.get(value) ?? 0) + more);
+      }
+    }
+  }
   return orderBy([...counts], ([value]) => naturalKey(value));
 }
 
 export function prepareHost(agent: Agent): Host {
-  const { id, name, osName, version } = agent;
+  const { id, name, version } = agent;
   const ip = agent.ip ? parseIp(agent.ip) : undefined;
-
   return {
     agent,
     attention: attentionGroupOf(agent),
     serial: Number(id),
-    system: osName && systemName(osName),
-    searchText: searchTextOf(name, id, agent.ip, fullSpelling(ip)),
+    system: systemLabel(agent),
+    // The empty ends put a separator on both sides of every field, which is how a whole one is found.
+    searchText: searchTextOf('', name, id, agent.ip, fullSpelling(ip), ''),
     nameKey: naturalKey(name),
     ipKey: ip && ipKeyOf(ip),
     versionKey: version && naturalKey(version),

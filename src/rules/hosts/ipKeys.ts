@@ -1,4 +1,5 @@
 import ipaddr from 'ipaddr.js';
+import { searchTermOf } from '../../utils/text';
 
 type Ip = ipaddr.IPv4 | ipaddr.IPv6;
 
@@ -23,9 +24,26 @@ export function ipKeyOf(ip: Ip): string {
   return String.fromCharCode(bytes.length, ...bytes);
 }
 
-/** The manager spells IPv6 in full. People write `2001:db8::17`. */
-export const shortAddress = (text: string): string =>
-  ipaddr.IPv6.isValid(text) ? ipaddr.IPv6.parse(text).toRFC5952String() : text;
+/** The manager spells IPv6 in full. People write `2001:db8::17`, and `10.0.0.5` for `::ffff:10.0.0.5`. */
+export function shortAddress(text: string): string {
+  if (!ipaddr.IPv6.isValid(text)) {
+    return text;
+  }
+  const ip = ipaddr.IPv6.parse(text);
+  return ip.isIPv4MappedAddress()
+    ? ip.toIPv4Address().toString()
+    : ip.toRFC5952String();
+}
+
+/** A search term, with an IPv4 address that was typed in its IPv6 form spelt as it is shown. */
+export const addressTermOf = (typed?: string): string =>
+  searchTermOf(typed).replace(/^\[?::ffff:(\d+\.[\d.]*)\]?/, '$1');
+
+/** `10.64.3.*` as a pattern. A star is special only in what looks like an IPv4 address. */
+export const addressPatternOf = (term: string): RegExp | undefined =>
+  /^(?=.*\d)(?=.*\.)(?=.*\*)[\d.*]{3,15}$/.test(term)
+    ? new RegExp(`^${term.replaceAll('.', '\\.').replace(/\*+/g, '.*')}$`)
+    : undefined;
 
 /** An IPv6 address as the manager spells it. */
 export const fullSpelling = (ip?: Ip): string | undefined =>
@@ -50,9 +68,16 @@ export function keyRangeOf(typed: string): [string, string] | undefined {
   ];
 }
 
-/** The /24 or /64 around an address. The manager does not know a host's real mask. */
-export function subnetOf(text = ''): string | undefined {
-  const bits = familyOf(text) === ipaddr.IPv6 ? 64 : 24;
-  const first = parseIp(`${text}/${bits}`);
-  return first && `${first.toString()}/${bits}`;
+/** The part of a key that an address shares with its /24 or /64. The manager does not know a host's real mask. */
+export const subnetKeyOf = (ipKey: string): string =>
+  ipKey.slice(0, ipKey.charCodeAt(0) === 4 ? 4 : 9);
+
+export function subnetNameOf(subnetKey: string): string {
+  const bytes = Array.from(
+    { length: subnetKey.charCodeAt(0) },
+    (_, place) => subnetKey.charCodeAt(place + 1) || 0,
+  );
+  return `${ipaddr.fromByteArray(bytes).toString()}/${
+    8 * (subnetKey.length - 1)
+  }`;
 }

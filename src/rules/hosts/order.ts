@@ -42,16 +42,29 @@ export const sortHosts = (
 ): Host[] =>
   field === 'attention' ? byAttention(hosts) : orderBy(hosts, KEYS[field], dir);
 
-/** Inserts a heading before the first host of each attention group. */
+export type HostHeading = AttentionGroup | 'exact' | 'others';
+
+/**
+ * Inserts a heading before the first host of each attention group, if the hosts are `grouped` so.
+ * The first `exact` hosts are out of order, and get their own heading where others follow.
+ */
 export function withHeadings(
   hosts: readonly Host[],
-): (Host | AttentionGroup)[] {
-  const rows: (Host | AttentionGroup)[] = [];
-  let current: AttentionGroup | undefined;
-  hosts.forEach(host => {
-    if (host.attention !== current) {
-      current = host.attention;
-      rows.push(current);
+  grouped = true,
+  exact = 0,
+): readonly (Host | HostHeading)[] {
+  const apart = exact < hosts.length ? exact : 0;
+  if (!grouped && apart === 0) {
+    return hosts;
+  }
+  const rows: (Host | HostHeading)[] = [];
+  let current: HostHeading | undefined;
+  hosts.forEach((host, place) => {
+    const heading =
+      place < apart ? 'exact' : grouped ? host.attention : 'others';
+    if (heading !== current) {
+      current = heading;
+      rows.push(heading);
     }
     rows.push(host);
   });

@@ -1,86 +1,135 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-import type { Agent } from '../../types/agent';
-import type { Fleet, Outage } from '../../types/fleet';
+import type { Fleet, Host, Outage, SharedTrait } from '../../types/fleet';
 import { orderBy } from '../../utils/naturalOrder';
-import { subnetOf } from './ipKeys';
+import { burstsAmong, FEWEST_IN_BURST } from './bursts';
+import { subnetKeyOf, subnetNameOf } from './ipKeys';
+import { hostById } from './merge';
+import { isSilent } from './status';
 
-const WINDOW_MS = 5 * millisecondsInMinute;
-const FEWEST = 3;
+/** The most that the chance of any false notice may be, on a day when hosts go silent only at random. */
+const FALSE_ALARM_CHANCE = 0.03;
+
+/** A trait is named when this share of an outage's hosts has it, so that a bystander does not erase it. */
+const MOST = 2 / 3;
+
 /** Hosts are in this group unless someone took them out, so sharing it says nothing. */
 const EVERYONE = 'default';
 
-const timeOf = (agent?: Agent) => agent?.lastKeepAlive ?? -Infinity;
+const timeOf = ({ agent }: Host) => agent.lastKeepAlive ?? 0;
 
-function valueOfAll<Value>(agents: Agent[], read: (agent: Agent) => Value) {
-  const value = agents[0] && read(agents[0]);
-  return agents.every(agent => read(agent) === value) ? value : undefined;
-}
+const TRAITS: [SharedTrait['kind'], (host: Host) => (string | undefined)[]][] =
+  [
+    [
+      'managerRestart',
+      ({ agent }) =>
+        agent.reason === 'managerRestarted' ? [agent.reason] : [],
+    ],
+    ['subnet', ({ ipKey }) => [ipKey && subnetKeyOf(ipKey)]],
+    ['group', ({ agent }) => agent.groups.filter(name => name !== EVERYONE)],
+    ['node', ({ agent }) => [agent.node]],
+  ];
 
-function describe(agents: Agent[], clustered: boolean): Outage {
-  const node = valueOfAll(agents, agent => agent.node);
-
-  return {
-    ids: new Set(agents.map(({ id }) => id)),
-    at: timeOf(agents.at(-1)),
-    subnet: valueOfAll(agents, ({ ip }) => subnetOf(ip)),
-    groups: (agents[0]?.groups ?? []).filter(
-      name =>
-        name !== EVERYONE &&
-        agents.every(({ groups }) => groups.includes(name)),
-    ),
-    node: clustered ? node : undefined,
-    managerRestarted: agents.every(
-      ({ reason }) => reason === 'managerRestarted',
-    ),
-  };
-}
-
-/** Takes the largest set out of drops that are in order of time, then does the same on each side of it. */
-function setsAmong(drops: Agent[]): Agent[][] {
-  let largest = { start: 0, end: 0 };
-  let end = 0;
-  drops.forEach((newest, start) => {
-    while (timeOf(newest) - timeOf(drops[end]) <= WINDOW_MS) {
-      end += 1;
+/** Each trait that enough of the hosts have for an outage, with those hosts in their order. */
+const byTrait = (hosts: Host[]) =>
+  TRAITS.flatMap(([kind, valuesOf]) => {
+    const having = new Map<string, Host[]>();
+    for (const host of hosts) {
+      for (const value of valuesOf(host)) {
+        if (value && !having.get(value)?.push(host)) {
+          having.set(value, [host]);
+        }
+      }
     }
-    if (end - start > largest.end - largest.start) {
-      largest = { start, end };
-    }
+    return [...having].flatMap(([value, members]) =>
+      members.length < FEWEST_IN_BURST ? [] : { kind, value, members },
+    );
   });
-  return largest.end - largest.start < FEWEST
-    ? []
-    : [
-        ...setsAmong(drops.slice(0, largest.start)),
-        drops.slice(largest.start, largest.end),
-        ...setsAmong(drops.slice(largest.end)),
-      ];
+
+/** Looks in the whole fleet and within each trait. The least likely bursts take their hosts, and the rest are looked at again. */
+function setsAmong(hosts: Host[]): Host[][] {
+  const scopes = [
+    hosts,
+    ...byTrait(hosts)
+      .map(({ members }) => members)
+      .filter(members => members.length < hosts.length),
+  ];
+  // Every host can begin a burst in every scope that it is in, and each of those is a chance to be wrong.
+  const tries = scopes.reduce((sum, { length }) => sum + length, 0);
+  const bursts = scopes.flatMap(members =>
+    burstsAmong(members.map(timeOf), Math.log(FALSE_ALARM_CHANCE / tries)).map(
+      ({ start, end, logChance }) => ({
+        members: members.slice(start, end),
+        logChance,
+      }),
+    ),
+  );
+
+  const taken = new Set<Host>();
+  const sets: Host[][] = [];
+  for (const { members } of bursts.sort((a, b) => a.logChance - b.logChance)) {
+    if (!members.some(host => taken.has(host))) {
+      members.forEach(host => taken.add(host));
+      sets.push(members);
+    }
+  }
+  return sets.length > 0
+    ? sets.concat(setsAmong(hosts.filter(host => !taken.has(host))))
+    : [];
 }
+
+const outageOf = (hosts: Host[], clustered: boolean): Outage => ({
+  hosts,
+  at: hosts[0] ? timeOf(hosts[0]) : 0,
+  quiet: hosts.filter(({ attention }) => attention === 'quiet').length,
+  shared: byTrait(hosts)
+    .filter(
+      ({ kind, members }) =>
+        members.length >= MOST * hosts.length && (clustered || kind !== 'node'),
+    )
+    .map(({ kind, value, members }) => ({
+      kind,
+      value: kind === 'subnet' ? subnetNameOf(value) : value,
+      count: members.length,
+    })),
+});
 
 /**
- * Three or more hosts that were last heard from within five minutes of each other in the last day,
- * clean shutdowns aside. Gives every such set, latest first.
- * A set is withheld while hosts that are still unread could belong to it.
+ * Hosts that were last heard from within five minutes of each other in the last day, clean shutdowns aside,
+ * and more of them than chance explains. Latest first. Nothing is said while unread hosts could belong to one.
  */
-export function findOutages(
-  fleet: Pick<Fleet, 'hosts' | 'dropsKnownAfter'>,
-): Outage[] {
-  const drops = orderBy(
-    fleet.hosts
-      .filter(
-        ({ attention, agent }) =>
-          attention === 'dropped' && agent.reason !== 'stopped',
-      )
-      .map(({ agent }) => agent),
+export function findOutages({
+  hosts,
+  silentKnown,
+}: Pick<Fleet, 'hosts' | 'silentKnown'>): Outage[] {
+  if (!silentKnown) {
+    return [];
+  }
+  const silent = orderBy(
+    hosts.filter(host => isSilent(host) && host.agent.reason !== 'stopped'),
     timeOf,
-    'desc',
   );
-
-  const node = drops.find(agent => agent.node)?.node;
-  const clustered = fleet.hosts.some(
+  const node = silent.find(({ agent }) => agent.node)?.agent.node;
+  const clustered = hosts.some(
     ({ agent }) => agent.node && agent.node !== node,
   );
+  return setsAmong(silent)
+    .map(members => outageOf(members, clustered))
+    .sort((a, b) => b.at - a.at);
+}
 
-  return setsAmong(drops)
-    .map(agents => describe(agents, clustered))
-    .filter(({ at }) => at - WINDOW_MS > fleet.dropsKnownAfter);
+/** What has become of an outage after a refresh: the one that its hosts are in now, or else those still silent. */
+export function followOutage(
+  chosen: Outage,
+  outages: Outage[],
+  hosts: readonly Host[],
+): Outage {
+  const stillSilent = chosen.hosts.flatMap(was => {
+    const host = hostById(hosts, was.agent.id);
+    return host && (isSilent(host) || host.attention === 'away') ? host : [];
+  });
+  const ids = new Set(chosen.hosts.map(({ serial }) => serial));
+  return (
+    outages.find(outage =>
+      outage.hosts.some(({ serial }) => ids.has(serial)),
+    ) ?? { ...chosen, hosts: stillSilent }
+  );
 }

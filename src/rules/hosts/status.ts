@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { Agent, AgentCounts, AgentStatus } from '../../types/agent';
-import type { AttentionGroup } from '../../types/fleet';
+import type { AttentionGroup, Host } from '../../types/fleet';
 
 /** The agent that stands for the manager itself. */
 export const MANAGER_ID = '000';
@@ -13,7 +13,19 @@ export const AGENT_STATUSES: readonly AgentStatus[] = [
 ];
 
 /** Agents check in every 20 s, but the manager calls a dead one active for 15 minutes or more. */
-const QUIET_AFTER_MS = 5 * millisecondsInMinute;
+export const QUIET_AFTER_MS = 5 * millisecondsInMinute;
+
+/** A healthy agent's keep-alive is never older than this, even through a worker node. */
+export const CHECKED_IN_WITHIN_MS = millisecondsInMinute;
+
+/** How long a disconnected host counts as having just dropped. */
+export const DROPPED_FOR_MS = millisecondsInDay;
+
+export const isAbsent = (status: Agent['status']): boolean =>
+  status === 'disconnected' || status === 'never_connected';
+
+export const isSilent = ({ attention }: Host): boolean =>
+  attention === 'dropped' || attention === 'quiet';
 
 /** The age of the agent's last known keep-alive: at `now` if given, and otherwise when it was read. */
 export const silenceOf = (
@@ -29,7 +41,7 @@ export function attentionGroupOf(agent: Agent): AttentionGroup {
     case 'active':
       return (silenceOf(agent) ?? 0) > QUIET_AFTER_MS ? 'quiet' : 'active';
     case 'disconnected':
-      return (silenceOf(agent) ?? Infinity) <= millisecondsInDay
+      return (silenceOf(agent) ?? Infinity) <= DROPPED_FOR_MS
         ? 'dropped'
         : 'away';
     default:

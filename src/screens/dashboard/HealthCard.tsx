@@ -2,9 +2,10 @@ import type { TFunction } from 'i18next';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_STYLES } from '../../components/ui/StatusLine';
+import type { QueryResult } from '../../hooks/query/queryResult';
 import { describeDaemon } from '../../localization/describeFailure';
 import { clusterVerdict, managerHealth } from '../../rules/dashboard/health';
-import type { Daemon, IndexerHealth } from '../../types/health';
+import type { ClusterNodes, Daemon, IndexerHealth } from '../../types/health';
 import NewestAlert from './NewestAlert';
 import ServerStatus, { type Verdict } from './ServerStatus';
 import { TileCard } from './TileRow';
@@ -12,7 +13,9 @@ import type { Tiles } from './useTiles';
 
 const STYLES = {
   healthy: STATUS_STYLES.good,
+  nodeHealthy: STATUS_STYLES.good,
   starting: STATUS_STYLES.doubtful,
+  notReady: STATUS_STYLES.doubtful,
   faulty: STATUS_STYLES.bad,
   green: STATUS_STYLES.good,
   yellowAlone: STATUS_STYLES.harmless,
@@ -20,19 +23,71 @@ const STYLES = {
   red: STATUS_STYLES.bad,
 };
 
-function ofManager(t: TFunction, daemons: Daemon[]): Verdict {
-  const { verdict, running, optionalStopped, unhealthy } =
-    managerHealth(daemons);
+/** One node's daemons cannot speak for a cluster, so until the other nodes are known only that node is called healthy. */
+function ofNodes(
+  t: TFunction,
+  { data, failure, old }: QueryResult<ClusterNodes>,
+) {
+  if (!data || old) {
+    return {
+      known: false,
+      faults: [],
+      note: t(
+        failure ? 'dashboard.nodes.unchecked' : 'dashboard.nodes.checking',
+      ),
+    };
+  }
+  return {
+    known: !data.unchecked,
+    faults: data.missing.map(({ name, hosts }) =>
+      t('dashboard.nodes.missing', { name, count: hosts }),
+    ),
+    note: data.unchecked
+      ? t('dashboard.nodes.unchecked')
+      : t('dashboard.nodes.listed', { count: data.listed }),
+  };
+}
+
+function ofManager(
+  t: TFunction,
+  daemons: Daemon[],
+  nodes?: QueryResult<ClusterNodes>,
+): Verdict {
+  const {
+    verdict: own,
+    running,
+    optionalStopped,
+    unhealthy,
+  } = managerHealth(daemons);
+  const { known = true, faults = [], note } = nodes ? ofNodes(t, nodes) : {};
+  const verdict =
+    faults.length > 0
+      ? 'faulty'
+      : own === 'healthy' && !known
+      ? 'nodeHealthy'
+      : own;
   const counts = t('dashboard.manager.counts', {
     running: t('dashboard.manager.running', { count: running }),
     count: optionalStopped,
   });
-  const named = unhealthy.map(daemon => describeDaemon(t, daemon));
+  const named = unhealthy
+    .map(daemon =>
+      [
+        describeDaemon(t, daemon),
+        daemon.reason &&
+          t('dashboard.manager.reason', { reason: daemon.reason }),
+        daemon.joinsNodes && t('dashboard.nodes.cutOff'),
+      ]
+        .filter(Boolean)
+        .join('')
+        .trim(),
+    )
+    .concat(faults);
   return {
     mark: STYLES[verdict],
     title: t(`dashboard.manager.${verdict}`),
-    details: [...named, counts],
-    gist: named.join('') || counts,
+    details: [...named, counts, ...(note ? [note] : [])],
+    gist: named.join(' ') || counts,
   };
 }
 
@@ -60,7 +115,7 @@ const HealthCard: React.FC<{ tiles: Tiles; onRetry(): void }> = ({
       <ServerStatus
         server="manager"
         tile={daemons}
-        verdict={daemons.data && ofManager(t, daemons.data)}
+        verdict={daemons.data && ofManager(t, daemons.data, daemons.nodes)}
         onRetry={onRetry}
       />
       <ServerStatus

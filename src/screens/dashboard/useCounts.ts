@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AGENT_STYLES } from '../../components/hosts/AgentStatusPill';
+import {
+  AGENT_STYLES,
+  QUIET_STYLE,
+} from '../../components/hosts/AgentStatusPill';
 import { SEVERITY_STYLES } from '../../components/SeverityPill';
 import type { StatusStyle } from '../../components/ui/Pill';
 import { useCapabilities } from '../../hooks/query/useApp';
@@ -7,6 +10,7 @@ import { useOpen } from '../../hooks/ui/useOpen';
 import { SEVERITIES } from '../../rules/severity';
 import type { AgentStatus } from '../../types/agent';
 import type { AlertBand, TimeRange } from '../../types/alert';
+import type { StatusChoice } from '../../types/fleet';
 import type { Severity } from '../../types/vulnerability';
 import type { Count } from './CountCell';
 import type { Tiles } from './useTiles';
@@ -17,6 +21,11 @@ const STATUSES: AgentStatus[] = [
   'pending',
   'never_connected',
 ];
+
+const SILENT = [
+  ['dropped', AGENT_STYLES.disconnected],
+  ['quiet', QUIET_STYLE],
+] as const;
 
 /** Grey is kept for numbers that are zero, unknown or old. */
 const toneOf = ({ tone }: StatusStyle) => (tone === 'muted' ? 'ink' : tone);
@@ -42,15 +51,29 @@ export function useCounts(
     };
   }
 
+  const { silent } = agents;
+  const ofHosts = (status: StatusChoice, countedAt?: number) => ({
+    label: t(`dashboard.agents.label.${status}`),
+    spoken: t(`dashboard.agents.spoken.${status}`),
+    onPress: () => open.tab('Hosts', { preset: { status }, countedAt }),
+  });
+
   return {
-    agents: STATUSES.map(status => ({
-      label: t(`dashboard.agents.label.${status}`),
-      spoken: t(`dashboard.agents.spoken.${status}`),
-      tone: toneOf(AGENT_STYLES[status]),
-      amount: agents.data?.[status],
-      onPress: () =>
-        open.tab('Hosts', { preset: { status }, countedAt: agents.fetchedAt }),
-    })),
+    agents: [
+      ...STATUSES.map(status => ({
+        ...ofHosts(status, agents.fetchedAt),
+        tone: toneOf(AGENT_STYLES[status]),
+        amount: agents.data?.[status],
+      })),
+      ...SILENT.map(([status, { tone }]) => ({
+        ...ofHosts(status, silent.fetchedAt),
+        tone,
+        // The tile's own time would make a count that failed to refresh look current.
+        amount:
+          silent.failure && !agents.old ? undefined : silent.data?.[status],
+        secondary: silent,
+      })),
+    ],
     alerts: (alerts.data?.bands ?? bands).map(
       ({ band, minLevel, maxLevel }) => ({
         ...rated(band, 'alerts'),

@@ -4,13 +4,16 @@ import {
   type RemoteQuery,
   useScreenQuery,
 } from '../../hooks/query/useScreenQuery';
+import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
 import { sameCause } from '../../rules/failures';
 import {
   useAgentsTileQuery,
   useAlertsTileQuery,
+  useClusterNodesQuery,
   useClusterTileQuery,
   useDaemonsTileQuery,
   useNewestAlertTileQuery,
+  useSilentCountsQuery,
   useVulnerabilitiesTileQuery,
 } from '../../store/dashboardApi';
 import type { TimeRange } from '../../types/alert';
@@ -38,6 +41,21 @@ function useTile<T>(
   return { ...result, unexplained: explained ? undefined : failure };
 }
 
+/** The manager answers one request at a time, so a figure that only adds to a tile is read after it, each time. */
+function useFollowUp<T>(
+  query: RemoteQuery<T>,
+  { fetchedAt, fetching }: Tile<unknown>,
+): QueryResult<T> {
+  const result = useScreenQuery(query, 'managerStatus', {
+    notOlderThan: fetchedAt,
+  });
+  useOnBecomeTrue(
+    !fetching,
+    () => query.error && !query.isUninitialized && query.refetch(),
+  );
+  return result;
+}
+
 /** The Dashboard's reads. They start together, and each ends by itself. */
 export function useTiles(range: TimeRange) {
   const period = { range, clockCorrection: useClockCorrection() };
@@ -57,5 +75,23 @@ export function useTiles(range: TimeRange) {
     cluster,
     alerts,
   ]);
-  return { daemons, cluster, agents, alerts, vulnerabilities, newestAlert };
+  const clustered = daemons.data?.some(
+    ({ joinsNodes, state }) => joinsNodes && state === 'running',
+  );
+  const nodes = useFollowUp(
+    useClusterNodesQuery(undefined, { skip: !clustered }),
+    daemons,
+  );
+  const silent = useFollowUp(
+    useSilentCountsQuery(undefined, { skip: !agents.data }),
+    agents,
+  );
+  return {
+    daemons: { ...daemons, nodes: clustered ? nodes : undefined },
+    cluster,
+    agents: { ...agents, silent },
+    alerts,
+    vulnerabilities,
+    newestAlert,
+  };
 }

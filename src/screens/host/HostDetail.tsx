@@ -6,64 +6,112 @@ import AgentStatusPill from '../../components/hosts/AgentStatusPill';
 import Page from '../../components/ui/Page';
 import UnderlineTabs from '../../components/ui/UnderlineTabs';
 import VulnList from '../../components/vulnerabilities/VulnList';
-import { space } from '../../styles/tokens';
-import type { DetailParams } from '../../types/routes';
+import { alsoOnRefresh } from '../../hooks/query/queryResult';
+import { useLargeText } from '../../hooks/ui/useLargeText';
+import { MANAGER_ID } from '../../rules/hosts/status';
+import { GUTTER, space } from '../../styles/tokens';
+import type { HostLink } from '../../types/agent';
+import { joinFacts } from '../../utils/format';
+import { excerpt } from '../../utils/text';
+import { useConnectionHistory } from './history/useConnectionHistory';
 import HostInventory from './HostInventory';
 import HostSummary from './HostSummary';
+import OtherEnrolments from './OtherEnrolments';
 import { useAgent } from './useAgent';
+import { useHostView } from './useHostView';
 
 const TABS = ['inventory', 'alerts', 'vulnerabilities'] as const;
 
-type HostDetailProps = DetailParams['Host'] & { onBack?(): void };
+/** What two lines of the title hold on a phone. */
+const LONGEST_TITLE = 26;
+
+/** Names of one family differ at the end, so that is kept. */
+const shortenedInMiddle = (name: string, length: number) =>
+  name.length > length
+    ? excerpt(name, length / 2) + name.slice(1 - length / 2)
+    : name;
+
+type HostDetailProps = HostLink & { onBack?(): void };
 
 /** A host's summary over its three tabs. The summary scrolls away with whichever list is showing. */
-const HostDetail: React.FC<HostDetailProps> = ({ id, name, onBack }) => {
+const HostDetail: React.FC<HostDetailProps> = ({ onBack, ...link }) => {
   const { t } = useTranslation();
-  const result = useAgent(id);
-  const [tab, setTab] = useState<(typeof TABS)[number]>('inventory');
-  const [expanded, setExpanded] = useState(false);
+  const result = useAgent(link);
+  const { view, change, show } = useHostView();
+  const largeText = useLargeText();
+  const { id } = link;
   const agent = result.data;
+  const name = link.name ?? agent?.name;
+  const host = { id, name };
+  // Someone who looks up one package on host after host has no use for each one's history.
+  const [historyWanted, setHistoryWanted] = useState(
+    view.tab !== 'inventory' || !view.searches[view.kind],
+  );
+  const history = useConnectionHistory(host, '7d', agent, historyWanted);
+  const title = name
+    ? shortenedInMiddle(name, LONGEST_TITLE)
+    : t('host.unnamed', { id });
 
-  const host = { agentId: id, agentName: agent?.name ?? name };
   const shared = {
-    onRefresh: result.refresh,
+    onRefresh: alsoOnRefresh(result, history?.refresh).refresh,
     header: (
       <>
         <HostSummary
+          host={host}
           result={result}
-          expanded={expanded}
-          onExpand={setExpanded}
+          history={history}
+          size={view.summary}
+          onResize={summary => {
+            change({ summary });
+            setHistoryWanted(true);
+          }}
         />
         <UnderlineTabs
           tabs={TABS.map(key => ({ key, label: t(`host.tabs.${key}`) }))}
-          selected={tab}
-          onSelect={key => setTab(key)}
+          selected={view.tab}
+          onSelect={tab => show({ tab })}
         />
+        {view.tab === 'alerts' && name && id !== MANAGER_ID ? (
+          <OtherEnrolments id={id} name={name} />
+        ) : null}
       </>
     ),
   };
+  const badge = agent && (
+    <AgentStatusPill status={agent.status} old={result.old} />
+  );
+  const choice = { agentId: id, agentName: name };
 
   return (
     <Page
-      title={host.agentName ?? t('host.unnamed', { id })}
-      onBack={onBack}
-      actions={
-        agent && (
-          <View style={styles.status}>
-            <AgentStatusPill status={agent.status} old={result.old} />
-          </View>
-        )
-      }
-    >
-      {tab === 'inventory' && (
-        <HostInventory {...shared} agentId={id} gone={agent === null} />
+      title={title}
+      subtitle={joinFacts(
+        name !== title && name,
+        t('host.id', { id }),
+        view.summary === 'line' && agent?.ip,
       )}
-      {tab === 'alerts' && <AlertList {...shared} host={host} />}
-      {tab === 'vulnerabilities' && <VulnList {...shared} host={host} />}
+      onBack={onBack}
+      actions={!largeText && <View style={styles.beside}>{badge}</View>}
+    >
+      {largeText && <View style={styles.under}>{badge}</View>}
+      {view.tab === 'inventory' && (
+        <HostInventory
+          {...shared}
+          host={link}
+          agent={result}
+          view={view}
+          onShow={show}
+        />
+      )}
+      {view.tab === 'alerts' && <AlertList {...shared} host={choice} />}
+      {view.tab === 'vulnerabilities' && <VulnList {...shared} host={choice} />}
     </Page>
   );
 };
 
-const styles = StyleSheet.create({ status: { paddingRight: space(3) } });
+const styles = StyleSheet.create({
+  beside: { paddingRight: space(3) },
+  under: { alignItems: 'flex-start', paddingHorizontal: GUTTER },
+});
 
 export default HostDetail;

@@ -5,23 +5,22 @@ import AppText from '../../components/ui/AppText';
 import FactRow from '../../components/ui/FactRow';
 import Glyph from '../../components/ui/Glyph';
 import Tappable from '../../components/ui/Tappable';
+import { useWide } from '../../hooks/ui/useWide';
 import { systemInFull } from '../../rules/hosts/system';
 import { GUTTER, space } from '../../styles/tokens';
 import type { AgentDetail } from '../../types/agent';
 import { formatDay, formatExact } from '../../utils/format';
 
-export interface Expansion {
+interface HostFactsProps {
+  agent: AgentDetail;
   expanded: boolean;
   onExpand(expanded: boolean): void;
 }
 
 /** The facts that are wanted less often fold away, so that the tabs are in view on a phone. */
-const HostFacts: React.FC<Expansion & { agent: AgentDetail }> = ({
-  agent,
-  expanded,
-  onExpand,
-}) => {
+const HostFacts: React.FC<HostFactsProps> = ({ agent, expanded, onExpand }) => {
   const { t } = useTranslation();
+  const wide = useWide();
   const {
     version,
     outdated,
@@ -31,27 +30,37 @@ const HostFacts: React.FC<Expansion & { agent: AgentDetail }> = ({
     enrolledAt,
   } = agent;
 
+  const keepAlive = lastKeepAlive ? formatExact(lastKeepAlive) : undefined;
+
   return (
     <>
-      <FactRow label={t('host.facts.id')} value={agent.id} />
       <FactRow label={t('host.facts.ip')} value={agent.ip} />
       <FactRow label={t('host.facts.os')} value={systemInFull(agent)} />
-      <FactRow
-        label={t(
-          outdated ? 'host.facts.outdatedVersion' : 'host.facts.version',
-        )}
-        value={version && t('hosts.row.version', { version })}
-      />
-      <FactRow
-        label={t('host.facts.groups')}
-        value={agent.groups.join(', ') || t('host.facts.noGroups')}
-      />
+      {(expanded || wide) && (
+        <>
+          <FactRow
+            label={t(
+              outdated ? 'host.facts.outdatedVersion' : 'host.facts.version',
+            )}
+            value={version && t('hosts.row.version', { version })}
+          />
+          <FactRow
+            label={t('host.facts.groups')}
+            value={agent.groups.join(', ') || t('host.facts.noGroups')}
+          />
+        </>
+      )}
       {expanded && (
         <>
+          <FactRow label={t('host.facts.id')} value={agent.id} />
           <FactRow label={t('host.facts.name')} value={agent.name} />
           <FactRow
             label={t('host.facts.lastKeepAlive')}
-            value={lastKeepAlive ? formatExact(lastKeepAlive) : undefined}
+            value={
+              agent.keepAliveEstimated
+                ? t('hosts.about', { time: keepAlive })
+                : keepAlive
+            }
           />
           {disconnectedAt !== undefined && (
             <FactRow

@@ -1,63 +1,57 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import React, { useMemo, useRef, useState } from 'react';
+import React, { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import QueryList from '../../components/query/QueryList';
-import AppText from '../../components/ui/AppText';
 import FactRow from '../../components/ui/FactRow';
-import RowBody from '../../components/ui/RowBody';
 import type { StatePanelProps } from '../../components/ui/StatePanel';
-import { alsoOnRefresh, withData } from '../../hooks/query/queryResult';
+import {
+  alsoOnRefresh,
+  type QueryResult,
+  withData,
+} from '../../hooks/query/queryResult';
 import { useScreenQuery } from '../../hooks/query/useScreenQuery';
-import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
+import { addressTermOf } from '../../rules/hosts/ipKeys';
+import { MANAGER_ID } from '../../rules/hosts/status';
 import { useInventoryQuery } from '../../store/hostsApi';
-import type { InventoryKind } from '../../types/inventory';
-import { searchTermOf } from '../../utils/text';
+import type { HostView } from '../../store/hostViewSlice';
+import type { HostLink } from '../../types/agent';
 import InventoryControls, { isList } from './InventoryControls';
 import { inventoryLines, type Line } from './inventoryLines';
+import InventoryRow from './InventoryRow';
+import InventorySheet from './InventorySheet';
+import type { AgentResult } from './useAgent';
 
 interface HostInventoryProps {
-  agentId: string;
-  /** The host is no longer enrolled. */
-  gone: boolean;
+  host: HostLink;
+  agent: AgentResult;
+  view: HostView;
   /** Scrolls above the inventory's own controls. */
   header: React.ReactNode;
+  onShow(changes: Partial<HostView>): void;
   onRefresh(): void;
 }
+
+const NO_LINES: Line[] = [];
 
 const renderFact = ({ item }: { item: Line }) => (
   <FactRow label={item.title} value={item.detail} />
 );
 
-const renderEntry = ({
-  item: { title, tag, detail, note },
-}: {
-  item: Line;
-}) => (
-  <View accessible testID="inventory-row">
-    <RowBody title={title} titleLines={3} tag={tag} detail={detail}>
-      {note ? (
-        <AppText kind="fine" tone="muted" numberOfLines={4}>
-          {note}
-        </AppText>
-      ) : null}
-    </RowBody>
-  </View>
-);
-
 const HostInventory: React.FC<HostInventoryProps> = ({
-  agentId,
-  gone,
+  host,
+  agent,
+  view: { kind, searches },
   header,
+  onShow,
   onRefresh,
 }) => {
   const { t } = useTranslation();
-  const [kind, setKind] = useState<InventoryKind>('os');
-  const [text, setText] = useState('');
-  const term = searchTermOf(text);
-
+  const [opened, setOpened] = useState<Line>();
+  const text = searches[kind] ?? '';
+  const term = addressTermOf(text);
+  // Inventory is kept by ID alone, so whatever is there now would be another host's.
+  const gone = agent.data === null;
   const scan = useScreenQuery(
-    useInventoryQuery({ id: agentId, kind }),
+    useInventoryQuery({ host, kind }, { skip: gone }),
     'inventory',
   );
   const lines = useMemo(
@@ -68,67 +62,77 @@ const HostInventory: React.FC<HostInventoryProps> = ({
     () => lines?.filter(line => line.searchText.includes(term)),
     [lines, term],
   );
-  const result = alsoOnRefresh(scan, onRefresh);
-
-  // A search lifts its field to the top, clear of the keyboard, and keeps it there however few rows match.
-  const scroller = useRef<FlashListRef<Line>>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [listHeight, setListHeight] = useState(0);
-  useOnBecomeTrue(term !== '', () =>
-    scroller.current?.scrollToOffset({ offset: headerHeight, animated: true }),
+  const renderEntry = useCallback(
+    ({ item }: { item: Line }) => (
+      <InventoryRow line={item} onOpen={setOpened} />
+    ),
+    [],
   );
 
+  const { refresh, failure } = alsoOnRefresh(scan, onRefresh);
+  const result: QueryResult<Line[]> = agent.data
+    ? {
+        ...withData(scan, found),
+        refresh,
+        failure:
+          failure?.kind === 'nodeMissing'
+            ? { ...failure, node: agent.data.node }
+            : failure,
+      }
+    : {
+        data: gone ? NO_LINES : undefined,
+        failure: gone ? undefined : failure ?? agent.failure,
+        old: false,
+        fetching: false,
+        refresh,
+      };
+
   function whyEmpty(): StatePanelProps {
-    if (lines?.length) {
+    if (gone) {
       return {
-        glyph: 'magnify',
-        ...t('host.noMatch', { returnObjects: true }),
+        glyph: 'package-variant-remove',
+        ...t(
+          host.id === MANAGER_ID
+            ? 'host.inventoryOfNode'
+            : 'host.inventoryGone',
+          { returnObjects: true },
+        ),
       };
     }
-    return gone
-      ? {
-          glyph: 'package-variant-remove',
-          ...t('host.inventoryGone', { returnObjects: true }),
-        }
+    return lines?.length
+      ? { glyph: 'magnify', ...t('host.noMatch', { returnObjects: true }) }
       : {
           glyph: 'package-variant',
           ...t('host.noInventory', { returnObjects: true }),
-          actions: [{ label: t('common.refresh'), onPress: result.refresh }],
+          actions: [{ label: t('common.refresh'), onPress: refresh }],
         };
   }
 
   return (
-    <QueryList<Line>
-      ref={scroller}
-      result={withData(result, found)}
-      empty={whyEmpty()}
-      renderItem={isList(kind) ? renderEntry : renderFact}
-      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
-      contentContainerStyle={
-        isList(kind) && { minHeight: headerHeight + listHeight }
-      }
-      header={
-        <>
-          <View
-            onLayout={({ nativeEvent }) =>
-              setHeaderHeight(nativeEvent.layout.height)
-            }
-          >
+    <>
+      <QueryList<Line>
+        result={result}
+        empty={whyEmpty()}
+        renderItem={isList(kind) ? renderEntry : renderFact}
+        header={
+          <>
             {header}
-          </View>
-          <InventoryControls
-            result={result}
-            kind={kind}
-            text={text}
-            onText={setText}
-            onKind={next => {
-              setKind(next);
-              setText('');
-            }}
-          />
-        </>
-      }
-    />
+            <InventoryControls
+              result={withData(result, agent.data ? scan.data : undefined)}
+              kind={kind}
+              text={text}
+              onText={typed =>
+                onShow({ searches: { ...searches, [kind]: typed } })
+              }
+              onKind={chosen => onShow({ kind: chosen })}
+            />
+          </>
+        }
+      />
+      {opened && (
+        <InventorySheet line={opened} onClose={() => setOpened(undefined)} />
+      )}
+    </>
   );
 };
 

@@ -4,7 +4,7 @@ import HostDetail from './HostDetail';
 
 const HostScreen: React.FC<ScreenProps<'Host'>> = ({ route, navigation }) => (
   <HostDetail
-    key={route.params.id}
+    key={`${route.params.id} ${route.params.name}`}
     {...route.params}
     onBack={navigation.goBack}
   />

@@ -39,13 +39,16 @@ const InventoryControls: React.FC<InventoryControlsProps> = ({
 }) => {
   const { t } = useTranslation();
   const { moment } = useClock();
-  const { items = [], scannedAt } = result.data ?? {};
+  const { items = [], scannedAt, changedAt } = result.data ?? {};
+  const changed = changedAt
+    ? t('host.changed', { time: moment(changedAt) })
+    : t('host.scanTimeUnknown');
   const prompt =
     isList(kind) && t(`host.search.${kind}`, { count: items.length });
 
   return (
     <>
-      <ChipRow>
+      <ChipRow reveal={KINDS.indexOf(kind)}>
         {KINDS.map(choice => (
           <Chip
             key={choice}
@@ -74,7 +77,7 @@ const InventoryControls: React.FC<InventoryControlsProps> = ({
             >
               {scannedAt
                 ? t('host.scanned', { time: moment(scannedAt) })
-                : t('host.scanTimeUnknown')}
+                : changed}
             </AppText>
             <RefreshButton result={result} />
           </View>

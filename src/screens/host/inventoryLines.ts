@@ -18,10 +18,14 @@ export interface Line {
   tag?: string;
   detail?: string;
   note?: string;
+  /** What the note is, where it can be too long for a row. */
+  opens?: 'command' | 'path';
 }
 
-const socket = ({ ip = '*', port }: SocketAddress) =>
-  `${ip.includes(':') ? `[${shortAddress(ip)}]` : ip}:${port ?? '*'}`;
+function socket({ ip = '*', port }: SocketAddress) {
+  const address = shortAddress(ip);
+  return `${address.includes(':') ? `[${address}]` : address}:${port ?? '*'}`;
+}
 
 const byName = <Item extends { name?: string }>(items: Item[]) =>
   orderBy(items, ({ name }) => name && naturalKey(name));
@@ -78,6 +82,7 @@ const LINES: {
       title: item.name ?? t('common.unknown'),
       detail: joinFacts(item.version, item.architecture, item.format),
       note: item.location,
+      opens: 'path',
     })),
 
   // Listening ports are listed before established connections.
@@ -102,6 +107,7 @@ const LINES: {
       tag: item.pid?.toString(),
       detail: item.user,
       note: item.command,
+      opens: 'command',
     })),
 };
 

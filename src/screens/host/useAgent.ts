@@ -1,40 +1,97 @@
-import { useMemo } from 'react';
+import { useEffect } from 'react';
 import type { QueryResult } from '../../hooks/query/queryResult';
-import { useStoreState } from '../../hooks/query/useApp';
+import { useStoreDispatch, useStoreState } from '../../hooks/query/useApp';
 import { useScreenQuery } from '../../hooks/query/useScreenQuery';
 import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
+import { prepareHost } from '../../rules/hosts/filter';
+import { hostById, isSameHost, withHosts } from '../../rules/hosts/merge';
 import { MANAGER_ID } from '../../rules/hosts/status';
-import { selectFleet } from '../../store/fleetSlice';
+import { fleetChanged, selectFleet } from '../../store/fleetSlice';
+import { queryFailure } from '../../store/fromWorkflow';
 import { useAgentQuery } from '../../store/hostsApi';
-import type { AgentDetail } from '../../types/agent';
+import type { AgentDetail, HostLink, HostRef } from '../../types/agent';
 
-/** One agent, or null if it is gone. Its row in the list serves whenever that is newer, so the two agree. */
-export function useAgent(id: string): QueryResult<AgentDetail | null> {
-  const query = useAgentQuery(id);
+export interface AgentResult extends QueryResult<AgentDetail | null> {
+  /** The host that has this id now, where that is another. */
+  successor?: HostRef;
+}
+
+/**
+ * One host's agent, or null if it is gone. Whichever is newer of its own read and its row in the list
+ * serves both, so the two agree.
+ */
+export function useAgent(link: HostLink): AgentResult {
+  const { id } = link;
+  const dispatch = useStoreDispatch();
+  const query = useAgentQuery(id, { refetchOnMountOrArgChange: true });
   const fleet = useStoreState(selectFleet);
-  const listed = useMemo(
-    () => fleet?.hosts.find(({ agent }) => agent.id === id)?.agent,
-    [fleet, id],
-  );
-
-  const unlisted =
-    id !== MANAGER_ID &&
-    fleet?.whole &&
-    !listed &&
-    fleet.fetchedAt > (query.fulfilledTimeStamp ?? Infinity);
-  useOnBecomeTrue(unlisted === true, query.refetch);
+  const serverLead = useStoreState(({ clock }) => clock.serverLead);
 
   const own = query.currentData;
+  const listed = fleet && hostById(fleet.hosts, id)?.agent;
+  const askedAt = query.startedTimeStamp ?? 0;
   const listIsNewer =
-    listed && own !== null && listed.readAt > (own?.readAt ?? 0);
-  return useScreenQuery(
+    listed !== undefined &&
+    (own === undefined ||
+      listed.readAt > (own?.readAt ?? askedAt + serverLead));
+  const listedSince = fleet !== undefined && fleet.fetchedAt > askedAt;
+  // An account that is limited to groups is refused a host that was deleted.
+  const refused =
+    query.error !== undefined && queryFailure(query.error).kind === 'forbidden';
+  const settled = id !== MANAGER_ID && !query.isFetching;
+
+  useOnBecomeTrue(
+    settled &&
+      listedSince &&
+      (listed ? own === null : fleet.whole && Boolean(own)),
+    query.refetch,
+  );
+  useEffect(() => {
+    if (!fleet || !settled) {
+      return;
+    }
+    if (refused || own === null) {
+      if (listed && listed.readAt <= askedAt + serverLead) {
+        dispatch(
+          fleetChanged(withHosts(fleet, [], ({ agent }) => agent === listed)),
+        );
+      }
+    } else if (
+      own &&
+      (listed ? own.readAt > listed.readAt : !listedSince && !query.error)
+    ) {
+      dispatch(fleetChanged(withHosts(fleet, [prepareHost(own)])));
+    }
+  }, [
+    askedAt,
+    dispatch,
+    fleet,
+    listed,
+    listedSince,
+    own,
+    query.error,
+    refused,
+    serverLead,
+    settled,
+  ]);
+
+  const result = useScreenQuery<AgentDetail | null>(
     listIsNewer
       ? {
           ...query,
-          currentData: { ...own, ...listed },
-          fulfilledTimeStamp: fleet?.fetchedAt,
+          currentData:
+            own?.name === listed.name ? { ...own, ...listed } : listed,
+          fulfilledTimeStamp: listed.readAt - serverLead,
         }
       : query,
     'hosts',
   );
+  const agent = result.data;
+  if (!agent || isSameHost(agent, link)) {
+    return result;
+  }
+  // An old row under another name may itself be the host that is gone.
+  return own
+    ? { ...result, data: null, successor: { id, name: agent.name } }
+    : { ...result, data: undefined };
 }

@@ -13,7 +13,7 @@ import { GUTTER, space } from '../../styles/tokens';
 const AppliedFilters: React.FC<FilterControl> = ({ filter, onChange }) => {
   const { t } = useTranslation();
   const { moment } = useClock();
-  const { outage, outdated } = filter;
+  const { outage, outdated, keepsDropping } = filter;
   const applied = [
     {
       key: 'outage',
@@ -29,6 +29,10 @@ const AppliedFilters: React.FC<FilterControl> = ({ filter, onChange }) => {
         }),
     })),
     { key: 'outdated', label: outdated && t('hosts.filter.outdated') },
+    {
+      key: 'keepsDropping',
+      label: keepsDropping && t('hosts.filter.keepsDropping'),
+    },
   ];
 
   return applied.some(({ label }) => label) ? (

@@ -4,9 +4,19 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HostList } from '../../components/hosts/useHostList';
 import GlyphButton from '../../components/ui/GlyphButton';
+import { useClock } from '../../hooks/query/useClock';
 import { useCopy } from '../../hooks/ui/useCopy';
 import { systemLabel } from '../../rules/hosts/system';
 import type { Agent } from '../../types/agent';
+import { joinFacts } from '../../utils/format';
+
+function keepAliveOf(
+  t: TFunction,
+  { lastKeepAlive, keepAliveEstimated }: Agent,
+) {
+  const time = lastKeepAlive ? formatISO(lastKeepAlive) : '';
+  return keepAliveEstimated ? t('hosts.about', { time }) : time;
+}
 
 const lineFor = (t: TFunction, agent: Agent) =>
   [
@@ -16,7 +26,7 @@ const lineFor = (t: TFunction, agent: Agent) =>
     systemLabel(agent),
     agent.version,
     t(`hosts.status.${agent.status}`),
-    agent.lastKeepAlive ? formatISO(agent.lastKeepAlive) : '',
+    keepAliveOf(t, agent),
     agent.reason && t(`hosts.reason.${agent.reason}`),
   ]
     .map(cell => cell?.replace(/\s+/g, ' '))
@@ -24,18 +34,35 @@ const lineFor = (t: TFunction, agent: Agent) =>
 
 /** Copies the hosts shown, a line each, with tabs between their facts. */
 const CopyHostsButton: React.FC<{ list: HostList }> = ({
-  list: { fleet, shown },
+  list: { fleet, shown, complete, result },
 }) => {
   const { t } = useTranslation();
   const copy = useCopy();
+  const { moment } = useClock();
 
   function copyShown() {
+    const oldAt = result.old ? result.fetchedAt : undefined;
+    const partial =
+      fleet?.whole || fleet?.total === undefined
+        ? t('common.partialList')
+        : t('hosts.copy.partial', {
+            read: fleet.hosts.length,
+            total: fleet.total,
+          });
     const lines = [
       t('hosts.copy.columns'),
       ...shown.map(({ agent }) => lineFor(t, agent)),
-      ...(fleet?.whole ? [] : [t('common.partialList')]),
+      ...(complete ? [] : [partial]),
+      ...(oldAt ? [t('common.oldData', { time: formatISO(oldAt) })] : []),
     ];
-    copy(lines.join('\n'), t('hosts.copy.done', { count: shown.length }));
+    copy(
+      lines.join('\n'),
+      joinFacts(
+        t('hosts.copy.done', { count: shown.length }),
+        !complete && t('hosts.copy.notAll'),
+        oldAt !== undefined && t('views.asOf', { time: moment(oldAt) }),
+      ),
+    );
   }
 
   return (

@@ -1,34 +1,34 @@
 import React, { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { HostList } from '../../components/hosts/useHostList';
 import ButtonRow from '../../components/ui/ButtonRow';
 import Chip from '../../components/ui/Chip';
 import SearchField from '../../components/ui/SearchField';
 import SectionHeading from '../../components/ui/SectionHeading';
 import { facetChoices } from '../../rules/hosts/filter';
-import type { Fleet, HostFacet } from '../../types/fleet';
+import type { HostFacet } from '../../types/fleet';
 import { searchTermOf, searchTextOf } from '../../utils/text';
 
 /** With more values than this, a search field finds the rest. */
 const MOST_CHIPS = 16;
 
 interface FacetChoicesProps {
-  fleet: Fleet;
+  list: HostList;
   facet: HostFacet;
-  chosen?: string;
   onChoose(value?: string): void;
 }
 
 const FacetChoices: React.FC<FacetChoicesProps> = ({
-  fleet,
+  list: { fleet, criteria, complete },
   facet,
-  chosen,
   onChoose,
 }) => {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const chosen = criteria[facet];
   const choices = useMemo(
-    () => facetChoices(fleet.hosts, facet),
-    [fleet.hosts, facet],
+    () => facetChoices(fleet?.hosts ?? [], facet, criteria),
+    [fleet?.hosts, facet, criteria],
   );
   if (choices.length === 0) {
     return null;
@@ -38,6 +38,10 @@ const FacetChoices: React.FC<FacetChoicesProps> = ({
   const prompt = t(`hosts.filter.find.${facet}`, { amount: choices.length });
   const offered = choices
     .filter(([value]) => searchTextOf(value).includes(searchTermOf(text)))
+    .filter(
+      ([value, count], _, found) =>
+        found.length <= MOST_CHIPS || count > 0 || value === chosen,
+    )
     .filter(([value], place) => place < MOST_CHIPS || value === chosen);
 
   return (
@@ -62,7 +66,7 @@ const FacetChoices: React.FC<FacetChoicesProps> = ({
           <Chip
             key={value}
             label={
-              fleet.whole ? t('hosts.filter.choice', { value, count }) : value
+              complete ? t('hosts.filter.choice', { value, count }) : value
             }
             selected={value === chosen}
             onPress={() => onChoose(value)}

@@ -7,7 +7,9 @@ import Button from '../../components/ui/Button';
 import ButtonRow from '../../components/ui/ButtonRow';
 import Sheet from '../../components/ui/Sheet';
 import ToggleRow from '../../components/ui/ToggleRow';
+import { useHasIndexer } from '../../hooks/query/useHasIndexer';
 import { HOST_FACETS } from '../../rules/hosts/filter';
+import { KEEPS_DROPPING_FROM } from '../../rules/hosts/history';
 import FacetChoices from './FacetChoices';
 
 interface HostFilterSheetProps extends FilterControl {
@@ -17,12 +19,14 @@ interface HostFilterSheetProps extends FilterControl {
 
 /** Each choice applies at once. */
 const HostFilterSheet: React.FC<HostFilterSheetProps> = ({
-  list: { fleet, shown },
+  list,
   filter,
   onChange,
   onClose,
 }) => {
   const { t } = useTranslation();
+  const { fleet, shown, complete } = list;
+  const hasIndexer = useHasIndexer();
 
   function clear() {
     onChange({});
@@ -39,7 +43,7 @@ const HostFilterSheet: React.FC<HostFilterSheetProps> = ({
           <Button
             look="filled"
             label={
-              fleet?.whole
+              complete
                 ? t('hosts.filter.show', { count: shown.length })
                 : t('hosts.filter.done')
             }
@@ -59,16 +63,24 @@ const HostFilterSheet: React.FC<HostFilterSheetProps> = ({
         value={filter.outdated ?? false}
         onChange={outdated => onChange({ ...filter, outdated })}
       />
-      {fleet &&
-        HOST_FACETS.map(facet => (
-          <FacetChoices
-            key={facet}
-            fleet={fleet}
-            facet={facet}
-            chosen={filter[facet]}
-            onChoose={value => onChange({ ...filter, [facet]: value })}
-          />
-        ))}
+      {hasIndexer && (
+        <ToggleRow
+          label={t('hosts.filter.keepsDropping')}
+          note={t('hosts.filter.keepsDroppingNote', {
+            amount: KEEPS_DROPPING_FROM,
+          })}
+          value={filter.keepsDropping ?? false}
+          onChange={keepsDropping => onChange({ ...filter, keepsDropping })}
+        />
+      )}
+      {HOST_FACETS.map(facet => (
+        <FacetChoices
+          key={facet}
+          list={list}
+          facet={facet}
+          onChoose={value => onChange({ ...filter, [facet]: value })}
+        />
+      ))}
     </Sheet>
   );
 };

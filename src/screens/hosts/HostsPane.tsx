@@ -9,10 +9,9 @@ import GlyphButton from '../../components/ui/GlyphButton';
 import Page from '../../components/ui/Page';
 import { useClock } from '../../hooks/query/useClock';
 import { usePreferences } from '../../hooks/query/usePreferences';
-import { usePresetState } from '../../hooks/ui/usePreset';
 import { HOST_FACETS } from '../../rules/hosts/filter';
+import { isUnfinished } from '../../rules/hosts/merge';
 import type { HostRef } from '../../types/agent';
-import type { HostFilter } from '../../types/fleet';
 import type { TabRootParams } from '../../types/routes';
 import { formatMoment, joinFacts } from '../../utils/format';
 import AppliedFilters from './AppliedFilters';
@@ -21,6 +20,7 @@ import HostFilterSheet from './HostFilterSheet';
 import HostSortSheet from './HostSortSheet';
 import OutageNotices from './OutageNotices';
 import StatusChips from './StatusChips';
+import { useHostFilter } from './useHostFilter';
 
 interface HostsPaneProps {
   params: TabRootParams['Hosts'];
@@ -32,10 +32,13 @@ function subtitleOf(t: TFunction, { fleet, result }: HostList, now: number) {
   if (!fleet || result.fetchedAt === undefined) {
     return undefined;
   }
-  const { total, next } = fleet;
-  if (next) {
+  const { total, hosts } = fleet;
+  if (total === undefined) {
+    return t(result.failure ? 'common.partialList' : 'common.loading');
+  }
+  if (isUnfinished(fleet)) {
     return t(result.failure ? 'hosts.partial' : 'hosts.progress', {
-      read: next.read,
+      read: hosts.length,
       total,
     });
   }
@@ -54,17 +57,14 @@ const HostsPane: React.FC<HostsPaneProps> = ({
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'filter' | 'sort'>();
   const { now } = useClock();
-  const [filter, setFilter] = usePresetState(
-    params?.preset,
-    (preset): HostFilter => ({ ...preset }),
-  );
+  const control = useHostFilter(params?.preset);
+  const { filter } = control;
   const list = useHostList(
     filter,
     usePreferences().hostSort,
     params?.countedAt,
   );
 
-  const control = { filter, onChange: setFilter };
   const hasHosts = (list.fleet?.hosts.length ?? 0) > 0;
   const closeSheet = () => setSheet(undefined);
 
@@ -78,7 +78,11 @@ const HostsPane: React.FC<HostsPaneProps> = ({
           <GlyphButton
             glyph="filter-variant"
             label={t('hosts.filter.title')}
-            marked={filter.outdated || HOST_FACETS.some(facet => filter[facet])}
+            marked={
+              filter.outdated ||
+              filter.keepsDropping ||
+              HOST_FACETS.some(facet => filter[facet])
+            }
             disabled={!hasHosts}
             onPress={() => setSheet('filter')}
           />
@@ -103,7 +107,7 @@ const HostsPane: React.FC<HostsPaneProps> = ({
         list={list}
         selectedId={selectedId}
         onPick={onPick}
-        onClear={() => setFilter({})}
+        onClear={() => control.onChange({})}
         header={<OutageNotices {...control} list={list} />}
       />
       {sheet === 'filter' && (

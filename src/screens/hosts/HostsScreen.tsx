@@ -37,7 +37,7 @@ const HostsScreen: React.FC<ScreenProps<'Hosts'>> = ({ route, navigation }) => {
       {wide && (
         <View style={[styles.pane, styles.detail]}>
           {selected ? (
-            <HostDetail key={selected.id} {...selected} />
+            <HostDetail key={`${selected.id} ${selected.name}`} {...selected} />
           ) : (
             <StatePanel
               glyph="server-outline"

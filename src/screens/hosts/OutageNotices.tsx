@@ -1,58 +1,70 @@
 import type { TFunction } from 'i18next';
 import React, { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  AGENT_STYLES,
+  QUIET_STYLE,
+} from '../../components/hosts/AgentStatusPill';
 import type { FilterControl } from '../../components/hosts/HostSearch';
 import type { HostList } from '../../components/hosts/useHostList';
 import Button from '../../components/ui/Button';
 import Notice from '../../components/ui/Notice';
 import { useClock } from '../../hooks/query/useClock';
-import { findOutages } from '../../rules/hosts/outages';
+import { passes } from '../../rules/hosts/filter';
 import type { Outage } from '../../types/fleet';
+import { joinFacts } from '../../utils/format';
 
-function inCommon(
-  t: TFunction,
-  { subnet, groups, node, managerRestarted }: Outage,
-) {
-  const facts = [
-    managerRestarted && t('hosts.outage.managerRestarted'),
-    subnet && t('hosts.outage.subnet', { subnet }),
-    groups.length > 0 &&
-      t('hosts.outage.groups', {
-        count: groups.length,
-        groups: groups.join(', '),
-      }),
-    node && t('hosts.outage.node', { node }),
-  ]
-    .filter(Boolean)
-    .join(', ');
-  return facts
-    ? t('hosts.outage.shared', { facts })
-    : t('hosts.outage.nothingShared');
+function inCommon(t: TFunction, { shared, hosts }: Outage) {
+  const counts = [...new Set(shared.map(({ count }) => count))].sort(
+    (a, b) => b - a,
+  );
+  const sentences = counts.map(count =>
+    t(count === hosts.length ? 'hosts.outage.all' : 'hosts.outage.most', {
+      amount: count,
+      facts: shared
+        .filter(trait => trait.count === count)
+        .map(({ kind, value }) => t(`hosts.outage.trait.${kind}`, { value }))
+        .join(', '),
+    }),
+  );
+  return joinFacts(...sentences) || t('hosts.outage.nothingShared');
+}
+
+function noticeFor(t: TFunction, outage: Outage, time: string) {
+  const { quiet, hosts } = outage;
+  const dropped = hosts.length - quiet;
+  const stage = quiet === 0 ? 'dropped' : dropped === 0 ? 'quiet' : 'mixed';
+  return {
+    ...(stage === 'quiet' ? QUIET_STYLE : AGENT_STYLES.disconnected),
+    title: t(`hosts.outage.title.${stage}`, { count: hosts.length, time }),
+    body: joinFacts(
+      inCommon(t, outage),
+      stage === 'mixed' && t('hosts.outage.split', { dropped, quiet }),
+    ),
+  };
 }
 
 /**
- * Says which hosts dropped together, unless the user is looking at other hosts altogether.
- * Of many sets, the latest and the largest show and the rest unfold.
+ * Says which hosts dropped or went quiet together, unless the user is looking at other hosts altogether.
+ * Of many outages, the latest and the largest show and the rest unfold.
  */
 const OutageNotices: React.FC<FilterControl & { list: HostList }> = ({
-  list: { fleet, shown },
+  list: { outages, criteria },
   filter,
   onChange,
 }) => {
   const { t } = useTranslation();
   const { moment } = useClock();
   const [unfolded, setUnfolded] = useState(false);
-  const outages = useMemo(() => (fleet ? findOutages(fleet) : []), [fleet]);
-  const relevant = useMemo(
-    () =>
-      outages.filter(({ ids }) => shown.some(({ agent }) => ids.has(agent.id))),
-    [outages, shown],
-  );
+  const relevant = useMemo(() => {
+    const isShown = passes(criteria);
+    return outages.filter(({ hosts }) => hosts.some(isShown));
+  }, [outages, criteria]);
 
-  const largest = Math.max(...relevant.map(({ ids }) => ids.size));
+  const largest = Math.max(...relevant.map(({ hosts }) => hosts.length));
   const foremost = [
     relevant[0],
-    relevant.find(({ ids }) => ids.size === largest),
+    relevant.find(({ hosts }) => hosts.length === largest),
   ];
   const told =
     unfolded || relevant.length <= foremost.length
@@ -64,15 +76,9 @@ const OutageNotices: React.FC<FilterControl & { list: HostList }> = ({
     <>
       {told.map(outage => (
         <Notice
-          key={outage.at}
+          key={outage.hosts[0]?.serial}
           inset
-          tone="danger"
-          glyph="lan-disconnect"
-          title={t('hosts.outage.title', {
-            count: outage.ids.size,
-            time: moment(outage.at),
-          })}
-          body={inCommon(t, outage)}
+          {...noticeFor(t, outage, moment(outage.at))}
           onPress={() => onChange({ outage })}
         />
       ))}

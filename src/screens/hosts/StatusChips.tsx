@@ -1,42 +1,41 @@
-import React, { useEffect, useRef } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import type { FilterControl } from '../../components/hosts/HostSearch';
 import Chip from '../../components/ui/Chip';
 import ChipRow from '../../components/ui/ChipRow';
-import { AGENT_STATUSES } from '../../rules/hosts/status';
-import type { AgentCounts } from '../../types/agent';
+import type { StatusCounts } from '../../types/fleet';
 
-const StatusChips: React.FC<FilterControl & { counts?: AgentCounts }> = ({
+const CHOICES = [
+  undefined,
+  'dropped',
+  'disconnected',
+  'quiet',
+  'active',
+  'pending',
+  'never_connected',
+] as const;
+
+const StatusChips: React.FC<FilterControl & { counts?: StatusCounts }> = ({
   filter,
   onChange,
   counts,
 }) => {
   const { t } = useTranslation();
-  const row = useRef<ScrollView>(null);
-
-  // Another screen can choose a chip that is past the edge of this one.
-  const nearEnd =
-    filter.status === 'pending' || filter.status === 'never_connected';
-  useEffect(() => {
-    if (nearEnd) {
-      row.current?.scrollToEnd();
-    } else {
-      row.current?.scrollTo({ x: 0 });
-    }
-  }, [nearEnd]);
+  // The latest drops head the list anyway, so their chip shows only when a count has chosen it.
+  const offered = CHOICES.filter(
+    status => status !== 'dropped' || status === filter.status,
+  );
 
   return (
-    <ChipRow ref={row}>
-      {[undefined, ...AGENT_STATUSES].map(status => {
+    <ChipRow reveal={offered.indexOf(filter.status)}>
+      {offered.map(status => {
         const label = t(status ? `hosts.status.${status}` : 'hosts.all');
+        const count = counts?.[status ?? 'total'];
         return (
           <Chip
             key={label}
             label={
-              counts
-                ? t('hosts.chip', { label, count: counts[status ?? 'total'] })
-                : label
+              count === undefined ? label : t('hosts.chip', { label, count })
             }
             selected={status === filter.status}
             onPress={() => onChange({ ...filter, status })}

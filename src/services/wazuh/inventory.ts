@@ -1,4 +1,5 @@
 import { generationOf } from '../../rules/versions';
+import type { HostLink } from '../../types/agent';
 import type { Inventory, InventoryKind } from '../../types/inventory';
 import { withAssumption } from '../../utils/async';
 import { FailureError, failureOf } from '../../utils/failure';
@@ -7,10 +8,11 @@ import type { ClientHolder } from './clients';
 /** One part of a host's inventory, from whichever server holds it: the manager on Wazuh 4, the indexer on 5. */
 export async function readHostInventory<Kind extends InventoryKind>(
   clients: ClientHolder,
-  id: string,
+  host: HostLink,
   kind: Kind,
   signal?: AbortSignal,
 ): Promise<Inventory<Kind>> {
+  const { id } = host;
   const checkedGeneration = () =>
     clients
       .withManager((manager, inner) => manager.version(inner), signal)
@@ -19,7 +21,7 @@ export async function readHostInventory<Kind extends InventoryKind>(
   async function fromIndexer() {
     const inventory = await clients
       .withIndexer(
-        (indexer, inner) => indexer.inventory(id, kind, inner),
+        (indexer, inner) => indexer.inventory(host, kind, inner),
         signal,
       )
       .catch(error => {

@@ -1,144 +1,300 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { freshnessOf, isOlderThan } from '../../rules/freshness';
 import { prepareHost } from '../../rules/hosts/filter';
+import { countUpTo, withHosts } from '../../rules/hosts/merge';
+import { isSilent } from '../../rules/hosts/status';
 import type { AgentPage } from '../../types/agent';
-import type { Fleet } from '../../types/fleet';
+import type { Fleet, FleetCursor, Host } from '../../types/fleet';
 import type { ManagerClient } from '../../types/managerClient';
 import { mapInSlices } from '../../utils/async';
 import { msSince } from '../../utils/clock';
 import { failureOf, stopIfCancelled } from '../../utils/failure';
-import { orderBy } from '../../utils/naturalOrder';
+import { watched } from '../../utils/watched';
+import { catchUp, type FleetJob } from './fleetChanges';
 
 export const FLEET_SIZES = {
-  /** These two fill a screen, and together take a sixth of a round trip to download. */
-  latestDrops: 20,
+  /** These two fill a screen, and together stay under 25 kB. */
+  latestDrops: 12,
   firstPage: 50,
   /** About 1.2 MB. The largest fleet then takes 25 requests, under half of a minute's budget. */
   page: 4000,
   smallestPage: 250,
+  /** Above this, a refresh reads only what changed. */
+  large: 2000,
   most: 100_000,
 };
 
-/** After this long, the rows of a stopped read are too old to be joined to new ones. */
-const RESUME_WITHIN_MS = 5 * millisecondsInMinute;
+type Sizes = typeof FLEET_SIZES;
 
-type CursorState = NonNullable<Fleet['next']>;
-
-interface FleetRead {
-  /** A read that stopped part of the way. */
-  resume?: Fleet;
-  /** Called with the first screen, and again after each page. */
-  onProgress(fleet: Fleet): void;
-  sizes?: typeof FLEET_SIZES;
+export interface FleetRead {
+  /** Where the fleet is kept. It is set again as each reply arrives, so a read that fails loses nothing. */
+  held: { current(): Fleet | undefined; set(fleet: Fleet): void };
+  sizes?: Sizes;
 }
 
-function nextAfter(
-  page: AgentPage,
-  { read, pageSize }: Omit<CursorState, 'from'>,
-  most: number,
-): CursorState | undefined {
-  const reached = read + page.items.length;
-  return page.next && reached < most
-    ? { from: page.next, read: reached, pageSize }
-    : undefined;
-}
+const emptyFleet = (): Fleet => ({
+  hosts: [],
+  whole: false,
+  capped: false,
+  silentKnown: false,
+  unreadable: 0,
+  fetchedAt: Date.now(),
+  describedAt: Date.now(),
+});
 
-/** The latest dropped hosts are fetched first. Each is replaced once the pages reach its id. */
-async function withPage(
-  fleet: Fleet,
-  page: AgentPage,
-  next?: CursorState,
+const startOf = (pageSize: number): FleetCursor => ({
+  read: 0,
+  unreadable: 0,
+  pageSize,
+  startedAt: Date.now(),
+});
+
+function jobFor(
+  manager: ManagerClient,
+  held: FleetRead['held'],
   signal?: AbortSignal,
-): Promise<Fleet> {
-  const added = await mapInSlices(page.items, prepareHost, signal);
-  const before = fleet.next?.read ?? 0;
-  const whole = page.next === undefined;
-  const reached = whole ? Infinity : added.at(-1)?.serial ?? 0;
-  const ahead = fleet.hosts
-    .slice(before)
-    .filter(({ serial }) => serial > reached);
-
+): FleetJob {
+  const empty = emptyFleet();
+  const current = () => held.current() ?? empty;
   return {
-    ...fleet,
-    hosts: fleet.hosts.slice(0, before).concat(added, ahead),
-    total: before + added.length + page.remaining,
-    whole,
-    next,
-    dropsKnownAfter: whole ? 0 : fleet.dropsKnownAfter,
+    manager,
+    signal,
+    current,
+    update(change) {
+      stopIfCancelled(signal);
+      held.set({ ...current(), ...change });
+    },
   };
 }
 
-/** Small requests side by side, so that the first screen takes one round trip. */
-async function open(
-  manager: ManagerClient,
-  sizes: typeof FLEET_SIZES,
-  signal?: AbortSignal,
+const placeAfter = (page: AgentPage, place: FleetCursor): FleetCursor => ({
+  ...place,
+  from: page.next,
+  read: place.read + page.items.length + (page.unreadable ?? 0),
+  unreadable: place.unreadable + (page.unreadable ?? 0),
+});
+
+/** A page replaces the hosts in its range of ids, and leaves those before and after it. */
+async function addPage(
+  { current, update, signal }: FleetJob,
+  page: AgentPage,
+  place: FleetCursor,
+  change: Partial<Fleet>,
 ) {
-  const fetchedAt = Date.now();
-  const [page, latest, counts, access] = await Promise.all([
-    manager.listAgents({ limit: sizes.firstPage }, signal),
-    manager.latestDisconnected(sizes.latestDrops, signal),
-    manager.agentCounts(signal),
-    manager.access(signal),
-  ]);
-  const ahead: Fleet = {
-    hosts: orderBy(latest.map(prepareHost), host => host.serial),
-    total: counts.total,
-    whole: false,
-    counts,
-    access,
-    dropsKnownAfter: latest[sizes.latestDrops - 1]?.lastKeepAlive ?? 0,
-    fetchedAt,
-  };
-  const next = nextAfter(page, { read: 0, pageSize: sizes.page }, sizes.most);
-  return withPage(ahead, page, next, signal);
+  const added = await mapInSlices(page.items, prepareHost, signal);
+  const fleet = current();
+  const { from, read, unreadable, startedAt } = placeAfter(page, place);
+  const hosts = fleet.hosts
+    .slice(0, countUpTo(fleet.hosts, Number(place.from ?? 0)))
+    .concat(
+      added,
+      from ? fleet.hosts.slice(countUpTo(fleet.hosts, Number(from))) : [],
+    );
+  const whole = !from || (fleet.whole && !change.capped);
+  update({
+    ...change,
+    hosts,
+    whole,
+    total: whole ? hosts.length : read + page.remaining,
+    ...(!from && { capped: false, silentKnown: true, next: undefined }),
+    ...((!from || change.capped) && {
+      unreadable,
+      describedAt: startedAt,
+      // A read in the background can have begun before the last refresh of the statuses.
+      fetchedAt:
+        msSince(startedAt) < msSince(fleet.fetchedAt)
+          ? startedAt
+          : fleet.fetchedAt,
+    }),
+  });
 }
 
-/** Reads every host. If a page fails, the last fleet given to `onProgress` can be resumed. */
-export async function readFleet(
-  manager: ManagerClient,
-  { resume, onProgress, sizes = FLEET_SIZES }: FleetRead,
-  signal?: AbortSignal,
-): Promise<Fleet> {
-  const resumable = resume && msSince(resume.fetchedAt) < RESUME_WITHIN_MS;
-  let fleet = resumable ? resume : await open(manager, sizes, signal);
-
-  function report(grown: Fleet) {
-    stopIfCancelled(signal);
-    fleet = grown;
-    onProgress(grown);
-  }
-
-  function ask(place?: CursorState) {
-    if (!place) {
-      return undefined;
-    }
+/** Reads to the end, from wherever the last read stopped. */
+async function readPages(job: FleetJob, sizes: Sizes) {
+  function ask(place: FleetCursor) {
     const { from, read, pageSize } = place;
-    // Pages end on round numbers, which the screen shows as progress.
-    const limit = Math.min(pageSize - (read % pageSize), sizes.most - read);
+    const limit = Math.min(pageSize, sizes.most - read);
     return {
       place,
-      answer: Promise.allSettled([manager.listAgents({ from, limit }, signal)]),
+      answer: Promise.allSettled([
+        job.manager.listAgents({ from, limit }, job.signal),
+      ]),
     };
   }
 
-  // Each page is asked for before the last one is prepared and drawn, so the two overlap.
-  let asked = ask(fleet.next);
-  report(fleet);
+  const { next } = job.current();
+  let asked: ReturnType<typeof ask> | undefined = ask(
+    next?.from ? next : startOf(next?.pageSize ?? sizes.page),
+  );
   while (asked) {
-    const { place } = asked;
-    const [answer] = await asked.answer;
+    const { place, answer: pending }: ReturnType<typeof ask> = asked;
+    const [answer] = await pending;
     if (answer.status === 'rejected') {
       // On a slow link or a busy manager, the same page would only time out again.
       if (
         ['timeout', 'serverTimeout'].includes(failureOf(answer.reason).kind)
       ) {
-        const pageSize = Math.max(sizes.smallestPage, place.pageSize / 4);
-        report({ ...fleet, next: { ...place, pageSize } });
+        job.update({
+          next: {
+            ...place,
+            pageSize: Math.max(sizes.smallestPage, place.pageSize / 4),
+          },
+        });
       }
       throw answer.reason;
     }
-    asked = ask(nextAfter(answer.value, place, sizes.most));
-    report(await withPage(fleet, answer.value, asked?.place, signal));
+    // Each page is asked for before the last one is prepared and drawn, so the two overlap.
+    const reached = placeAfter(answer.value, place);
+    asked =
+      reached.from && reached.read < sizes.most ? ask(reached) : undefined;
+    await addPage(
+      job,
+      answer.value,
+      place,
+      asked
+        ? { next: reached }
+        : { next: undefined, capped: reached.from !== undefined },
+    );
   }
-  return fleet;
+}
+
+/** The manager answers one request at a time, so the top of the list goes first and is shown by itself. */
+async function addFirstScreen(job: FleetJob, sizes: Sizes) {
+  const { manager, signal, current, update } = job;
+  const place = startOf(sizes.firstPage);
+  const [, page] = await Promise.all([
+    manager.latestDisconnected(sizes.latestDrops, signal).then(latest => {
+      const drops = latest.map(prepareHost).filter(isSilent);
+      if (drops.length > 0) {
+        update(withHosts(current(), drops));
+      }
+    }),
+    manager.listAgents({ limit: sizes.firstPage }, signal),
+  ]);
+  await addPage(job, page, place, {});
+}
+
+/** Lets outages be told long before the pages reach their hosts, and keeps those beyond the cap current. */
+async function addSilentHosts(
+  { manager, signal, current, update }: FleetJob,
+  sizes: Sizes,
+) {
+  const page = await manager
+    .silentAgents(sizes.page, signal)
+    .catch(() => undefined);
+  const added = await mapInSlices(page?.items ?? [], prepareHost, signal);
+  const silentKnown = page?.remaining === 0;
+  const { whole, capped, next, hosts } = current();
+  const isPaged = ({ serial }: Host) =>
+    capped || serial <= Number(next?.from ?? 0);
+  const cap = hosts[sizes.most - 1]?.serial ?? Infinity;
+  if (!whole) {
+    update({
+      ...withHosts(
+        current(),
+        added,
+        host =>
+          host.serial > cap ||
+          (silentKnown && isSilent(host) && !isPaged(host)),
+      ),
+      silentKnown,
+    });
+  }
+}
+
+/** Asks for what only adds to the list. None of it can fail the read. */
+function addExtras(job: FleetJob, sizes: Sizes) {
+  const { manager, signal, current, update } = job;
+  const { whole, total = 0 } = current();
+  return Promise.allSettled(
+    whole || total <= sizes.large
+      ? []
+      : [
+          addSilentHosts(job, sizes),
+          manager
+            .agentCounts(signal)
+            .catch(() => undefined)
+            .then(counts => update({ counts })),
+        ],
+  );
+}
+
+const addAccess = async ({ manager, signal, current, update }: FleetJob) =>
+  update({
+    access: await manager.access(signal).catch(() => current().access ?? null),
+  });
+
+const isPastFirstScreen = (fleet?: Fleet) =>
+  fleet !== undefined &&
+  (fleet.whole || fleet.capped || fleet.next !== undefined);
+
+/** Whether there is no fleet yet, or its statuses are due to be read again. */
+export const isStaleFleet = (fleet?: Fleet): boolean =>
+  isOlderThan(
+    freshnessOf('hosts').reloadAfter,
+    fleet?.fetchedAt ?? 0,
+    Date.now(),
+  );
+
+/** Reads only what the top of the list shows. */
+export async function readFirstScreen(
+  manager: ManagerClient,
+  { held, sizes = FLEET_SIZES }: FleetRead,
+  signal?: AbortSignal,
+): Promise<void> {
+  if (isPastFirstScreen(held.current())) {
+    return addFirstScreen(jobFor(manager, held, signal), sizes);
+  }
+  // An earlier first screen is replaced, so that the new one does not take on its age.
+  const fresh = watched<Fleet | undefined>(undefined);
+  fresh.subscribe(fleet => fleet && held.set(fleet));
+  return addFirstScreen(jobFor(manager, fresh, signal), sizes);
+}
+
+/** Reads every host that is not held yet, and ends with every status current. */
+export async function readFleet(
+  manager: ManagerClient,
+  { held, sizes = FLEET_SIZES }: FleetRead,
+  signal?: AbortSignal,
+): Promise<Fleet> {
+  const job = jobFor(manager, held, signal);
+  const isLarge = () => job.current().hosts.length > sizes.large;
+
+  if (!isPastFirstScreen(held.current()) && isStaleFleet(held.current())) {
+    await readFirstScreen(manager, { held, sizes }, signal);
+    if (job.current().whole) {
+      await addAccess(job);
+      return job.current();
+    }
+  } else if (isLarge() && (await catchUp(job, sizes.page))) {
+    return job.current();
+  }
+
+  const resumed = job.current().next?.from !== undefined;
+  await Promise.all([
+    addExtras(job, sizes),
+    readPages(job, sizes),
+    addAccess(job),
+  ]);
+
+  // The first pages of a resumed or slow read have aged meanwhile.
+  const slow = isLarge() && isStaleFleet(job.current());
+  if ((resumed || slow) && !(await catchUp(job, sizes.page)) && resumed) {
+    await readPages(job, sizes);
+  }
+  return job.current();
+}
+
+/** Whether what a refresh by changes cannot see is old enough to be read again. */
+export const needsFullRead = ({ whole, describedAt }: Fleet): boolean =>
+  whole &&
+  isOlderThan(freshnessOf('hostDetails').reloadAfter, describedAt, Date.now());
+
+/** Reads every host of a whole fleet again. */
+export async function rereadFleet(
+  manager: ManagerClient,
+  { held, sizes = FLEET_SIZES }: FleetRead,
+  signal?: AbortSignal,
+): Promise<void> {
+  const job = jobFor(manager, held, signal);
+  await Promise.all([readPages(job, sizes), addAccess(job)]);
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { shortAddress } from '../../../rules/hosts/ipKeys';
-import { AGENT_STATUSES } from '../../../rules/hosts/status';
+import { AGENT_STATUSES, isAbsent } from '../../../rules/hosts/status';
 import { bareVersion, isAtLeast } from '../../../rules/versions';
 import type { AbsenceReason, Agent, AgentDetail } from '../../../types/agent';
 import { knownText, knownTime, Text } from './rows';
@@ -27,17 +27,21 @@ export const listFields = (version: string): string =>
     ...(isAtLeast(version, '5') ? [] : ['node_name']),
   ].join();
 
+const lenient = <Schema extends v.GenericSchema>(schema: Schema) =>
+  v.fallback(v.nullish(schema), undefined);
+
+/** Only the id is required: one odd field must not cost the host its row. */
 export const AgentRow = v.object({
   id: v.pipe(v.string(), v.regex(/^\d{3,}$/)),
   name: Text,
   ip: Text,
   status: Text,
-  status_code: v.nullish(v.number()),
-  os: v.nullish(v.object({ name: Text, version: Text, platform: Text })),
+  status_code: lenient(v.number()),
+  os: lenient(v.object({ name: Text, version: Text, platform: Text })),
   version: Text,
   lastKeepAlive: Text,
   disconnection_time: Text,
-  group: v.nullish(v.array(v.string())),
+  group: lenient(v.array(Text)),
   node_name: Text,
 });
 
@@ -47,14 +51,15 @@ export const DetailRow = v.object({
   group_config_status: Text,
 });
 
+export const statusOf = (given?: string | null): Agent['status'] =>
+  AGENT_STATUSES.find(known => known === given) ?? 'unknown';
+
 export function toAgent(
   row: v.InferOutput<typeof AgentRow>,
   managerVersion: string,
   readAt: number,
 ): Agent {
-  const status =
-    AGENT_STATUSES.find(known => known === row.status) ?? 'unknown';
-  const absent = status === 'disconnected' || status === 'never_connected';
+  const status = statusOf(row.status);
   const ip = knownText(row.ip);
   const version = bareVersion(row.version ?? '');
 
@@ -63,7 +68,7 @@ export function toAgent(
     name: row.name || row.id,
     ip: ip && ip !== 'any' ? shortAddress(ip) : undefined,
     status,
-    reason: absent ? reasonOfCode(row.status_code) : undefined,
+    reason: isAbsent(status) ? reasonOfCode(row.status_code) : undefined,
     osName: knownText(row.os?.name),
     osVersion: knownText(row.os?.version),
     osPlatform: knownText(row.os?.platform),
@@ -72,7 +77,7 @@ export function toAgent(
       version !== undefined &&
       version !== managerVersion &&
       !isAtLeast(version, managerVersion),
-    groups: row.group ?? [],
+    groups: row.group?.filter(group => typeof group === 'string') ?? [],
     node: knownText(row.node_name),
     lastKeepAlive: knownTime(row.lastKeepAlive),
     disconnectedAt:

@@ -12,6 +12,7 @@ const State = v.fallback(
     'failed',
     'starting',
     'restarting',
+    'notReady',
     'unknown',
   ]),
   'unknown',

@@ -6,38 +6,28 @@ import { msSince } from '../../../utils/clock';
 import { stopIfCancelled } from '../../../utils/failure';
 import { readAgent } from './agents';
 import type { ManagerApi } from './api';
+import { isClusterEnabled, readLocalNode } from './nodes';
 import { ManagerRefusal } from './refusals';
-import { itemsOf, listOf, soleItemOf, Text } from './rows';
+import { itemsOf, listOf, Text } from './rows';
 
 const NAME_LASTS_MS = 10 * 60_000;
 
-const ClusterStatus = v.object({ enabled: v.optional(v.string()) });
-const LocalNode = listOf(v.object({ cluster: v.string() }));
 const Root = v.object({ hostname: v.string() });
 
 /** With the cluster off, Wazuh 4 uses its host name, whatever the configured cluster name is. */
 async function askClusterName(api: ManagerApi, signal: AbortSignal) {
-  const subject = 'health';
   try {
-    return soleItemOf(
-      await api.get(
-        { path: '/cluster/local/info', subject, schema: LocalNode },
-        signal,
-      ),
-    ).cluster;
+    return (await readLocalNode(api, signal)).cluster;
   } catch (error) {
     if (!(error instanceof ManagerRefusal)) {
       throw error;
     }
     // A stopped clusterd gives the same refusal as a cluster that is off.
-    const [{ enabled }, { hostname }] = await Promise.all([
-      api.get(
-        { path: '/cluster/status', subject, schema: ClusterStatus },
-        signal,
-      ),
+    const [enabled, { hostname }] = await Promise.all([
+      isClusterEnabled(api, signal),
       api.get({ path: '/', schema: Root }, signal),
     ]);
-    if (enabled !== 'no') {
+    if (enabled) {
       throw error;
     }
     return hostname;

@@ -17,6 +17,8 @@ async function readScan<Kind extends InventoryKind>(
 ): Promise<Inventory<Kind> | undefined> {
   const { select, row } = INVENTORY_PARTS[kind];
   const scan: Inventory<Kind> = { kind, items: [] };
+  // A row keeps the time of the scan that last changed it. Only the OS row counts as changed at every scan.
+  const timeField = kind === 'os' ? 'scannedAt' : 'changedAt';
   let total: number | undefined;
 
   do {
@@ -44,8 +46,9 @@ async function readScan<Kind extends InventoryKind>(
     const found = await mapRows(rows, row, mapped => mapped, signal);
     for (const { item, time = 0 } of found) {
       scan.items.push(item);
-      // A row keeps the time of the scan that last changed it.
-      scan.scannedAt = time > (scan.scannedAt ?? 0) ? time : scan.scannedAt;
+      if (time > (scan[timeField] ?? 0)) {
+        scan[timeField] = time;
+      }
     }
   } while (scan.items.length < total);
   return scan;

@@ -45,7 +45,11 @@ const END_OF_TIME = Date.UTC(9999, 0);
 export const Rows = listOf(v.unknown());
 type RowList = v.InferOutput<typeof Rows>;
 
-export const Text = v.nullish(v.string());
+/** Text that is all digits can arrive as a number. Any other odd value counts as absent. */
+export const Text = v.fallback(
+  v.nullish(v.union([v.string(), v.pipe(v.number(), v.transform(String))])),
+  undefined,
+);
 
 export const lacksAgent = (rows: RowList): boolean =>
   rows.failed_items.some(({ error }) => error.code === NO_SUCH_AGENT);

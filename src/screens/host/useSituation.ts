@@ -1,7 +1,8 @@
-import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { AGENT_STYLES } from '../../components/hosts/AgentStatusPill';
-import Notice from '../../components/ui/Notice';
+import {
+  AGENT_STYLES,
+  QUIET_STYLE,
+} from '../../components/hosts/AgentStatusPill';
 import type { StatusStyle } from '../../components/ui/Pill';
 import { useClock } from '../../hooks/query/useClock';
 import { formatAge } from '../../localization/format';
@@ -11,11 +12,12 @@ import {
   silenceOf,
 } from '../../rules/hosts/status';
 import type { Agent } from '../../types/agent';
+import type { AgentResult } from './useAgent';
 
 const STYLES = {
   ...AGENT_STYLES,
   manager: { tone: 'accent', glyph: 'shield-home-outline' },
-  quiet: { tone: 'caution', glyph: 'clock-alert-outline' },
+  quiet: QUIET_STYLE,
   silent: { tone: 'danger', glyph: 'clock-alert-outline' },
   stopped: { tone: 'danger', glyph: 'power' },
   managerRestarted: { tone: 'danger', glyph: 'restart' },
@@ -32,14 +34,37 @@ function situationOf(agent: Agent): keyof typeof STYLES {
     : agent.reason ?? agent.status;
 }
 
-/** The host's status, since when it has had it, and the reason. */
-const HostStatusNotice: React.FC<{ agent: Agent; old: boolean }> = ({
-  agent,
+/** The host's status, since when it has had it, and the reason. Absent until that is known. */
+export function useSituation({
+  data: agent,
   old,
-}) => {
+  successor,
+}: AgentResult): (StatusStyle & { title: string; body: string }) | undefined {
   const { now, moment } = useClock();
   const { t } = useTranslation();
-  const { lastKeepAlive, disconnectedAt } = agent;
+
+  if (successor?.id === MANAGER_ID) {
+    return {
+      ...STYLES.manager,
+      title: t('host.otherNode.title'),
+      body: t('host.otherNode.body', successor),
+    };
+  }
+  if (agent === null) {
+    return {
+      tone: 'caution',
+      glyph: 'server-off',
+      title: t('host.gone.title'),
+      body: successor
+        ? t('host.gone.replaced', successor)
+        : t('host.gone.body'),
+    };
+  }
+  if (!agent) {
+    return undefined;
+  }
+
+  const { lastKeepAlive, keepAliveEstimated, disconnectedAt } = agent;
   const situation = situationOf(agent);
   const silence = silenceOf(agent, now);
   const words: { title: string; since?: string; note?: string } = t(
@@ -50,27 +75,27 @@ const HostStatusNotice: React.FC<{ agent: Agent; old: boolean }> = ({
     },
   );
   const sentences = [
-    lastKeepAlive && t('host.lastKeepAlive', { time: moment(lastKeepAlive) }),
+    lastKeepAlive &&
+      t(keepAliveEstimated ? 'host.lastKeepAliveAbout' : 'host.lastKeepAlive', {
+        time: moment(lastKeepAlive),
+      }),
     disconnectedAt && t('host.marked', { time: moment(disconnectedAt) }),
     words.note,
   ];
-
-  return (
-    <Notice
-      inset
-      {...STYLES[situation]}
-      title={(silence !== undefined && words.since) || words.title}
-      {...(old && {
+  const body = sentences.filter(Boolean).join(' ');
+  return old
+    ? {
         tone: 'caution',
         glyph: 'history',
         title: t('common.before', {
           time: moment(agent.readAt),
           what: words.title,
         }),
-      })}
-      body={sentences.filter(Boolean).join(' ')}
-    />
-  );
-};
-
-export default HostStatusNotice;
+        body,
+      }
+    : {
+        ...STYLES[situation],
+        title: (silence !== undefined && words.since) || words.title,
+        body,
+      };
+}

@@ -1,0 +1,4 @@
+import { useConnectionQuery } from '../../store/connectionApi';
+
+export const useHasIndexer = (): boolean =>
+  useConnectionQuery().data?.indexer !== undefined;
