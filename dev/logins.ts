@@ -1,3 +1,6 @@
+/** Opens the client certificates that are made for the stand-in servers. */
+export const CLIENT_CERTIFICATE_PASSWORD = 'Lookout-4-certificate';
+
 /** The accounts of the stand-in servers. They open nothing else. */
 export const LOGINS = {
   manager: {

@@ -14,6 +14,8 @@ const ignore = () => {};
 const transport: Transport = {
   request: request =>
     callBridge('request', request).catch(() => ({ failure: 'dropped' })),
+  openClientCertificate: certificate =>
+    callBridge('openClientCertificate', certificate),
   cancel: id => callBridge('cancel', id).catch(ignore),
   reset: () => callBridge('reset').catch(ignore),
 };

@@ -9,6 +9,8 @@ import type { TransportFailureCode } from '../../src/types/transport';
 /** The state that a stand-in device is in. */
 export interface Conditions {
   network: NetworkKind;
+  /** Requests get through although `network` says `none`. */
+  networkMisreported?: boolean;
   presence: Presence;
   biometrics: BiometricState;
   hasPasscode: boolean;

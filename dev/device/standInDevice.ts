@@ -1,6 +1,6 @@
 /** A device for the preview and for tests: what the app is handed, and the controls behind it. */
 import type { SqlJsStatic } from 'sql.js';
-import type { DeviceServices, Watched } from '../../src/types/device';
+import type { DeviceServices, Settable } from '../../src/types/device';
 import type { Transport } from '../../src/types/transport';
 import { watched } from '../../src/utils/watched';
 import { createBiometrics } from './biometrics';
@@ -29,7 +29,7 @@ export function createStandInDevice(platform: Platform) {
 
   function follow<Name extends keyof Conditions>(
     name: Name,
-  ): Watched<Conditions[Name]> {
+  ): Settable<Conditions[Name]> {
     const part = watched(now()[name]);
     conditions.subscribe(() => part.set(now()[name]));
     return part;
@@ -49,6 +49,7 @@ export function createStandInDevice(platform: Platform) {
   const observed = {
     clipboard: '',
     hiddenInSwitcher: false,
+    appearance: 'system',
     systemSettingsOpened: 0,
     errorLog: [] as string[],
     prompts,
@@ -62,8 +63,11 @@ export function createStandInDevice(platform: Platform) {
       ...platform.transport,
       async request(request) {
         observed.requests.push(`${request.method} ${request.url}`);
+        const { network, networkMisreported, transportFailure } = now();
         const failure =
-          now().network === 'none' ? 'unreachable' : now().transportFailure;
+          network === 'none' && !networkMisreported
+            ? 'unreachable'
+            : transportFailure;
         return failure ? { failure } : platform.transport.request(request);
       },
     },
@@ -75,6 +79,9 @@ export function createStandInDevice(platform: Platform) {
     uptimeMs: () => performance.now() + skippedMs,
     hideInSwitcher(hidden) {
       observed.hiddenInSwitcher = hidden;
+    },
+    setAppearance(appearance) {
+      observed.appearance = appearance;
     },
     copyText(text) {
       observed.clipboard = text;

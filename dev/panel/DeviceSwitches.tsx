@@ -29,6 +29,7 @@ const SWITCHES: Switch[] = [
       Ready: 'ready',
       'Not enrolled': 'notEnrolled',
       'Locked out': 'lockedOut',
+      'Not allowed': 'refused',
       'No sensor': 'unsupported',
     },
   ],

@@ -40,7 +40,14 @@ const issuedFor = (name: string, ...addresses: string[]): Extension => ({
   ],
 });
 
-async function issue(
+export const AS_AUTHORITY: Options = {
+  extensions: [
+    { name: 'basicConstraints', cA: true, critical: true },
+    { name: 'keyUsage', keyCertSign: true, critical: true },
+  ],
+};
+
+export async function issue(
   subject: Record<string, string>,
   options: Options,
 ): Promise<ServerIdentity> {
@@ -60,12 +67,7 @@ async function issue(
 async function issueAll(): Promise<Certificates> {
   const ca = await issue(
     { CN: 'Bartizan development authority' },
-    {
-      extensions: [
-        { name: 'basicConstraints', cA: true, critical: true },
-        { name: 'keyUsage', keyCertSign: true, critical: true },
-      ],
-    },
+    AS_AUTHORITY,
   );
   const loopback = {
     ca,

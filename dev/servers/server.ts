@@ -13,6 +13,7 @@ import net from 'node:net';
 import { text } from 'node:stream/consumers';
 import { URL } from 'node:url';
 import { type CertificateKind, makeCertificates } from './certificates';
+import { makeClientCertificates } from './clientCertificates';
 import type { StandInHandler, StandInRequest } from './exchange';
 import { createFaults, matches, type RequestMatch } from './faults';
 import { listen, LOOPBACK } from './listen';
@@ -21,7 +22,8 @@ import { respond, send } from './respond';
 export interface ServerOptions {
   certificate?: CertificateKind;
   plainHttp?: boolean;
-  demandClientCertificate?: boolean;
+  /** A stock indexer asks for one, and does without. clientCertificates.ts makes those that are accepted. */
+  clientCertificate?: 'optional' | 'required';
   /** Like `/wazuh`: serves only below it, as a proxy would. Logged paths leave it out. */
   subPath?: string;
 }
@@ -30,7 +32,12 @@ export async function startServer(
   handle: StandInHandler,
   options: ServerOptions = {},
 ) {
-  const { plainHttp, demandClientCertificate, subPath = '' } = options;
+  const { plainHttp, clientCertificate, subPath = '' } = options;
+  const asking = clientCertificate && {
+    requestCert: true,
+    rejectUnauthorized: clientCertificate === 'required',
+    ca: (await makeClientCertificates()).root.cert,
+  };
   const certificates = await makeCertificates();
   const faults = createFaults();
   const log: StandInRequest[] = [];
@@ -62,11 +69,10 @@ export async function startServer(
   function speakerFor(name: CertificateKind) {
     const { key, cert } = certificates[name];
     const keepAliveTimeout = 60_000;
-    const requestCert = demandClientCertificate;
     return plainHttp
       ? http.createServer({ keepAliveTimeout }, listener)
       : https.createServer(
-          { keepAliveTimeout, key, cert, requestCert },
+          { keepAliveTimeout, key, cert, ...asking },
           listener,
         );
   }

@@ -20,7 +20,7 @@ const CODES: [RegExp, TransportFailureCode][] = [
   [/^E(NET|HOST)(UNREACH|DOWN)$|^EADDRNOTAVAIL$/, 'unreachable'],
   [/^ETIMEDOUT$/, 'timeout'],
   [/^ERR_SSL_(WRONG_VERSION_NUMBER|PACKET_LENGTH_TOO_LONG)$/, 'not_tls'],
-  [/_ALERT_(CERTIFICATE_REQUIRED|BAD_CERTIFICATE)$/, 'client_certificate'],
+  [/_ALERT_(\w*CERTIFICATE\w*|UNKNOWN_CA)$/, 'client_certificate'],
   [/^(ERR_SSL_|ERR_TLS_|EPROTO$)/, 'tls'],
 ];
 

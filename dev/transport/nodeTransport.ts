@@ -1,6 +1,7 @@
 import http from 'node:http';
 import https from 'node:https';
-import tls from 'node:tls';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 import type {
   HttpReply,
   Transport,
@@ -8,23 +9,37 @@ import type {
   TransportRequest,
 } from '../../src/types/transport';
 import { failureOf } from './failures';
+import {
+  openClientCertificate,
+  secureContextFor,
+  systemRoots,
+} from './secureContexts';
 import { type ConnectOptions, KEEP_ALIVE, TrustAgent } from './TrustAgent';
 
 const CANCELLED: TransportFailure = { failure: 'cancelled' };
-const TIMEOUT: TransportFailure = { failure: 'timeout' };
 const TOO_LARGE: TransportFailure = { failure: 'too_large' };
 
-// Parsing Node's roots is slow, and tests make many transports.
-const contexts = new Map<string | undefined, tls.SecureContext>();
-
-function contextTrusting(authority?: string): tls.SecureContext {
-  const context =
-    contexts.get(authority) ??
-    tls.createSecureContext({
-      ca: authority && [...tls.rootCertificates, authority],
-    });
-  contexts.set(authority, context);
-  return context;
+/** Stops an exchange that passes either of its time limits. */
+function watchTime(
+  { timeoutMs, ceilingMs = timeoutMs }: TransportRequest,
+  stop: AbortController,
+) {
+  let began = false;
+  const silence = setTimeout(
+    () => stop.abort({ failure: began ? 'stalled' : 'timeout' }),
+    timeoutMs,
+  );
+  const ceiling = setTimeout(
+    () => stop.abort({ failure: 'too_slow' }),
+    ceilingMs,
+  );
+  return {
+    heard() {
+      began = true;
+      silence.refresh();
+    },
+    end: () => [silence, ceiling].forEach(clearTimeout),
+  };
 }
 
 /** Throws at once if the request is malformed. */
@@ -35,7 +50,7 @@ function send(
 ): Promise<http.IncomingMessage> {
   const options: ConnectOptions = {
     method,
-    headers,
+    headers: { 'Accept-Encoding': 'gzip', ...headers },
     agent,
     signal,
     handshakeSignal: signal,
@@ -52,23 +67,33 @@ function send(
 async function read(
   response: http.IncomingMessage,
   maxBytes: number,
+  heard: () => void,
 ): Promise<HttpReply | TransportFailure> {
-  if (Number(response.headers['content-length']) > maxBytes) {
+  heard();
+  const gzipped =
+    response.headers['content-encoding']?.toLowerCase() === 'gzip';
+  if (!gzipped && Number(response.headers['content-length']) > maxBytes) {
     response.destroy();
     return TOO_LARGE;
   }
+  // An error of either stream reaches the loop below.
+  const body = gzipped
+    ? pipeline(response, createGunzip(), () => {})
+    : response;
   const chunks: Buffer[] = [];
   let size = 0;
-  for await (const chunk of response as AsyncIterable<Buffer>) {
+  for await (const chunk of body as AsyncIterable<Buffer>) {
+    heard();
     size += chunk.length;
     if (size > maxBytes) {
       return TOO_LARGE;
     }
     chunks.push(chunk);
   }
-  const headers = Object.entries(response.headersDistinct).map(
-    ([name, values = []]) => [name, values.join(', ')],
-  );
+  const headers = Object.entries(response.headersDistinct)
+    // These two describe the body as it was before it was inflated.
+    .filter(([name]) => !(gzipped && /^content-(encoding|length)$/.test(name)))
+    .map(([name, values = []]) => [name, values.join(', ')]);
   return {
     status: response.statusCode!,
     headers: Object.fromEntries(headers),
@@ -83,14 +108,26 @@ export function createNodeTransport({
   const agents = new Map<string, http.Agent>();
   const running = new Map<string, AbortController>();
 
-  function agentFor({ endpoint, url, trust }: TransportRequest): http.Agent {
+  function agentFor({
+    endpoint,
+    url,
+    trust,
+    clientCertificate,
+  }: TransportRequest): http.Agent | TransportFailure {
     const { origin, protocol } = new URL(url);
-    const key = JSON.stringify([endpoint, origin, trust]);
+    const key = JSON.stringify([endpoint, origin, trust, clientCertificate]);
+    const known = agents.get(key);
+    if (known) {
+      return known;
+    }
+    const context = secureContextFor(authority, clientCertificate);
+    if ('failure' in context) {
+      return context;
+    }
     const agent =
-      agents.get(key) ??
-      (protocol === 'https:'
-        ? new TrustAgent(trust, contextTrusting(authority))
-        : new http.Agent(KEEP_ALIVE));
+      protocol === 'https:'
+        ? new TrustAgent(trust, systemRoots(authority), context)
+        : new http.Agent(KEEP_ALIVE);
     agents.set(key, agent);
     return agent;
   }
@@ -98,31 +135,34 @@ export function createNodeTransport({
   return {
     async request(request) {
       const agent = agentFor(request);
+      if ('failure' in agent) {
+        return agent;
+      }
       const stop = new AbortController();
       const secure = agent instanceof TrustAgent ? agent : undefined;
       const sent = send(request, agent, stop.signal);
-      const timer = setTimeout(() => stop.abort(TIMEOUT), request.timeoutMs);
+      const time = watchTime(request, stop);
       running.set(request.id, stop);
       try {
         const response = await sent;
         if (secure) {
           secure.hasAnswered = true;
         }
-        const outcome = await read(response, request.maxBytes);
+        const outcome = await read(response, request.maxBytes, time.heard);
         stop.signal.throwIfAborted();
         return outcome;
       } catch (error) {
         const failure = stop.signal.aborted
           ? (stop.signal.reason as TransportFailure)
           : failureOf(error as Error);
-        return secure?.demandsCertificate(failure)
-          ? { failure: 'client_certificate' }
-          : failure;
+        return secure?.explain(failure) ?? failure;
       } finally {
-        clearTimeout(timer);
+        time.end();
         running.delete(request.id);
       }
     },
+
+    openClientCertificate,
 
     cancel: id => running.get(id)?.abort(CANCELLED),
 

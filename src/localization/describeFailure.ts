@@ -9,7 +9,6 @@ import type { Daemon } from '../types/health';
 import type { Certificate } from '../types/transport';
 import { formatDay } from '../utils/format';
 import type { english } from './english';
-import { formatAge } from './format';
 
 type Texts = typeof english.failures;
 type MessageKey = {
@@ -65,10 +64,21 @@ function messageFor(
 ): [MessageKey, Record<string, string>?] {
   const ofIndexer = failure.endpoint === 'indexer';
   switch (failure.kind) {
-    case 'refused':
-      return [ofIndexer ? 'indexerRefused' : 'refused'];
+    case 'refused': {
+      const server = ofIndexer ? 'indexer' : 'manager';
+      return [
+        failure.firstTime && ofIndexer ? 'refusedAtFirst' : 'refused',
+        {
+          check: t(`failures.refusedCheck.${server}`),
+          loopback: t(`failures.loopbackOnly.${server}`),
+        },
+      ];
+    }
     case 'credentialsRejected':
-      return [ofIndexer ? 'indexerRejected' : 'credentialsRejected'];
+      return [ofIndexer ? 'indexerRejected' : failure.how ?? failure.kind];
+    case 'clientCertificate':
+    case 'clientCertificateRejected':
+      return [failure.hungUp ? `${failure.kind}HungUp` : failure.kind];
     case 'forbidden':
       if (ofIndexer) {
         return [
@@ -125,7 +135,12 @@ function messageFor(
     case 'rateLimited':
       return [
         failure.kind,
-        { wait: formatAge(t, (failure.waitSeconds ?? 60) * 1000) },
+        {
+          limit: t(`failures.requestLimit.${failure.limit ?? 'unknown'}`),
+          wait: failure.waitSeconds
+            ? t('failures.waitSeconds', { seconds: failure.waitSeconds })
+            : t('failures.waitUnknown'),
+        },
       ];
     case 'daemonsDown': {
       const sentences = failure.daemons.map(daemon =>

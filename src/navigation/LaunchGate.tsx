@@ -1,5 +1,5 @@
 import React, { useEffect } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import CrashBoundary from '../components/CrashBoundary';
 import { SnackProvider } from '../components/ui/Snacks';
 import { PaletteProvider, usePalette } from '../contexts/PaletteContext';
@@ -18,13 +18,10 @@ import LockGate from './LockGate';
 
 /** The empty page that shows while the app opens, and while the lock hides it. */
 const Ground: React.FC<React.PropsWithChildren> = ({ children }) => {
-  const { dark, page } = usePalette();
+  const { page } = usePalette();
 
   return (
-    <View style={[styles.ground, { backgroundColor: page }]}>
-      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      {children}
-    </View>
+    <View style={[styles.ground, { backgroundColor: page }]}>{children}</View>
   );
 };
 
@@ -42,6 +39,9 @@ const LaunchGate: React.FC<React.PropsWithChildren> = ({ children }) => {
     dispatch(launch({ reset: false }));
   }, [dispatch]);
 
+  const appearance = preferences?.appearance ?? 'system';
+  useEffect(() => device.setAppearance(appearance), [device, appearance]);
+
   function content() {
     if (stage === 'resetting') {
       return <ResetScreen failure={failure} />;
@@ -54,7 +54,7 @@ const LaunchGate: React.FC<React.PropsWithChildren> = ({ children }) => {
   }
 
   return (
-    <PaletteProvider appearance={preferences?.appearance ?? 'system'}>
+    <PaletteProvider appearance={appearance}>
       <Ground>
         <SnackProvider hidden={concealed}>
           <CrashBoundary onCrash={device.logError}>{content()}</CrashBoundary>

@@ -1,26 +1,16 @@
-import { useEffect, useRef } from 'react';
-import { useRuntime, useStoreState } from '../hooks/query/useApp';
+import { useStoreState } from '../hooks/query/useApp';
 import { useOnBecomeTrue } from '../hooks/ui/useOnBecomeTrue';
 import { useOpen } from '../hooks/ui/useOpen';
 
-/** Opens Connection setup when a login is rejected: once, until the connection is saved again. */
+/** Opens Connection setup when a login is rejected: once, until that login has been accepted again. */
 export function useSetupOnRejection(): void {
-  const { clients } = useRuntime();
   const open = useOpen();
-  const rejected = useStoreState(({ status }) => status.rejected.length > 0);
-  const opened = useRef(false);
+  const rejected = useStoreState(({ status }) => status.rejected);
 
-  useEffect(
-    () =>
-      clients.onChange(() => {
-        opened.current = false;
-      }),
-    [clients],
+  useOnBecomeTrue(rejected.includes('manager'), () =>
+    open.endpointSetup('manager'),
   );
-  useOnBecomeTrue(rejected, () => {
-    if (!opened.current) {
-      opened.current = true;
-      open.connection();
-    }
-  });
+  useOnBecomeTrue(rejected.includes('indexer'), () =>
+    open.endpointSetup('indexer'),
+  );
 }

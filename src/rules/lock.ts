@@ -122,7 +122,13 @@ export function unlockOptions(
 }
 
 interface LockSwitch {
-  note: 'usual' | 'notEnrolled' | 'lockedOut' | 'passcodeOnly' | 'noPasscode';
+  note:
+    | 'usual'
+    | 'notEnrolled'
+    | 'lockedOut'
+    | 'refused'
+    | 'passcodeOnly'
+    | 'noPasscode';
   movable: boolean;
 }
 
@@ -143,6 +149,6 @@ export function lockSwitch(
   if (biometrics === 'unsupported') {
     return undefined;
   }
-  const note = biometrics === 'lockedOut' ? 'lockedOut' : 'notEnrolled';
+  const note = biometrics === 'ready' ? 'notEnrolled' : biometrics;
   return { note, movable: false };
 }

@@ -61,6 +61,7 @@ export function createStore(runtime: Runtime) {
   requestScope.closed.subscribe(paused => mirror({ paused }));
   clients.onRejection(rejected => mirror({ rejected }));
   clients.onServerFailures(serverFailures => mirror({ serverFailures }));
+  clients.waits.nextTurn.subscribe(nextTurn => mirror({ nextTurn }));
   clients.version.subscribe(version => mirror({ version }));
   clock.lead.subscribe((serverLead = 0) =>
     store.dispatch(clockChanged({ serverLead, deviceTime: Date.now() })),

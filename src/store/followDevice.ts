@@ -23,6 +23,9 @@ export function followDevice(
       dispatch(statusChanged({ network, networkChangedAt: Date.now() })),
     ),
     device.presence.subscribe(presence => {
+      if (presence === 'background') {
+        dispatch((_dispatch, _getState, { clients }) => clients.doubtLogins());
+      }
       // The lock is updated first, so that no screen starts a reload just before it locks.
       dispatch(presenceChanged({ presence, at: device.uptimeMs() }));
       dispatch(statusChanged({ presence }));

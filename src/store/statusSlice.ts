@@ -13,9 +13,11 @@ export interface Status {
   connected: boolean;
   /** The request scope is closed, so no request can start. */
   paused: boolean;
-  /** The endpoints that have rejected their login since the user last acted. */
+  /** The endpoints that have rejected their login and not accepted it since. */
   rejected: EndpointName[];
   serverFailures: ServerFailures;
+  /** When the next request that our own limit holds back will go, on the device's clock. */
+  nextTurn?: number;
   /** The manager's, as last seen. */
   version?: string;
 }

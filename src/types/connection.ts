@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Settable } from './device';
+import type { Failure } from './failure';
 import type { IndexerClient } from './indexerClient';
 import type { ManagerClient } from './managerClient';
 import type { EndpointName } from './transport';
@@ -31,6 +32,9 @@ export const ENDPOINT_SECRETS = v.object({
   headers: v.optional(
     v.array(v.object({ name: v.string(), value: v.string() })),
     [],
+  ),
+  clientCertificate: v.optional(
+    v.object({ pkcs12: v.string(), password: v.string() }),
   ),
 });
 
@@ -68,10 +72,13 @@ export interface SessionHolder {
 
 /** Keeps a rejected login from being tried again, so that the app never gets an address blocked. */
 export interface LoginGuard {
-  /** Throws `credentialsRejected` if the login was rejected and the user has not acted since. */
+  /** Throws the rejection again, if there was one and the user has not acted since. */
   check(): void;
-  /** Notes the rejection and throws `credentialsRejected`. */
-  reject(): never;
+  /** Notes the rejection and throws it. By default it is `credentialsRejected`. */
+  reject(failure?: Failure): never;
+  accept(): void;
+  /** Whether the server has accepted the login since the app was opened or returned to. */
+  isAccepted(): boolean;
 }
 
 /** The device's clock, corrected to the manager's once a reply has shown the difference. */
@@ -90,6 +97,9 @@ export interface Clients {
   indexer?: IndexerClient;
 }
 
+/** Told until when our own request limit holds a request back. The function returned ends the wait. */
+export type WaitListener = (until: number) => () => void;
+
 /** The state that a pair of clients shares with whoever made them. */
 export interface ClientContext {
   session: SessionHolder;
@@ -97,6 +107,7 @@ export interface ClientContext {
   clock: ServerClock;
   /** Called whenever a server accepts a request's login and answers it. */
   onAnswer?(endpoint: EndpointName): void;
+  onWait?: WaitListener;
 }
 
 export type ClientFactory = (

@@ -1,14 +1,19 @@
 import type { Failure } from './failure';
+import type { Daemon } from './health';
 import type { Trust } from './transport';
 
-/** A step of the connection test that passed, with what it found. */
+/** A step that the connection test got past, with what it found. That can be less than it looked for. */
 export type PassedStep =
   | { step: 'reach'; ms: number }
   | { step: 'certificate'; protection: Protection }
-  | { step: 'service' | 'signIn' | 'read' }
+  | { step: 'service' | 'signIn' }
+  /** `unconfirmed` means that no search was refused, but none ran either. */
+  | { step: 'read'; unconfirmed?: boolean }
   | { step: 'version'; version: string }
   | { step: 'data'; hosts: number }
-  | { step: 'data'; found: ('alerts' | 'vulnerabilities')[] };
+  | { step: 'data'; found: TestedData[]; unread: TestedData[] };
+
+export type TestedData = 'alerts' | 'vulnerabilities';
 
 export type TestStep = PassedStep['step'];
 
@@ -16,7 +21,10 @@ export type TestStep = PassedStep['step'];
 export type Protection = Trust['mode'] | 'plain';
 
 /** Something worth knowing that does not stop the connection from being saved. */
-export type TestNote = Failure | { kind: 'canWrite' | 'someHosts' };
+export type TestNote =
+  | Failure
+  | { kind: 'canWrite' | 'someHosts' }
+  | { kind: 'daemonTrouble'; daemons: Daemon[] };
 
 export interface TestReport {
   /** In the order of the steps. */

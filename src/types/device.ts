@@ -1,3 +1,4 @@
+import type { Appearance } from './preferences';
 import type { Transport } from './transport';
 
 export interface Keychain {
@@ -47,6 +48,8 @@ export type BiometricState =
   | 'ready'
   | 'notEnrolled'
   | 'lockedOut'
+  /** The user has not let the app use Face ID. */
+  | 'refused'
   | 'unsupported';
 
 /** A prompt that was dismissed counts as `failed`. */
@@ -68,12 +71,15 @@ export interface DeviceServices {
   keychain: Keychain;
   databaseFile: DatabaseFile;
   biometrics: Biometrics;
-  network: Watched<NetworkKind>;
+  /** The system can go on reporting `none` after a network is back, so a reply corrects it. */
+  network: Settable<NetworkKind>;
   presence: Watched<Presence>;
   /** Milliseconds on a clock that counts sleep and that the user cannot set. */
   uptimeMs(): number;
   /** Whether the app switcher's picture of the app is blank. */
   hideInSwitcher(hidden: boolean): void;
+  /** Makes the system's bars follow the app's appearance. */
+  setAppearance(appearance: Appearance): void;
   /** False if the text is more than the clipboard takes. */
   copyText(text: string): boolean;
   openSystemSettings(): void;

@@ -15,18 +15,24 @@ type PlainKind =
   | 'offline'
   | 'cancelled'
   | 'nameNotFound'
-  | 'refused'
+  | 'nameUnusable'
   | 'dropped'
+  /** A reply began and then stopped. */
+  | 'stalled'
+  | 'tooSlow'
   | 'localNetworkDenied'
   /** https was sent to a port that speaks plain http. */
   | 'notTls'
   /** http was sent to a port that speaks TLS. */
   | 'needsTls'
   | 'tls'
-  | 'clientCertificate'
+  | 'clientCertificateUnreadable'
   | 'signInPage'
+  /** A proxy wants a Basic login of its own. */
+  | 'proxyLogin'
   | 'gateway'
-  | 'credentialsRejected'
+  /** A load balancer spreads requests over manager nodes, each of which refuses the others' tokens. */
+  | 'severalNodes'
   | 'addressBlocked'
   | 'serverTimeout'
   /** A shard failed or the search timed out, so any number would be too low. */
@@ -52,11 +58,23 @@ export type Failure = {
 } & (
   | { kind: PlainKind }
   | { kind: 'timeout' | 'unreachable'; suspectVpn: boolean }
+  /** `firstTime` is for an address that has never worked. */
+  | { kind: 'refused'; firstTime?: boolean }
+  /** With `hungUp` the server did not say so: it asked for a certificate and then closed the connection. */
+  | {
+      kind: 'clientCertificate' | 'clientCertificateRejected';
+      hungUp?: boolean;
+    }
+  | { kind: 'credentialsRejected'; how?: 'tokenRefused' | 'manyFailures' }
   | { kind: 'untrustedCertificate'; host: string; certificate?: Certificate }
   | { kind: 'certificateChanged'; pins: string[]; certificate?: Certificate }
   | { kind: 'wrongService'; found: EndpointName | 'dashboard' | 'other' }
   | { kind: 'redirected'; host?: string }
-  | { kind: 'rateLimited'; waitSeconds?: number }
+  | {
+      kind: 'rateLimited';
+      waitSeconds?: number;
+      limit?: 'shared' | 'perAddress';
+    }
   | { kind: 'daemonsDown'; daemons: Daemon[] }
   /** The worker that holds the data has left the cluster. The manager does not say which, so the caller names it. */
   | { kind: 'nodeMissing'; node?: string }

@@ -76,7 +76,7 @@ const readAll = ({ clients }) => [
 
 test('under seeded faults every read ends in the right answer or a named failure, and nothing stored is lost', async () => {
   const { runtime, relaunch, device, controls, manager, indexer, setup } =
-    await startConnected({ fleetSize: 120, alerts: 120, passedSteps: 150 });
+    await startConnected({ fleetSize: 120, alerts: 120, findings: 150 });
   manager.state.requestsPerMinute = Infinity;
   const truth = await Promise.all(readAll(runtime));
   await refreshInbox(runtime);
@@ -125,7 +125,13 @@ test('under seeded faults every read ends in the right answer or a named failure
     'serverError',
     'signInPage',
   ];
-  const afterTwoInARow = ['dropped', 'gateway', 'timeout'];
+  const afterTwoInARow = [
+    'dropped',
+    'gateway',
+    'timeout',
+    'stalled',
+    'severalNodes',
+  ];
   expect(
     [...endings].filter(kind => !afterTwoInARow.includes(kind)).sort(),
   ).toEqual(expected);

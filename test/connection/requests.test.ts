@@ -4,7 +4,7 @@ import { createHttp } from '../../src/services/wazuh/http/createHttp';
 import { createRateLimiter } from '../../src/services/wazuh/manager/rateLimiter';
 import { startClients } from '../support/harness';
 
-const small = { fleetSize: 3, alerts: 0, passedSteps: 0 };
+const small = { fleetSize: 3, alerts: 0, findings: 0 };
 const failure = kind => ({ failure: { kind } });
 
 describe('the allow-list', () => {
@@ -26,7 +26,6 @@ describe('the allow-list', () => {
         'DELETE /wazuh-alerts-*',
         'POST /wazuh-alerts-*/_delete_by_query',
         'POST /_bulk',
-        'POST /wazuh-a,.opendistro_security/_search',
         'POST /wazuh-a/_doc/_search',
       ],
     };
@@ -124,16 +123,61 @@ describe('retries', () => {
     expect(manager.log).toHaveLength(2);
   });
 
-  test('each attempt gets 15 seconds and 32 MB', async () => {
+  test('each attempt gets 15 seconds of silence, 5 minutes and 32 MB', async () => {
     const { clients, device, controls } = await startClients(small);
     const request = jest.spyOn(device.transport, 'request');
     controls.set({ transportFailure: 'timeout' });
     await expect(clients.indexer.health()).rejects.toMatchObject(
       failure('timeout'),
     );
-    const limits = { timeoutMs: 15_000, maxBytes: 32 * 2 ** 20 };
+    const limits = {
+      timeoutMs: 15_000,
+      ceilingMs: 300_000,
+      maxBytes: 32 * 2 ** 20,
+    };
     expect(request.mock.calls).toMatchObject([[limits], [limits]]);
   });
+});
+
+test('a reply that reached the ceiling is not asked for again', async () => {
+  const { clients, controls } = await startClients(small);
+  controls.set({ transportFailure: 'too_slow' });
+  await expect(clients.indexer.health()).rejects.toMatchObject(
+    failure('tooSlow'),
+  );
+  expect(controls.observed().requests).toHaveLength(1);
+});
+
+test('time spent behind other requests does not count', async () => {
+  const { clients, device, indexer } = await startClients(small);
+  const { request } = device.transport;
+  const inFlight = [0];
+  device.transport.request = details => {
+    inFlight.push(inFlight.at(-1) + 1);
+    return request({ ...details, timeoutMs: 1000 }).finally(() =>
+      inFlight.push(inFlight.at(-1) - 1),
+    );
+  };
+  indexer.faults.always({ delayMs: 200 });
+
+  await Promise.all(
+    Array.from({ length: 100 }, () => clients.indexer.health()),
+  );
+
+  expect([indexer.log.length, Math.max(...inFlight)]).toEqual([100, 16]);
+});
+
+test('a reply corrects a system that wrongly reports no network', async () => {
+  const { clients, device, controls } = await startClients(small);
+  controls.set({ network: 'none' });
+  await expect(clients.indexer.health()).rejects.toMatchObject(
+    failure('offline'),
+  );
+  expect(device.network.current()).toBe('none');
+
+  controls.set({ networkMisreported: true });
+  await clients.indexer.health();
+  expect(device.network.current()).toBe('other');
 });
 
 describe("the manager's request budget", () => {
@@ -165,23 +209,52 @@ describe("the manager's request budget", () => {
       { seed: 5, numRuns: 15 },
     ));
 
-  test('sends nothing after a 429, for longer each time, until a request succeeds', async () => {
+  test('after a 429, waiting as told works at once and never exceeds the window, however often the user retried', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.integer({ min: 1, max: 60_000 }),
+        fc.array(fc.nat(14_000), { maxLength: 4 }),
+        async (leftMs, gaps) => {
+          const pace = createRateLimiter();
+          const refusedAt = Date.now();
+          const attempt = async () => ({
+            status: Date.now() < refusedAt + leftMs ? 429 : 200,
+            headers: {},
+            body: '',
+          });
+          const toldToWait = () =>
+            pace(attempt).then(
+              () => 0,
+              error => error.failure.waitSeconds * 1000,
+            );
+
+          let wait = await toldToWait();
+          for (const gap of gaps) {
+            jest.advanceTimersByTime(gap);
+            wait = await toldToWait();
+          }
+          jest.advanceTimersByTime(wait);
+
+          expect(await toldToWait()).toBe(0);
+          expect(Date.now() - refusedAt).toBeLessThan(61_000);
+        },
+      ),
+      { seed: 5 },
+    ));
+
+  test('sends nothing just after a 429, and believes a proxy’s Retry-After', async () => {
     const pace = createRateLimiter();
-    const attempt = jest.fn(async () => ({ status: 429 }));
-    for (const waitSeconds of [15, 30, 60, 60]) {
+    const attempt = jest.fn(async () => ({
+      status: 429,
+      headers: { 'retry-after': '90' },
+      body: '',
+    }));
+    for (const waitSeconds of [90, 81]) {
       await expect(pace(attempt)).rejects.toMatchObject({
         failure: { waitSeconds },
       });
-      jest.advanceTimersByTime(waitSeconds * 1000 - 1);
-      await expect(pace(attempt)).rejects.toMatchObject({
-        failure: { waitSeconds: 1 },
-      });
-      jest.advanceTimersByTime(1);
+      jest.advanceTimersByTime(9000);
     }
-    expect(attempt).toHaveBeenCalledTimes(4);
-    await pace(async () => ({ status: 200 }));
-    await expect(pace(attempt)).rejects.toMatchObject({
-      failure: { waitSeconds: 15 },
-    });
+    expect(attempt).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,11 +1,16 @@
+import { readFile } from 'node:fs/promises';
 import { LOGINS } from '../../dev/logins';
 import { startStandIns } from '../../dev/servers/startStandIns';
 import { loadConnection } from '../../src/services/workflows/connection/load';
-import { saveConnection } from '../../src/services/workflows/connection/save';
+import { refreshInbox } from '../../src/services/workflows/inbox/refreshInbox';
+import {
+  mayMixInstalls,
+  saveConnection,
+} from '../../src/services/workflows/connection/save';
 import { forThisTest } from '../support/cleanUp';
 import { startConnected } from '../support/harness';
 
-const small = { fleetSize: 3, alerts: 0, passedSteps: 0 };
+const small = { fleetSize: 3, alerts: 0, findings: 0 };
 const count = runtime =>
   runtime.clients.withManager((manager, signal) => manager.agentCounts(signal));
 
@@ -67,3 +72,124 @@ test.each([
     expect(await loadConnection(await relaunch())).toEqual(setup());
   },
 );
+
+test('a repair of the indexer alone keeps the manager’s token', async () => {
+  const { runtime, setup, manager } = await startConnected(small);
+  await count(runtime);
+  await saveConnection(runtime, setup({ indexer: LOGINS.indexer.searchOnly }));
+  await count(runtime);
+  expect(manager.requests('/authenticate')).toHaveLength(1);
+});
+
+describe('another address', () => {
+  const ELSEWHERE = { indexer: { url: 'https://127.0.0.1:1' } };
+  const TABLES = [
+    'inbox_items',
+    'inbox_progress',
+    'daily_snapshots',
+    'group_history',
+  ];
+
+  async function startWithData() {
+    const app = await startConnected({ ...small, alerts: 300, findings: 100 });
+    expect(await mayMixInstalls(app.runtime, app.setup(ELSEWHERE))).toBe(false);
+    await refreshInbox(app.runtime);
+    for (const statement of [
+      "INSERT INTO daily_snapshots (date) VALUES ('2027-01-01')",
+      "INSERT INTO group_history (date, package_name, package_version, cve_count, host_names) VALUES ('2027-01-01', 'xz', '5', 1, '[]')",
+      `INSERT INTO saved_views VALUES ('1', 'alerts', 'Web', '{"range":"7d","agentId":"001","agentName":"web-1"}', '{}', '')`,
+      `UPDATE preferences SET appearance = 'dark', last_refresh = '2027-01-01', counts_read_at = '{"alerts":1}'`,
+    ]) {
+      await app.controls.sql(statement);
+    }
+    const stored = () =>
+      Promise.all(
+        TABLES.map(table => app.controls.sql(`SELECT * FROM ${table}`)),
+      );
+    return { ...app, stored };
+  }
+
+  test('raises the question only where data could be mixed', async () => {
+    const { runtime, setup, manager } = await startWithData();
+    expect(await mayMixInstalls(runtime, setup(ELSEWHERE))).toBe(true);
+    expect(
+      await mayMixInstalls(
+        runtime,
+        setup({ manager: { url: `${manager.url}/api` }, indexer: false }),
+      ),
+    ).toBe(false);
+
+    await saveConnection(runtime, setup({ indexer: false }));
+    expect(await mayMixInstalls(runtime, setup(ELSEWHERE))).toBe(true);
+  });
+
+  test('of a different Wazuh erases what was the old one’s, but only if the save succeeds', async () => {
+    const { runtime, setup, controls, stored } = await startWithData();
+    const before = await stored();
+    expect(before.map(rows => rows.length > 0)).toEqual(TABLES.map(() => true));
+    const save = () =>
+      saveConnection(runtime, setup(ELSEWHERE), undefined, 'different');
+
+    controls.set({ diskFull: true });
+    await expect(save()).rejects.toMatchObject({
+      failure: { kind: 'storageFull' },
+    });
+    expect(await stored()).toEqual(before);
+
+    controls.set({ diskFull: false });
+    await save();
+    expect((await stored()).flat()).toEqual([]);
+    expect(await controls.sql('SELECT name, filters FROM saved_views')).toEqual(
+      [['Web', '{"range":"7d"}']],
+    );
+    expect(
+      await controls.sql(
+        'SELECT appearance, last_refresh, counts_read_at FROM preferences',
+      ),
+    ).toEqual([['dark', null, '{}']]);
+  });
+});
+
+test('the database and keychain of version 1.0 open with no login asked', async () => {
+  const { runtime, relaunch, controls, manager, indexer, certificates } =
+    await startConnected(small);
+  await count(runtime);
+  const { token } = JSON.parse(
+    controls.keychainItems()[`session ${manager.url}`],
+  );
+
+  await controls.replaceDatabase(
+    await readFile(`${__dirname}/../storage/fixtures/format-1.db`),
+  );
+  const pins = JSON.stringify([certificates.trusted.sha256]);
+  await controls.sql(
+    "UPDATE endpoints SET url = ?, pins = ? WHERE name = 'manager'",
+    [manager.url, pins],
+  );
+  await controls.sql("UPDATE endpoints SET url = ? WHERE name = 'indexer'", [
+    indexer.url,
+  ]);
+  await controls.replaceKeychain({
+    [`manager ${manager.url}`]: JSON.stringify({
+      ...LOGINS.manager.readonly,
+      headers: [{ name: 'X-Access', value: 'kept' }],
+    }),
+    [`indexer ${indexer.url}`]: JSON.stringify({
+      ...LOGINS.indexer.readonly,
+      headers: [],
+    }),
+    [`session ${manager.url}`]: JSON.stringify({
+      token: { value: token.value, refreshAt: token.refreshAt },
+      version: '4.14.7',
+    }),
+  });
+
+  const upgraded = await relaunch();
+
+  expect(await count(upgraded)).toMatchObject({ total: 3 });
+  expect(
+    await upgraded.clients.withIndexer(client => client.health()),
+  ).toMatchObject({ status: 'green' });
+  expect(manager.log.at(-1).headers['x-access']).toBe('kept');
+  expect(manager.requests('/authenticate')).toHaveLength(1);
+});

@@ -29,7 +29,7 @@ test('changes its certificate while it runs', async () => {
 });
 
 test('can demand a client certificate', async () => {
-  const { url } = await echo({ demandClientCertificate: true });
+  const { url } = await echo({ clientCertificate: 'required' });
   expect(await exchange(url)).toMatchObject({ failure: 'client_certificate' });
 });
 
@@ -37,7 +37,7 @@ test.each([
   ['drop', { failure: 'dropped' }, {}],
   ['cutOff', { failure: 'dropped' }, {}],
   ['stall', { failure: 'timeout' }, { timeoutMs: 300 }],
-  ['stallBody', { failure: 'timeout' }, { timeoutMs: 300 }],
+  ['stallBody', { failure: 'stalled' }, { timeoutMs: 300 }],
   ['malformed', { status: 200, body: '{"path":' }, {}],
   [{ status: 502, body: 'No' }, { status: 502, body: 'No' }, {}],
 ])(

@@ -18,7 +18,7 @@ test.each([
   [{ error: 'BIOMETRIC_ERROR_NONE_ENROLLED' }, 'notEnrolled'],
   [{ error: 'BIOMETRIC_ERROR_NO_HARDWARE' }, 'unsupported'],
   [{ error: laError(-5) }, 'notEnrolled'],
-  [{ error: laError(-6) }, 'unsupported'],
+  [{ error: laError(-6) }, 'refused'],
   [{ error: laError(-7) }, 'notEnrolled'],
   [{ error: laError(-8) }, 'lockedOut'],
   [{ error: laError(-80) }, 'unsupported'],

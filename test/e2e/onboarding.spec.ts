@@ -93,6 +93,8 @@ test('check 3: "Allow insecure" lets a self-signed indexer pass, and only the in
       page.getByText('Indexer · Untrusted certificate'),
     ).toBeVisible();
     await expect(page.getByTestId('insecure-banner')).toHaveCount(0);
+    await expect(page.getByText('Manager · Connected')).toBeVisible();
+    await expect(page.getByText('Certificate trusted by')).toHaveCount(1);
     expect(standIns.indexer.log).toEqual([]);
   });
 });

@@ -94,6 +94,7 @@ test('a changed certificate stops requests until the user keeps both or replaces
   async function review(choice) {
     await form.press('Edit connection');
     await form.press('Test');
+    await expect(form.says('manager', 'Certificate changed')).toBeVisible();
     await form.press('Review certificate');
     await expect(page.getByRole('dialog')).toContainText(
       /New SHA-256 fingerprint.*Trusted until now/s,

@@ -114,9 +114,19 @@ describe('what blocks Save', () => {
     indexer: { ...endpoint, ...indexer },
   });
 
-  test('each endpoint in use needs a passing test', () => {
+  test('only a new or edited endpoint needs a passing test', () => {
     expect(blockingSave(saved, undefined, [])).toEqual(['manager', 'indexer']);
-    expect(blockingSave(saved, saved, ['manager'])).toEqual(['indexer']);
+    expect(blockingSave(edited({ password: 'q' }), saved, [])).toEqual([
+      'manager',
+    ]);
+    expect(blockingSave(edited({ password: 'q' }), saved, ['manager'])).toEqual(
+      [],
+    );
+    expect(
+      blockingSave(edited({}, { indices: { alerts: 'a*' } }), saved, [
+        'manager',
+      ]),
+    ).toEqual(['indexer']);
     expect(blockingSave({ manager: endpoint }, undefined, ['manager'])).toEqual(
       [],
     );

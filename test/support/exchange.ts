@@ -13,6 +13,7 @@ export const requestTo = (
   url,
   headers: {},
   timeoutMs: 20_000,
+  ceilingMs: 60_000,
   maxBytes: 32_000_000,
   trust: { mode: 'system' },
   ...changes,

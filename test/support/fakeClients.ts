@@ -33,6 +33,7 @@ function guarded<Client extends object>(
       if (fake.trouble) {
         guard.reject();
       }
+      guard.accept();
       onAnswer?.(endpoint);
     }
     return fake.canned[name](...args);

@@ -1,4 +1,5 @@
 import { makeCertificates } from '../../dev/servers/certificates';
+import { clientCertificateCases } from './clientCertificateCases';
 import { exchangeCases } from './exchangeCases';
 import { failureCases } from './failureCases';
 import { stopServers } from './servers';
@@ -30,15 +31,18 @@ export function transportCases(start) {
         url,
         headers: { Authorization: 'Bearer secret' },
         timeoutMs: 20_000,
+        ceilingMs: 60_000,
         maxBytes: 1_000_000,
         trust: { mode: 'system' },
         ...changes,
       }),
+    open: certificate => transport.openClientCertificate(certificate),
     cancel: id => transport.cancel(id),
     reset: () => transport.reset(),
   };
 
   describe('trust', () => trustCases(client));
+  describe('client certificates', () => clientCertificateCases(client));
   describe('an exchange', () => exchangeCases(client));
   describe('failures', () => failureCases(client));
 }

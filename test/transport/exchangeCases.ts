@@ -6,10 +6,10 @@ const TEXT = '{"host":"büro-サーバー-🛡"}';
 const FRAMINGS = {
   'a declared length': body => response => response.end(body),
   chunks: body => response => response.write(body, () => response.end()),
-  'gzip, if accepted': body => (response, request) =>
+  gzip: body => (response, request) =>
     request.headers['accept-encoding']?.includes('gzip')
       ? response.setHeader('Content-Encoding', 'gzip').end(gzipSync(body))
-      : response.end(body),
+      : response.writeHead(406).end(),
 };
 
 export function exchangeCases({ send }) {

@@ -1,9 +1,11 @@
 import { once } from 'node:events';
+import { PassThrough } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { constants, createGzip, gzipSync } from 'node:zlib';
 import { OK, serveHttp, serveHttps, serveTcp } from './servers';
 
 const CANCELLED = { failure: 'cancelled' };
 const DROPPED = { failure: 'dropped' };
-const CLIENT_CERTIFICATE = { failure: 'client_certificate' };
 
 const stall = () => {};
 
@@ -15,13 +17,20 @@ function drip(response) {
 const dropOnRequest = (response, request) =>
   request.url === '/drop' ? response.destroy() : response.end('ok');
 
-/** Where a server stalls, how to start it, and the event by which it has got there. */
+/** Where a server stalls, how to start it, the event by which it has got there, and how the wait ends. */
 const STALLS = [
-  ['the handshake', () => serveTcp(stall), 'connection'],
-  ['the headers', () => serveHttps(stall), 'answering'],
-  ['the body', () => serveHttps(response => response.write('x')), 'answering'],
-  ['a body that drips', () => serveHttps(drip), 'answering'],
+  ['the handshake', () => serveTcp(stall), 'connection', 'timeout'],
+  ['the headers', () => serveHttps(stall), 'answering', 'timeout'],
+  [
+    'the body',
+    () => serveHttps(response => response.write('x')),
+    'answering',
+    'stalled',
+  ],
+  ['a body that drips', () => serveHttps(drip), 'answering', 'too_slow'],
 ];
+
+const SHORT_LIMITS = { timeoutMs: 1000, ceilingMs: 2500 };
 
 export function failureCases({ send, cancel, reset }) {
   test('a name that does not exist', async () => {
@@ -61,34 +70,37 @@ export function failureCases({ send, cancel, reset }) {
     expect(await send(url)).toEqual({ failure: 'tls' });
   });
 
-  describe.each(['TLSv1.2', 'TLSv1.3'])(
-    'a client certificate on %s',
-    maxVersion => {
-      const asking = rejectUnauthorized =>
-        serveHttps(dropOnRequest, {
-          maxVersion,
-          requestCert: true,
-          rejectUnauthorized,
-        });
-
-      test('demanded with an alert', async () => {
-        const { url } = await asking(true);
-        expect(await send(url)).toEqual(CLIENT_CERTIFICATE);
+  test.each(['identity', 'gzip'])(
+    'a reply that keeps arriving outlasts the timeout, encoded as %s',
+    async encoding => {
+      const { url } = await serveHttps(async response => {
+        response.setHeader('Content-Encoding', encoding);
+        const body =
+          encoding === 'gzip'
+            ? createGzip({ flush: constants.Z_SYNC_FLUSH })
+            : new PassThrough();
+        body.pipe(response);
+        for (const digit of '0123456789') {
+          body.write(digit);
+          await sleep(150);
+        }
+        body.end();
       });
 
-      test('demanded by hanging up', async () => {
-        const { url, server } = await asking(false);
-        server.on('secureConnection', socket => socket.destroy());
-        expect(await send(url)).toEqual(CLIENT_CERTIFICATE);
-      });
-
-      test('optional, as on a stock indexer', async () => {
-        const { url } = await asking(false);
-        expect(await send(url)).toMatchObject(OK);
-        expect(await send(`${url}/drop`)).toEqual(DROPPED);
+      expect(await send(url, { timeoutMs: 1000 })).toMatchObject({
+        body: '0123456789',
       });
     },
   );
+
+  test('a gzip body that is cut off is not taken for whole', async () => {
+    const { url } = await serveHttps(response =>
+      response
+        .setHeader('Content-Encoding', 'gzip')
+        .end(gzipSync('{"hosts":[]}').subarray(0, -10)),
+    );
+    expect(await send(url)).toEqual(DROPPED);
+  });
 
   test.each(['GET', 'POST'])('a dropped %s is not sent again', async method => {
     const { url, requests } = await serveHttps(dropOnRequest);
@@ -109,13 +121,11 @@ export function failureCases({ send, cancel, reset }) {
     expect(await send(url)).toEqual(DROPPED);
   });
 
-  describe.each(STALLS)('waiting for %s', (_, serve, reached) => {
-    test('times out', async () => {
+  describe.each(STALLS)('waiting for %s', (_, serve, reached, failure) => {
+    test(`ends as ${failure}`, async () => {
       const { url, allClosed } = await serve();
 
-      expect(await send(url, { timeoutMs: 300 })).toEqual({
-        failure: 'timeout',
-      });
+      expect(await send(url, SHORT_LIMITS)).toEqual({ failure });
       await allClosed();
     });
 

@@ -65,3 +65,15 @@ export const serveTcp = onData =>
     net.createServer(socket => socket.on('data', () => onData(socket))),
     'https',
   );
+
+/** Passes connections on to another server, and records the size of each piece that a client sends. */
+export async function serveCounting(url) {
+  const sizes = [];
+  const relay = net.createServer(client => {
+    const server = net.connect(Number(new URL(url).port), '127.0.0.1');
+    server.on('error', () => client.destroy());
+    client.on('data', ({ length }) => sizes.push(length));
+    client.pipe(server).pipe(client);
+  });
+  return { ...(await listen(relay, 'https')), sizes };
+}

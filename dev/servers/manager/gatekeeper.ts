@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { isAtLeast } from '../../../src/rules/versions';
 import type { Account } from './accounts';
 import { Refusal } from './replies';
-import { clockOf, type ManagerState } from './state';
+import { clockOf, isFive, type ManagerState } from './state';
 
 const encode = (part: object) =>
   Buffer.from(JSON.stringify(part)).toString('base64url');
@@ -25,6 +25,23 @@ export function createGatekeeper(state: ManagerState) {
   const tokens = new Map<string, { credentials: string; exp: number }>();
   const requests = createWindow(60_000);
   const failedLogins = createWindow(300_000);
+  const unauthenticated = createWindow(60_000);
+
+  const overLimit = (error: number, what: string) =>
+    new Refusal(429, `Maximum number of ${what} per minute reached`, {
+      remediation: `See https://documentation.wazuh.com/${state.version.replace(
+        /\.\d+$/,
+        '',
+      )}/`,
+      error,
+    });
+
+  function turnAway(detail: string): Refusal {
+    unauthenticated.add();
+    return isFive(state) && unauthenticated.count() > 10
+      ? overLimit(6005, 'unauthenticated requests')
+      : new Refusal(401, detail);
+  }
 
   function issueToken(account: Account, credentials: string): string {
     const nbf = Math.floor(clockOf(state) / 1000);
@@ -53,8 +70,7 @@ export function createGatekeeper(state: ManagerState) {
     admit(isLogin: boolean): void {
       requests.add();
       if (requests.count() > state.requestsPerMinute) {
-        const detail = 'Maximum number of requests per minute reached';
-        throw new Refusal(429, detail, { error: 6001 });
+        throw overLimit(6001, 'requests');
       }
       const blocked = state.addressBlocked || failedLogins.count() >= 50;
       if (blocked && (isLogin || !isAtLeast(state.version, '4.9'))) {
@@ -69,7 +85,7 @@ export function createGatekeeper(state: ManagerState) {
       const account = accountFor(credentials);
       if (!account || state.reject === 'everything') {
         failedLogins.add();
-        throw new Refusal(401, 'Invalid credentials');
+        throw turnAway('Invalid credentials');
       }
       return issueToken(account, credentials);
     },
@@ -77,13 +93,13 @@ export function createGatekeeper(state: ManagerState) {
     bearerOf(authorization = ''): Account {
       const token = /^Bearer (.+)/.exec(authorization)?.[1];
       if (!token) {
-        throw new Refusal(401, 'No authorization token provided');
+        throw turnAway('No authorization token provided');
       }
       const issued = tokens.get(token);
       // A token dies with the password that it was issued for.
       const account = issued && accountFor(issued.credentials);
       if (!account || state.reject || clockOf(state) >= issued.exp * 1000) {
-        throw new Refusal(401, 'Invalid token');
+        throw turnAway('Invalid token');
       }
       return account;
     },

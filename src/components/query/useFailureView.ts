@@ -33,7 +33,6 @@ export function useFailureView(failure: Failure, onRetry: () => void) {
   function actionsFor(): Action[] {
     switch (failure.kind) {
       case 'unsupportedVersion':
-      case 'offline':
         return [];
       case 'noIndexer':
       case 'inventoryNeedsIndexer':
@@ -54,8 +53,17 @@ export function useFailureView(failure: Failure, onRetry: () => void) {
       case 'wrongService':
       case 'redirected':
       case 'signInPage':
+      case 'proxyLogin':
+      case 'severalNodes':
+      case 'nameUnusable':
+      case 'clientCertificate':
+      case 'clientCertificateRejected':
+      case 'clientCertificateUnreadable':
         return [
-          { label: t('failures.openSetup'), onPress: open.connection },
+          {
+            label: t('failures.openSetup'),
+            onPress: () => open.endpointSetup(failure.endpoint),
+          },
           retry,
         ];
       default:

@@ -11,20 +11,26 @@ interface DialogProps {
   title: string;
   body?: string;
   confirm: Action & { tone?: 'danger'; busy?: boolean };
+  /** A second answer. With one, the buttons are stacked. */
+  alternative?: Action & { tone?: 'danger' };
   onCancel(): void;
   /** Sits between the text and the buttons. */
   children?: React.ReactNode;
 }
 
-/** A question with Cancel and one answer. Mount it to open it. */
+/** A question with Cancel and an answer. Mount it to open it. */
 const Dialog: React.FC<DialogProps> = ({
   title,
   body,
   confirm,
+  alternative,
   onCancel,
   children,
 }) => {
   const { t } = useTranslation();
+  const cancel = (
+    <Button look="bare" label={t('common.cancel')} onPress={onCancel} />
+  );
 
   return (
     <Overlay label={title} place="centre" onClose={onCancel}>
@@ -38,10 +44,18 @@ const Dialog: React.FC<DialogProps> = ({
         </AppText>
         {body ? <AppText tone="muted">{body}</AppText> : null}
         {children}
-        <ButtonRow align="flex-end">
-          <Button look="bare" label={t('common.cancel')} onPress={onCancel} />
-          <Button look="filled" {...confirm} />
-        </ButtonRow>
+        {alternative ? (
+          <>
+            <Button look="filled" {...confirm} />
+            <Button {...alternative} />
+            {cancel}
+          </>
+        ) : (
+          <ButtonRow align="flex-end">
+            {cancel}
+            <Button look="filled" {...confirm} />
+          </ButtonRow>
+        )}
       </ScrollView>
     </Overlay>
   );

@@ -18,6 +18,8 @@ interface NoticeProps extends StatusStyle {
   onPress?(): void;
   /** Adds the screen's margins, for use above a full-width list. */
   inset?: boolean;
+  /** For text that changes every second, which a screen reader should not keep reading out. */
+  quiet?: boolean;
   testID?: string;
 }
 
@@ -30,6 +32,7 @@ const Notice: React.FC<NoticeProps> = ({
   actions = [],
   onPress,
   inset,
+  quiet,
   testID,
 }) => {
   const style = [
@@ -61,7 +64,7 @@ const Notice: React.FC<NoticeProps> = ({
       <Glyph name="chevron-right" tone={tone} />
     </Tappable>
   ) : (
-    <View testID={testID} aria-live="polite" style={style}>
+    <View testID={testID} aria-live={quiet ? 'off' : 'polite'} style={style}>
       {content}
     </View>
   );
@@ -77,7 +80,8 @@ const styles = StyleSheet.create({
   },
   centred: { alignItems: 'center' },
   inset: { marginHorizontal: GUTTER, marginVertical: space(1) },
-  words: { flex: 1 },
+  // The first line is two points shorter than the icon.
+  words: { flex: 1, paddingVertical: 1 },
 });
 
 export default Notice;

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import React, { useContext, useEffect } from 'react';
+import React, { useContext, useEffect, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -10,6 +10,7 @@ import {
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ConcealedContext } from '../../contexts/ConcealedContext';
 import { usePaletteStyles } from '../../contexts/PaletteContext';
+import { ShownContext } from '../../contexts/ShownContext';
 import { WindowInsetsContext } from '../../contexts/WindowInsetsContext';
 import type { Palette } from '../../styles/palettes';
 import { corner, space } from '../../styles/tokens';
@@ -33,6 +34,7 @@ const Overlay: React.FC<OverlayProps> = ({
   const concealed = useContext(ConcealedContext);
   const { top, bottom } = useContext(WindowInsetsContext);
   const { height } = useSafeAreaFrame();
+  const [shown, setShown] = useState(false);
 
   // Its window would otherwise stay on top of the next screen.
   const screen = useContext(NavigationContext);
@@ -47,6 +49,7 @@ const Overlay: React.FC<OverlayProps> = ({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}
+      onShow={() => setShown(true)}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
@@ -70,7 +73,7 @@ const Overlay: React.FC<OverlayProps> = ({
                 : styles.dialog,
             ]}
           >
-            {children}
+            <ShownContext value={shown}>{children}</ShownContext>
           </View>
         </View>
       </KeyboardAvoidingView>

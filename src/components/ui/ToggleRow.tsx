@@ -40,7 +40,7 @@ const ToggleRow: React.FC<ToggleRowProps> = ({
       >
         <AppText style={styles.label}>{label}</AppText>
         <View style={[styles.track, value && styles.trackOn]}>
-          <View style={styles.thumb} />
+          <View style={[styles.thumb, value && styles.thumbOn]} />
         </View>
       </Tappable>
       {note ? (
@@ -56,17 +56,29 @@ const stylesFor = (palette: Palette) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: space(3) },
     label: { flex: 1 },
+    // Off is an outline, so that only a switch that is on looks filled.
     track: {
       width: space(11.5),
-      padding: space(0.5),
+      borderWidth: 2,
+      borderColor: palette.muted,
+      borderRadius: corner.round,
+    },
+    trackOn: {
+      alignItems: 'flex-end',
+      borderColor: palette.accent,
+      backgroundColor: palette.accent,
+    },
+    thumb: {
+      width: space(3.5),
+      height: space(3.5),
+      margin: space(1),
       borderRadius: corner.round,
       backgroundColor: palette.muted,
     },
-    trackOn: { alignItems: 'flex-end', backgroundColor: palette.accent },
-    thumb: {
+    thumbOn: {
       width: space(5.5),
       height: space(5.5),
-      borderRadius: corner.round,
+      margin: 0,
       backgroundColor: palette.page,
     },
   });

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo } from 'react';
 import type { DetailParams, TabRootParams } from '../../types/routes';
+import type { EndpointName } from '../../types/transport';
 
 /** Navigation to other screens. */
 export function useOpen() {
@@ -27,6 +28,9 @@ export function useOpen() {
         ),
       connection: () =>
         navigation.dispatch(CommonActions.navigate('Connection')),
+      /** Opens setup at one endpoint, with what is wrong with it. */
+      endpointSetup: (endpoint?: EndpointName) =>
+        navigation.dispatch(CommonActions.navigate('Connection', { endpoint })),
       indexerSetup: () =>
         navigation.dispatch(
           CommonActions.navigate('Connection', { addIndexer: true }),

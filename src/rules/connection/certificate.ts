@@ -47,6 +47,10 @@ export function certificateProblems(
 export const looksStock = ({ names = [] }: Certificate): boolean =>
   names.length === 1 && names.every(name => STOCK_NAMES.includes(name));
 
+/** Lets a distinguished name wrap between its parts. */
+export const spacedName = (name?: string): string | undefined =>
+  name?.replace(/,(?=\w+=)/g, ', ');
+
 /** As openssl prints it: `AB:CD:…`. */
 export const formatFingerprint = (sha256: string): string =>
   sha256.toUpperCase().replace(/..(?!$)/g, '$&:');

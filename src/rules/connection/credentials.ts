@@ -42,7 +42,8 @@ export const passwordProblem = (
 ): CredentialProblem | undefined =>
   password === '' ? 'passwordMissing' : encodingProblem(password, endpoint);
 
-const EARLY_MS = 60_000;
+/** How long before its end a token is replaced. */
+export const EARLY_MS = 60_000;
 
 /**
  * When to replace a token, on the device's clock. Only the token's lifetime is read, never its

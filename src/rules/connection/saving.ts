@@ -4,13 +4,14 @@ import type {
   Endpoint,
 } from '../../types/connection';
 import type { EndpointName } from '../../types/transport';
+import { sameOrigin } from './address';
 import { partsOf, wholeEndpoint } from './endpoint';
 
 /** Everything but the trust settings. */
 const identityOf = (endpoint: Partial<Endpoint>) =>
   JSON.stringify(wholeEndpoint({ ...endpoint, insecure: false, pins: [] }));
 
-/** `stricter` means that the only change is "Allow insecure" turned off, or pins forgotten. */
+/** `stricter` means only that "Allow insecure" is turned off, pins are forgotten or a client certificate is removed. */
 export function changeBetween(
   before: Partial<Endpoint> = {},
   after: Endpoint,
@@ -19,33 +20,38 @@ export function changeBetween(
   const trustsMore =
     (after.insecure && !insecure) ||
     after.pins.some(pin => !pins.includes(pin));
-  if (trustsMore || identityOf(before) !== identityOf(after)) {
+  const removesCertificate =
+    before.clientCertificate && !after.clientCertificate;
+  const kept = removesCertificate
+    ? { ...before, clientCertificate: undefined }
+    : before;
+  if (trustsMore || identityOf(kept) !== identityOf(after)) {
     return 'other';
   }
-  return after.insecure === insecure && after.pins.length === pins.length
+  return !removesCertificate &&
+    after.insecure === insecure &&
+    after.pins.length === pins.length
     ? 'none'
     : 'stricter';
 }
 
 /**
- * The endpoints that keep a setup from being saved. Each needs a passing test, except that
+ * The endpoints that keep a setup from being saved. Each edited one needs a passing test, except that
  * withdrawing trust can always be saved: it is the very thing that makes the test fail.
  */
-export function blockingSave(
+export const blockingSave = (
   setup: ConnectionWithSecrets,
   saved: Connection<Partial<Endpoint>> | undefined,
   passed: EndpointName[],
-): EndpointName[] {
-  const changes = partsOf(setup).map(([name, endpoint]) => ({
-    name,
-    change: changeBetween(saved?.[name], endpoint),
-  }));
-  const withdrawing = changes.some(({ change }) => change === 'stricter');
+): EndpointName[] =>
+  partsOf(setup).flatMap(([name, endpoint]) =>
+    !passed.includes(name) && changeBetween(saved?.[name], endpoint) === 'other'
+      ? [name]
+      : [],
+  );
 
-  return changes
-    .filter(
-      ({ name, change }) =>
-        !passed.includes(name) && (change === 'other' || !withdrawing),
-    )
-    .map(({ name }) => name);
-}
+/** Whether any saved endpoint now has another scheme, host or port. */
+export const hasMoved = (setup: Connection, saved?: Connection): boolean =>
+  partsOf(saved).some(
+    ([name, { url }]) => setup[name] && !sameOrigin(url, setup[name].url),
+  );

@@ -6,7 +6,6 @@ import ButtonRow from '../../components/ui/ButtonRow';
 import {
   addressOf,
   readAddress,
-  sameOrigin,
   USUAL_PORT,
   withUsualPort,
 } from '../../rules/connection/address';
@@ -20,13 +19,17 @@ function addressProblem(typed: string) {
   return typeof address === 'string' ? address : undefined;
 }
 
+interface AddressFieldProps {
+  name: EndpointName;
+  saved?: SavedEndpoint;
+  /** Called just before the address changes. */
+  onMove(next: string): void;
+}
+
 /** An endpoint's address, what it will be read as, and offers to complete it. */
-const AddressField: React.FC<{ name: EndpointName; saved?: SavedEndpoint }> = ({
-  name,
-  saved,
-}) => {
+const AddressField: React.FC<AddressFieldProps> = ({ name, saved, onMove }) => {
   const { t } = useTranslation();
-  const { control, getValues, setValue, clearErrors } = useFormContext<Draft>();
+  const { control, setValue } = useFormContext<Draft>();
   const [typed, managerTyped] = useWatch({
     control,
     name: [`${name}.url`, 'manager.url'],
@@ -34,25 +37,13 @@ const AddressField: React.FC<{ name: EndpointName; saved?: SavedEndpoint }> = ({
   const address = addressOf(typed);
   const manager = addressOf(managerTyped);
 
-  /** Headers and "Allow insecure" go when the address leaves the saved server, and return with it. */
-  function follow(next: string) {
-    if (sameOrigin(next, saved?.url) !== sameOrigin(typed, saved?.url)) {
-      const { insecure, headers, aside } = getValues(name);
-      const arriving = { ...aside };
-      setValue(`${name}.aside`, { insecure, headers });
-      setValue(`${name}.insecure`, arriving.insecure);
-      setValue(`${name}.headers`, arriving.headers);
-      clearErrors(`${name}.password`);
-    }
-  }
-
   const offer = (label: string, url: string) => (
     <ButtonRow>
       <Button
         label={label}
         onPress={() => {
           const completed = withUsualPort(url, name);
-          follow(completed);
+          onMove(completed);
           setValue(`${name}.url`, completed, {
             shouldValidate: true,
             shouldDirty: true,
@@ -82,7 +73,8 @@ const AddressField: React.FC<{ name: EndpointName; saved?: SavedEndpoint }> = ({
             : undefined
         }
         problemWith={addressProblem}
-        onChangeText={follow}
+        problemValues={{ port: USUAL_PORT[name] }}
+        onChangeText={onMove}
         inputMode="url"
         textContentType="URL"
       />

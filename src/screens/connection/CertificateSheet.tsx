@@ -13,6 +13,7 @@ import { addressOf } from '../../rules/connection/address';
 import {
   fingerprintCommand,
   formatFingerprint,
+  spacedName,
 } from '../../rules/connection/certificate';
 import { space } from '../../styles/tokens';
 import type { EndpointSettings } from '../../types/connection';
@@ -26,9 +27,6 @@ interface CertificateSheetProps {
   onTrust(pins: string[]): void;
   onClose(): void;
 }
-
-/** Lets a distinguished name wrap between its parts. */
-const spaced = (name?: string) => name?.replace(/,(?=\w+=)/g, ', ');
 
 /** Four lines of eight bytes are easier to compare by eye than one run of 32. */
 const Fingerprint: React.FC<{ title: string; sha256: string }> = ({
@@ -56,8 +54,8 @@ const CertificateSheet: React.FC<CertificateSheetProps> = ({
   const command = fingerprintCommand({ host, port }, certificate);
   const changed = endpoint.pins.length > 0;
   const facts = [
-    ['subject', spaced(subject)],
-    ['issuer', spaced(issuer)],
+    ['subject', spacedName(subject)],
+    ['issuer', spacedName(issuer)],
     ['names', names?.join(', ')],
     ['notBefore', notBefore && formatDay(notBefore)],
     ['notAfter', notAfter && formatDay(notAfter)],

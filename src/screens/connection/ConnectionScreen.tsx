@@ -6,6 +6,7 @@ import Page from '../../components/ui/Page';
 import { useSnack } from '../../contexts/SnackContext';
 import { useRuntime } from '../../hooks/query/useApp';
 import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
+import { partsOf } from '../../rules/connection/endpoint';
 import { loadConnection } from '../../services/workflows/connection/load';
 import type { Failure } from '../../types/failure';
 import type { RootParams } from '../../types/routes';
@@ -31,10 +32,20 @@ const ConnectionScreen: React.FC<
     ),
   );
 
-  function leaveSaved() {
+  function leaveSaved({ otherServers }: { otherServers: boolean }) {
     snack({ text: t('connection.saved') });
-    navigation.goBack();
+    if (otherServers) {
+      // New tabs, so that no open detail, filter or selection is carried over.
+      navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
+    } else {
+      navigation.goBack();
+    }
   }
+
+  const { addIndexer = false, endpoint } = route.params ?? {};
+  const [withoutLogin] =
+    partsOf(loaded?.saved).find(([, { password }]) => password === undefined) ??
+    [];
 
   return (
     <Page
@@ -52,7 +63,8 @@ const ConnectionScreen: React.FC<
       {loaded && !loaded.failure && (
         <ConnectionForm
           saved={loaded.saved}
-          addIndexer={route.params?.addIndexer ?? false}
+          addIndexer={addIndexer}
+          startAt={addIndexer ? 'indexer' : endpoint ?? withoutLogin}
           onSaved={editing ? leaveSaved : undefined}
         />
       )}

@@ -2,6 +2,7 @@ import React from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import AppText from '../../components/ui/AppText';
 import ToggleRow from '../../components/ui/ToggleRow';
 import { addressOf, sameOrigin } from '../../rules/connection/address';
 import {
@@ -9,24 +10,33 @@ import {
   usernameProblem,
 } from '../../rules/connection/credentials';
 import type { SavedEndpoint } from '../../services/workflows/connection/load';
+import type { Endpoint } from '../../types/connection';
+import type { Failure } from '../../types/failure';
 import type { EndpointName } from '../../types/transport';
 import AddressField from './AddressField';
+import AdvancedFields from './AdvancedFields';
 import { type Draft, keptPassword } from './draft';
 import DraftField from './DraftField';
-import HeaderFields from './HeaderFields';
 import PinRows from './PinRows';
 
 interface EndpointFieldsProps {
   name: EndpointName;
   saved?: SavedEndpoint;
-  pins: string[];
+  endpoint: Endpoint;
+  /** What is known to be wrong with the endpoint as it stands. */
+  failure?: Failure;
+  optionsLeftBehind: boolean;
+  onMove(next: string): void;
   onPins(pins: string[]): void;
 }
 
 const EndpointFields: React.FC<EndpointFieldsProps> = ({
   name,
   saved,
-  pins,
+  endpoint,
+  failure,
+  optionsLeftBehind,
+  onMove,
   onPins,
 }) => {
   const { t } = useTranslation();
@@ -37,7 +47,7 @@ const EndpointFields: React.FC<EndpointFieldsProps> = ({
 
   return (
     <>
-      <AddressField name={name} saved={saved} />
+      <AddressField name={name} saved={saved} onMove={onMove} />
       <DraftField
         name={`${name}.username`}
         next={`${name}.password`}
@@ -59,7 +69,16 @@ const EndpointFields: React.FC<EndpointFieldsProps> = ({
         secret
       />
       <View>
-        <PinRows pins={pins} onChange={onPins} />
+        {optionsLeftBehind && !moved && (
+          <AppText kind="detail" tone="muted">
+            {t('connection.optionsLeftBehind')}
+          </AppText>
+        )}
+        <PinRows
+          pins={endpoint.pins}
+          outdated={failure?.kind === 'certificateChanged'}
+          onChange={onPins}
+        />
         <ToggleRow
           label={t('connection.insecure')}
           spokenLabel={t(`connection.${name}.insecure`)}
@@ -67,7 +86,7 @@ const EndpointFields: React.FC<EndpointFieldsProps> = ({
           value={insecure.value}
           onChange={insecure.onChange}
         />
-        <HeaderFields name={name} />
+        <AdvancedFields name={name} endpoint={endpoint} />
       </View>
     </>
   );

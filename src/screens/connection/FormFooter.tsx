@@ -10,7 +10,6 @@ interface FormFooterProps {
   /** Why Save is not available. */
   hint?: string;
   canSave: boolean;
-  testing: boolean;
   saving: boolean;
   onTest(): void;
   onSave(): void;
@@ -19,7 +18,6 @@ interface FormFooterProps {
 const FormFooter: React.FC<FormFooterProps> = ({
   hint,
   canSave,
-  testing,
   saving,
   onTest,
   onSave,
@@ -38,7 +36,6 @@ const FormFooter: React.FC<FormFooterProps> = ({
         <View style={styles.buttons}>
           <Button
             label={t('connection.test')}
-            busy={testing}
             onPress={onTest}
             style={styles.button}
           />

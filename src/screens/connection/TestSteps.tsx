@@ -1,21 +1,25 @@
-import React, { useState } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button, { type Action } from '../../components/ui/Button';
 import Divider from '../../components/ui/Divider';
 import Notice from '../../components/ui/Notice';
 import StatusLine, { STATUS_STYLES } from '../../components/ui/StatusLine';
-import { useRuntime } from '../../hooks/query/useApp';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { describeFailure } from '../../localization/describeFailure';
-import { isVerified } from '../../rules/connection/endpoint';
 import { space } from '../../styles/tokens';
 import type { EndpointSettings } from '../../types/connection';
 import type { TestReport } from '../../types/connectionTest';
 import type { EndpointName } from '../../types/transport';
 import { joinFacts } from '../../utils/format';
-import CertificateSheet from './CertificateSheet';
-import { describeNote, describePassedStep, stepsLeft } from './reportText';
+import FailureLine from './FailureLine';
+import {
+  describeNote,
+  describePassedStep,
+  isDoubtful,
+  missesData,
+  stepsLeft,
+} from './reportText';
+import ScrollTarget from './ScrollTarget';
 
 interface TestStepsProps {
   name: EndpointName;
@@ -32,25 +36,23 @@ const TestSteps: React.FC<TestStepsProps> = ({
   onTrust,
 }) => {
   const { t } = useTranslation();
-  const { device } = useRuntime();
-  const [reviewing, setReviewing] = useState(false);
   const { passedSteps, failure, notes, running } = report;
-  const words = failure && describeFailure(t, failure);
-  const certificate =
-    failure && 'certificate' in failure ? failure.certificate : undefined;
-
+  const verdict = passedSteps.some(missesData)
+    ? {
+        ...STATUS_STYLES.doubtful,
+        title: t('connection.partlyOk.title'),
+        body: t('connection.partlyOk.body'),
+      }
+    : { ...STATUS_STYLES.good, title: t('connection.ok') };
+  const { title } = failure ? describeFailure(t, failure) : verdict;
   useAnnouncement(
-    running
-      ? undefined
-      : joinFacts(
-          t(`connection.${name}.title`),
-          words?.title ?? t('connection.ok'),
-        ),
+    running ? undefined : joinFacts(t(`connection.${name}.title`), title),
   );
 
-  const remedy = (action: Action) => (
-    <Button {...action} style={styles.remedy} />
+  const left = stepsLeft(name, report).map(step =>
+    t(`connection.step.${step}`),
   );
+  const underWay = running ? left.shift() : undefined;
 
   return (
     <View testID={`${name}-test`} aria-live="polite" style={styles.steps}>
@@ -59,72 +61,37 @@ const TestSteps: React.FC<TestStepsProps> = ({
         <StatusLine
           key={passedStep.step}
           minor
-          mark={
-            passedStep.step === 'certificate' &&
-            !isVerified(passedStep.protection)
-              ? STATUS_STYLES.doubtful
-              : STATUS_STYLES.good
-          }
+          mark={STATUS_STYLES[isDoubtful(passedStep) ? 'doubtful' : 'good']}
           title={describePassedStep(t, name, passedStep)}
         />
       ))}
-      {words && (
-        <StatusLine
-          mark={STATUS_STYLES.bad}
-          title={words.title}
-          details={[words.body]}
-        >
-          {certificate &&
-            remedy({
-              label: t('connection.certificate.review'),
-              onPress: () => setReviewing(true),
-            })}
-          {failure.kind === 'localNetworkDenied' &&
-            remedy({
-              label: t('failures.openSystemSettings'),
-              onPress: device.openSystemSettings,
-            })}
-        </StatusLine>
-      )}
-      {stepsLeft(name, report).map((step, place) => (
-        <StatusLine
-          key={step}
-          minor
-          mark={running && place === 0 ? undefined : STATUS_STYLES.notYet}
-          title={t(`connection.step.${step}`)}
-        />
-      ))}
-      {!running && !failure && (
-        <Notice {...STATUS_STYLES.good} title={t('connection.ok')} />
-      )}
-      {notes
-        .map(note => describeNote(t, note))
-        .map(note => (
-          <Notice
-            key={note.title}
-            tone="caution"
-            glyph="information-outline"
-            {...note}
+      <ScrollTarget ids={[`${name} result`]} style={styles.steps}>
+        {underWay && <StatusLine minor title={underWay} />}
+        {failure && (
+          <FailureLine
+            failure={failure}
+            endpoint={endpoint}
+            onTrust={onTrust}
           />
-        ))}
-      {reviewing && certificate && (
-        <CertificateSheet
-          certificate={certificate}
-          endpoint={endpoint}
-          onClose={() => setReviewing(false)}
-          onTrust={pins => {
-            setReviewing(false);
-            onTrust(pins);
-          }}
-        />
-      )}
+        )}
+        {!running && !failure && <Notice {...verdict} />}
+        {!running &&
+          notes.map((note, place) => (
+            <Notice
+              key={place}
+              tone="caution"
+              glyph="information-outline"
+              {...describeNote(t, note)}
+            />
+          ))}
+      </ScrollTarget>
+      {left.map(step => (
+        <StatusLine key={step} minor mark={STATUS_STYLES.notYet} title={step} />
+      ))}
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  steps: { gap: space(2) },
-  remedy: { alignSelf: 'flex-start', marginTop: space(1.5) },
-});
+const styles = StyleSheet.create({ steps: { gap: space(2) } });
 
 export default TestSteps;

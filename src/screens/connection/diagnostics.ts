@@ -4,7 +4,12 @@ import { describeFailure } from '../../localization/describeFailure';
 import { partsOf } from '../../rules/connection/endpoint';
 import type { Connection } from '../../types/connection';
 import type { TestReport } from '../../types/connectionTest';
-import { describeNote, describePassedStep, stepsLeft } from './reportText';
+import {
+  describeNote,
+  describePassedStep,
+  isDoubtful,
+  stepsLeft,
+} from './reportText';
 
 /** The test's steps as text for a colleague. Of the connection it reads only the addresses. */
 export function diagnostics(
@@ -17,9 +22,14 @@ export function diagnostics(
     [
       `${t(`connection.${name}.title`)}: ${connection[name]?.url}`,
       ...report.passedSteps.map(passedStep =>
-        t('connection.diagnostics.passed', {
-          text: describePassedStep(t, name, passedStep),
-        }),
+        t(
+          `connection.diagnostics.${
+            isDoubtful(passedStep) ? 'doubtful' : 'passed'
+          }`,
+          {
+            text: describePassedStep(t, name, passedStep),
+          },
+        ),
       ),
       ...(report.failure
         ? [

@@ -1,5 +1,7 @@
 import { addressOf, sameOrigin } from '../../rules/connection/address';
 import { wholeEndpoint } from '../../rules/connection/endpoint';
+import { tidyIndexPattern } from '../../rules/connection/indexPattern';
+import { readPkcs12 } from '../../rules/connection/pkcs12';
 import type { SavedEndpoint } from '../../services/workflows/connection/load';
 import type {
   Connection,
@@ -7,25 +9,34 @@ import type {
   Endpoint,
   ExtraHeader,
 } from '../../types/connection';
+import type { ClientCertificate } from '../../types/transport';
 
 /** `kept` is the saved value. It is never shown, and is used while the field is empty. */
 type HeaderDraft = ExtraHeader & { kept?: string };
 
 /** What belongs to one server, and must not follow the address to another. */
-interface ServerOptions {
+export interface ServerOptions {
   insecure: boolean;
   headers: HeaderDraft[];
+  /** `kept` is the saved one, as for a header. */
+  clientCertificate: {
+    pasted: string;
+    password: string;
+    kept: ClientCertificate | null;
+  };
 }
+
+export const noOptions = (): ServerOptions => ({
+  insecure: false,
+  headers: [],
+  clientCertificate: { pasted: '', password: '', kept: null },
+});
 
 /** An endpoint as it stands in the form. */
 export interface EndpointDraft
-  extends Omit<Endpoint, 'pins' | keyof ServerOptions>,
+  extends Omit<Endpoint, 'pins' | 'indices' | keyof ServerOptions>,
     ServerOptions {
-  /**
-   * The options of the server that the address does not name now, so that typing its address again
-   * restores them.
-   */
-  aside: ServerOptions;
+  indices: { alerts: string; vulnerabilities: string };
   /** Each pin stays with the server that it was accepted for, wherever the address goes. */
   pins: { origin: string; sha256: string }[];
 }
@@ -59,7 +70,15 @@ function endpointDraft(saved?: SavedEndpoint): EndpointDraft {
       value: '',
       kept: value,
     })),
-    aside: { insecure: false, headers: [] },
+    clientCertificate: {
+      pasted: '',
+      password: '',
+      kept: endpoint.clientCertificate ?? null,
+    },
+    indices: {
+      alerts: endpoint.indices?.alerts ?? '',
+      vulnerabilities: endpoint.indices?.vulnerabilities ?? '',
+    },
   };
 }
 
@@ -73,6 +92,25 @@ export const draftOf = (saved: Saved, addIndexer: boolean): Draft => ({
 export const keptPassword = (url: string, saved?: SavedEndpoint): string =>
   (sameOrigin(url, saved?.url) && saved?.password) || '';
 
+/** Text that is not a PKCS#12 is passed on as it is, so that it counts as an edit and cannot be saved. */
+export function clientCertificateOf({
+  pasted,
+  password,
+  kept,
+}: ServerOptions['clientCertificate']): ClientCertificate | undefined {
+  if (pasted.trim() === '') {
+    return kept ? { ...kept, password: password || kept.password } : undefined;
+  }
+  const read = readPkcs12(pasted);
+  return { pkcs12: typeof read === 'string' ? pasted : read.pkcs12, password };
+}
+
+function indicesOf(typed: EndpointDraft['indices']): Endpoint['indices'] {
+  const alerts = tidyIndexPattern(typed.alerts) || undefined;
+  const vulnerabilities = tidyIndexPattern(typed.vulnerabilities) || undefined;
+  return alerts || vulnerabilities ? { alerts, vulnerabilities } : undefined;
+}
+
 function endpointOf(draft: EndpointDraft, saved?: SavedEndpoint): Endpoint {
   const address = addressOf(draft.url);
   return wholeEndpoint({
@@ -80,6 +118,8 @@ function endpointOf(draft: EndpointDraft, saved?: SavedEndpoint): Endpoint {
     url: address?.url ?? '',
     username: draft.username.trim(),
     password: draft.password || keptPassword(draft.url, saved),
+    clientCertificate: clientCertificateOf(draft.clientCertificate),
+    indices: indicesOf(draft.indices),
     pins: draft.pins
       .filter(({ origin }) => origin === address?.origin)
       .map(({ sha256 }) => sha256),

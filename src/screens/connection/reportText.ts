@@ -1,12 +1,18 @@
 import type { TFunction } from 'i18next';
-import { describeFailure } from '../../localization/describeFailure';
+import {
+  describeDaemon,
+  describeFailure,
+} from '../../localization/describeFailure';
+import { isVerified } from '../../rules/connection/endpoint';
 import type {
   PassedStep,
+  TestedData,
   TestNote,
   TestReport,
   TestStep,
 } from '../../types/connectionTest';
 import type { EndpointName } from '../../types/transport';
+import { joinFacts } from '../../utils/format';
 
 const STEPS: Record<EndpointName, TestStep[]> = {
   manager: [
@@ -27,6 +33,36 @@ export const stepsLeft = (
   { passedSteps, failure }: TestReport,
 ): TestStep[] => STEPS[name].slice(passedSteps.length + (failure ? 1 : 0));
 
+export const missesData = (passed: PassedStep): boolean =>
+  'unread' in passed && passed.unread.length > 0;
+
+/** Whether the test went on from this step without having shown it to be right. */
+export function isDoubtful(passed: PassedStep): boolean {
+  switch (passed.step) {
+    case 'certificate':
+      return !isVerified(passed.protection);
+    case 'read':
+      return passed.unconfirmed === true;
+    default:
+      return (
+        missesData(passed) || ('found' in passed && passed.found.length === 0)
+      );
+  }
+}
+
+const whichOf = (data: TestedData[]): TestedData | 'both' | undefined =>
+  data.length > 1 ? 'both' : data[0];
+
+function describeData(t: TFunction, found: TestedData[], unread: TestedData[]) {
+  const [has, lacks] = [whichOf(found), whichOf(unread)];
+  return lacks
+    ? joinFacts(
+        t(`connection.passed.unread.${lacks}`),
+        has && t(`connection.passed.found.${has}`),
+      )
+    : t(`connection.passed.found.${has ?? 'none'}`);
+}
+
 export function describePassedStep(
   t: TFunction,
   name: EndpointName,
@@ -44,13 +80,13 @@ export function describePassedStep(
     case 'data':
       return 'hosts' in passedStep
         ? t('connection.passed.hosts', { count: passedStep.hosts })
-        : t(
-            `connection.passed.found.${
-              passedStep.found.length > 1
-                ? 'both'
-                : passedStep.found[0] ?? 'none'
-            }`,
-          );
+        : describeData(t, passedStep.found, passedStep.unread);
+    case 'read':
+      return t(
+        passedStep.unconfirmed
+          ? 'connection.passed.unconfirmed'
+          : `connection.passed.read.${name}`,
+      );
     default:
       return t(`connection.passed.${passedStep.step}.${name}`);
   }
@@ -66,6 +102,15 @@ export function describeNote(
       return {
         title: t(`connection.note.${note.kind}.title`),
         body: t(`connection.note.${note.kind}.body`),
+      };
+    case 'daemonTrouble':
+      return {
+        title: t('connection.note.daemonTrouble.title'),
+        body: t('connection.note.daemonTrouble.body', {
+          daemons: note.daemons
+            .map(daemon => describeDaemon(t, daemon))
+            .join(''),
+        }),
       };
     default:
       return describeFailure(t, note);

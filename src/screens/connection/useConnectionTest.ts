@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../hooks/query/useApp';
 import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
+import { sameOrigin } from '../../rules/connection/address';
 import { partsOf } from '../../rules/connection/endpoint';
 import { changeBetween } from '../../rules/connection/saving';
 import { testConnection } from '../../services/workflows/connection/testConnection';
@@ -12,6 +13,7 @@ import type {
 } from '../../types/connection';
 import type { TestReport } from '../../types/connectionTest';
 import type { EndpointName } from '../../types/transport';
+import type { Saved } from './draft';
 
 interface Run {
   tested: Endpoint;
@@ -20,18 +22,20 @@ interface Run {
 }
 
 /** Runs tests, and gives the reports of those that were made with the values now in `setup`. */
-export function useConnectionTest(setup: ConnectionWithSecrets) {
+export function useConnectionTest(setup: ConnectionWithSecrets, saved: Saved) {
   const runtime = useRuntime();
   const [runs, setRuns] = useState<Partial<Connection<Run>>>({});
   const [stops] = useState(() => new Map<EndpointName, AbortController>());
   useEffect(() => () => stops.forEach(stop => stop.abort()), [stops]);
 
   function start(values: ConnectionWithSecrets, names: EndpointName[]) {
-    const { run, session } = testConnection(
-      runtime,
-      values,
-      names.includes('manager') ? undefined : managerSession()?.version,
-    );
+    const savedVersion = sameOrigin(values.manager.url, saved?.manager.url)
+      ? runtime.clients.version.current()
+      : undefined;
+    const { run, session } = testConnection(runtime, values, {
+      version: managerSession()?.version ?? savedVersion,
+      saved,
+    });
     for (const [name, tested] of partsOf(values).filter(([each]) =>
       names.includes(each),
     )) {

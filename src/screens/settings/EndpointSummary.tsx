@@ -53,6 +53,10 @@ const EndpointSummary: React.FC<EndpointSummaryProps> = ({
   }
   const { mark, words } = verdict();
   const protection = protectionOf(settings);
+  // Until the server answers, all that is known is which certificate would be trusted.
+  const unproven =
+    (protection === 'system' || protection === 'pinned') &&
+    (failure !== undefined || !data);
 
   return (
     <StatusLine
@@ -70,7 +74,11 @@ const EndpointSummary: React.FC<EndpointSummaryProps> = ({
         kind="detail"
         tone={isVerified(protection) ? 'muted' : 'caution'}
       >
-        {t(`connection.protection.${protection}`)}
+        {t(
+          unproven
+            ? `connection.policy.${protection}`
+            : `connection.protection.${protection}`,
+        )}
       </AppText>
       {protection === 'pinned' &&
         settings.pins.map(pin => (

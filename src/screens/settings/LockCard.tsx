@@ -1,8 +1,10 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import ToggleRow from '../../components/ui/ToggleRow';
 import { useSnack } from '../../contexts/SnackContext';
+import { useRuntime } from '../../hooks/query/useApp';
 import {
   useChangePreferences,
   usePreferences,
@@ -13,6 +15,7 @@ import { LOCK_AFTER_MS, lockSwitch } from '../../rules/lock';
 const LockCard: React.FC = () => {
   const { t } = useTranslation();
   const snack = useSnack();
+  const { device } = useRuntime();
   const { biometricLock: on } = usePreferences();
   const change = useChangePreferences();
   const { means, ways, prompt } = useOwnerPrompt();
@@ -40,6 +43,12 @@ const LockCard: React.FC = () => {
           disabled={!state.movable}
           onChange={turn}
         />
+        {means.biometrics === 'refused' && (
+          <Button
+            label={t('failures.openSystemSettings')}
+            onPress={device.openSystemSettings}
+          />
+        )}
       </Card>
     )
   );

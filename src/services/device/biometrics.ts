@@ -5,9 +5,12 @@ import type { Biometrics, BiometricState } from '../../types/device';
 
 /** The library gives a reason only as text: a constant's name on Android, a printed LAError on iOS. */
 function stateFrom(reason = ''): BiometricState {
-  // LAError -5 is passcodeNotSet, -7 biometryNotEnrolled and -8 biometryLockout.
+  // LAError -5 is passcodeNotSet, -6 biometryNotAvailable, -7 biometryNotEnrolled and -8 biometryLockout.
   if (/NONE_ENROLLED|Code=-[57]\b/.test(reason)) {
     return 'notEnrolled';
+  }
+  if (/Code=-6\b/.test(reason)) {
+    return 'refused';
   }
   return /Code=-8\b/.test(reason) ? 'lockedOut' : 'unsupported';
 }

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import type { DeviceServices } from '../../types/device';
 import { biometrics } from './biometrics';
 import { copyText } from './clipboard';
@@ -18,6 +18,10 @@ export const createDeviceServices = (): DeviceServices => ({
   presence,
   uptimeMs: () => NativePrivacy.uptimeMs(),
   hideInSwitcher: hidden => NativePrivacy.hideInSwitcher(hidden),
+  setAppearance: appearance =>
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    ),
   copyText,
   // React Native passes the console on to logcat and to Apple's unified log.
   // eslint-disable-next-line no-console

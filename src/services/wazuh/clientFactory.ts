@@ -13,7 +13,7 @@ export function createClientFactory(
   // A manager's budget outlives its clients, so connection tests count against it too.
   const budgets = new Map<string, RateLimiter>();
 
-  return (setup, { session, guardFor, clock, onAnswer }) => {
+  return (setup, { session, guardFor, clock, onAnswer, onWait }) => {
     const targetOf = (
       endpoint: EndpointName,
       server: Endpoint,
@@ -21,6 +21,7 @@ export function createClientFactory(
       endpoint,
       server,
       device,
+      onWait,
       onReply({ status, headers }, sentAt) {
         if (endpoint === 'manager') {
           clock.observe(headers.date, sentAt);

@@ -8,12 +8,14 @@ import type {
 import type { Failure } from '../../types/failure';
 import type { IndexerClient } from '../../types/indexerClient';
 import type { ManagerClient } from '../../types/managerClient';
+import type { EndpointName } from '../../types/transport';
 import { delay } from '../../utils/async';
 import { FailureError } from '../../utils/failure';
 import { watched } from '../../utils/watched';
 import type { Secrets } from '../storage/secrets';
 import { createLoginGuards, sessionHolder } from './logins';
 import type { RequestScope } from './requestScope';
+import { createRequestWaits } from './requestWaits';
 import { createServerStates } from './serverStates';
 
 type Work<Client, T> = (client: Client, signal: AbortSignal) => Promise<T>;
@@ -30,7 +32,8 @@ export function createClientHolder(
   const states = createServerStates();
   const busy = watched(0);
   const version = watched<string | undefined>(undefined);
-  const { rejected, guardFor } = createLoginGuards();
+  const logins = createLoginGuards();
+  const waits = createRequestWaits();
   const clients = watched<Clients | undefined>(undefined);
 
   const lend = <Client, T>(
@@ -51,7 +54,7 @@ export function createClientHolder(
     }, signal);
 
   function replace(next?: Clients) {
-    rejected.set([]);
+    logins.clear();
     states.failures.set({});
     clock.lead.set(undefined);
     clients.set(next);
@@ -60,16 +63,29 @@ export function createClientHolder(
   return {
     /** If the failure is a rejected login, lets it be tried once more. Only for what the user did. */
     allowLoginAfter(failure?: Failure) {
-      if (failure?.kind === 'credentialsRejected') {
-        rejected.set(
-          rejected.current().filter(name => name !== failure.endpoint),
-        );
+      if (
+        failure?.endpoint &&
+        logins.blockOf(failure.endpoint)?.kind === failure.kind
+      ) {
+        logins.allow(failure.endpoint);
       }
     },
+    /** A password can change while the app is away, so on return the login is proved before it is used freely. */
+    doubtLogins: logins.doubt,
+    /** For when a test has shown that a saved endpoint works again. */
+    recover(endpoint: EndpointName) {
+      logins.allow(endpoint);
+      logins.guardFor(endpoint).accept();
+      states.answered(endpoint);
+    },
+    /** Why a saved endpoint cannot be used, if that is known. */
+    failureAt: (endpoint: EndpointName) =>
+      logins.blockOf(endpoint) ?? states.failures.current()[endpoint],
+    waits,
     /** The manager's version as last seen, in this launch or an earlier one. */
     version,
     onServerFailures: states.failures.subscribe,
-    onRejection: rejected.subscribe,
+    onRejection: logins.rejected.subscribe,
     onChange: (listener: (connected: boolean) => void) =>
       clients.subscribe(now => listener(now !== undefined)),
 
@@ -83,8 +99,9 @@ export function createClientHolder(
       replace(
         createClients(setup, {
           session: sessionHolder(session, keep),
-          guardFor,
+          guardFor: logins.guardFor,
           clock,
+          onWait: waits.onWait,
           onAnswer: states.answered,
         }),
       );

@@ -4,7 +4,7 @@ import java.io.File
 import java.security.KeyStore
 import java.security.cert.CertificateFactory
 
-private class Command(val request: Map<String, Any?>?, val cancel: String?)
+private class Command(val request: Map<String, Any?>?, val open: Map<String, Any?>?, val cancel: String?)
 
 /** Makes an authority the JVM's system trust, as installing it on a phone would. */
 private fun install(authority: File) {
@@ -31,6 +31,10 @@ fun main(args: Array<String>) {
         } catch (_: IllegalArgumentException) {
           answer(null)
         }
+      }
+
+      command.open != null -> transport.openClientCertificate(command.open).thenAccept {
+        println(gson.toJson(listOf(command.open["id"], it)))
       }
 
       command.cancel != null -> transport.cancel(command.cancel)

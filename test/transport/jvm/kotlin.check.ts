@@ -1,5 +1,6 @@
 // Run by .ci/native, which compiles the Android client and sets TRANSPORT_CLASSPATH.
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -36,12 +37,16 @@ function startOnJvm(authority) {
   });
   const tell = command => jvm.stdin.write(`${JSON.stringify(command)}\n`);
 
+  const ask = (name, fields) =>
+    new Promise((resolve, reject) => {
+      waiting.set(fields.id, { resolve, reject });
+      tell({ [name]: fields });
+    });
+
   return {
-    request: request =>
-      new Promise((resolve, reject) => {
-        waiting.set(request.id, { resolve, reject });
-        tell({ request });
-      }),
+    request: request => ask('request', request),
+    openClientCertificate: certificate =>
+      ask('open', { ...certificate, id: randomUUID() }),
     cancel: id => tell({ cancel: id }),
     reset: () => tell({}),
     async stop() {

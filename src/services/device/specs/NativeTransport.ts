@@ -9,6 +9,9 @@ export interface Spec extends TurboModule {
   request(
     request: CodegenTypes.UnsafeObject,
   ): Promise<CodegenTypes.UnsafeObject>;
+  openClientCertificate(
+    certificate: CodegenTypes.UnsafeObject,
+  ): Promise<CodegenTypes.UnsafeObject>;
   cancel(requestId: string): void;
   reset(): void;
 }

@@ -1,7 +1,7 @@
 import axios, { type AxiosAdapter } from 'axios';
 import { nanoid } from 'nanoid/non-secure';
 import { trustOf } from '../../../rules/connection/endpoint';
-import type { Endpoint, Login } from '../../../types/connection';
+import type { Endpoint, Login, WaitListener } from '../../../types/connection';
 import type { DeviceServices } from '../../../types/device';
 import type { EndpointName, HttpReply } from '../../../types/transport';
 import { cancellable } from '../../../utils/async';
@@ -11,6 +11,9 @@ import { transportFailure } from './transportFailure';
 
 const MAX_REPLY_BYTES = 32 * 1024 * 1024;
 
+/** Enough for 15 MB at 500 kbit/s. */
+const CEILING_MS = 5 * 60_000;
+
 /** The server that an HTTP client talks to, and the device services that it needs. */
 export interface HttpTarget {
   endpoint: EndpointName;
@@ -18,6 +21,7 @@ export interface HttpTarget {
   device: Pick<DeviceServices, 'transport' | 'network'>;
   /** Sees every reply that came from the API itself. */
   onReply?(reply: HttpReply, sentAt: number): void;
+  onWait?: WaitListener;
 }
 
 /** Hands axios's request to the transport. Nothing else calls the transport's `request`. */
@@ -30,6 +34,8 @@ export const transportAdapter =
       throw new FailureError({ kind: 'notAllowed', endpoint });
     }
     const id = nanoid();
+    const seemsOffline = () => device.network.current() === 'none';
+    const seemedOffline = seemsOffline();
     const headers = Object.fromEntries([
       ...server.headers.map(({ name, value }) => [name, value]),
       ...Object.entries(config.headers.toJSON(true)),
@@ -45,13 +51,24 @@ export const transportAdapter =
           headers,
           body: config.data,
           timeoutMs: config.timeout ?? 0,
+          ceilingMs: CEILING_MS,
           maxBytes: MAX_REPLY_BYTES,
           trust: trustOf(server),
+          clientCertificate: server.clientCertificate,
         }),
       () => device.transport.cancel(id),
     );
+    const reached = !('failure' in reply) || reply.certificate;
+    if (reached && seemedOffline && seemsOffline()) {
+      device.network.set('other');
+    }
     if ('failure' in reply) {
-      const failure = transportFailure(reply, server, device.network.current());
+      const failure = transportFailure(
+        reply,
+        endpoint,
+        server,
+        device.network.current(),
+      );
       throw new FailureError({ ...failure, endpoint });
     }
     return {

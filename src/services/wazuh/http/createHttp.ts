@@ -1,20 +1,29 @@
+import { Semaphore } from 'async-mutex';
 import axios from 'axios';
+import type { WaitListener } from '../../../types/connection';
 import type { Failure } from '../../../types/failure';
 import type { EndpointName, HttpReply } from '../../../types/transport';
 import { FailureError, failureOf } from '../../../utils/failure';
 import { type HttpTarget, transportAdapter } from './adapter';
 import { nonApiReply } from './nonApiReply';
 
+/** How long a request may go without any more of its reply. */
 const TIMEOUT_MS = 15_000;
+/** Further requests wait here, before their time starts, and not in a queue of the platform's. */
+const MOST_AT_ONCE = 16;
 
 const WORTH_A_RETRY: Failure['kind'][] = [
   'nameNotFound',
   'refused',
   'unreachable',
   'timeout',
+  'stalled',
   'dropped',
   'gateway',
 ];
+
+const isWorthARetry = (failure: Failure) =>
+  WORTH_A_RETRY.includes(failure.kind) || 'hungUp' in failure;
 
 export type Query = Record<string, string | number | boolean | undefined>;
 
@@ -41,13 +50,15 @@ export interface Http {
 export type RateLimiter = (
   attempt: () => Promise<HttpReply>,
   signal?: AbortSignal,
+  onWait?: WaitListener,
 ) => Promise<HttpReply>;
 
 export function createHttp(
   route: HttpTarget,
   pace: RateLimiter = attempt => attempt(),
 ): Http {
-  const { endpoint, server, device } = route;
+  const { endpoint, server } = route;
+  const slots = new Semaphore(MOST_AT_ONCE);
   const client = axios.create({
     baseURL: server.url,
     allowAbsoluteUrls: false,
@@ -60,11 +71,8 @@ export function createHttp(
     { method, path, query, body, authorization }: HttpRequest,
     signal?: AbortSignal,
   ) {
-    if (device.network.current() === 'none') {
-      throw new FailureError({ kind: 'offline' });
-    }
     let sentAt = 0;
-    const reply = await pace(async () => {
+    const attempt = async () => {
       sentAt = Date.now();
       const { data } = await client.request<HttpReply>({
         adapter: transportAdapter(route, signal),
@@ -79,7 +87,10 @@ export function createHttp(
         },
       });
       return data;
-    }, signal);
+    };
+    const reply = await slots.runExclusive(() =>
+      pace(attempt, signal, route.onWait),
+    );
     const failure = nonApiReply(reply);
     if (failure) {
       throw new FailureError({ ...failure, endpoint });
@@ -92,7 +103,7 @@ export function createHttp(
     endpoint,
     send: (request, signal) =>
       once(request, signal).catch(error => {
-        if (WORTH_A_RETRY.includes(failureOf(error).kind)) {
+        if (isWorthARetry(failureOf(error))) {
           return once(request, signal);
         }
         throw error;

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type { EndpointName, HttpReply } from '../../../types/transport';
 import { FailureError } from '../../../utils/failure';
 import type { Http } from './createHttp';
+import { speaksAsIndexer } from './nonApiReply';
 import { replyFailure, tryJson } from './replies';
 
 /** Never the manager's login path, where even a request with no login counts toward a block. */
@@ -10,19 +11,31 @@ const PROBE_PATH: Record<EndpointName, string> = {
   indexer: '/_cluster/health',
 };
 
-const ManagerRefusal = v.object({ title: v.string(), detail: v.string() });
+/** The words are those of its web framework, whose `type` and `status` Wazuh takes out. */
+const managerProblem = (title: string, detail: string) =>
+  v.object({
+    title: v.literal(title),
+    detail: v.literal(detail),
+    type: v.optional(v.never()),
+    status: v.optional(v.never()),
+  });
+
+/** All that a manager from 4.4 on says to a request with no token. */
+const ManagerRefusal = v.union([
+  managerProblem('Unauthorized', 'No authorization token provided'),
+  managerProblem('Not Found', '404: Not Found'),
+  // A blocked address, and the two request limits.
+  v.object({ title: v.string(), error: v.picklist([6000, 6001, 6005]) }),
+]);
 const OpenIndexer = v.object({ cluster_name: v.string() });
 
 function serviceOf(reply: HttpReply): EndpointName | 'other' {
   if (tryJson(ManagerRefusal, reply)) {
     return 'manager';
   }
-  const said = `${reply.headers['www-authenticate']} ${reply.body}`;
-  // With single sign-on set up, the indexer's 401 can come with only the last of these.
-  const isIndexer =
-    /OpenSearch|Open Distro|Authentication finally failed/i.test(said) ||
-    tryJson(OpenIndexer, reply);
-  return isIndexer ? 'indexer' : 'other';
+  return speaksAsIndexer(reply) || tryJson(OpenIndexer, reply)
+    ? 'indexer'
+    : 'other';
 }
 
 /** Checks by a request with no login that the expected service answers, so that a password never goes to another. */

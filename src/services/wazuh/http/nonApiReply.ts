@@ -18,12 +18,29 @@ const isGatewayError = ({ status, body }: HttpReply) =>
 const isProxyRefusal = ({ status, body }: HttpReply) =>
   status === 403 && body !== '' && !/_exception"|"error":\s*\d/.test(body);
 
+/** With single sign-on set up, the indexer's 401 can come with only the last of these. */
+export const speaksAsIndexer = ({ headers, body }: HttpReply): boolean =>
+  /OpenSearch|Open Distro|Authentication finally failed/i.test(
+    `${headers['www-authenticate']} ${body}`,
+  );
+
+/** The manager never sends a challenge, and the indexer names itself in its own. */
+const isProxyLogin = (reply: HttpReply) =>
+  reply.status === 401 &&
+  /(^|,\s*)Basic\b/i.test(reply.headers['www-authenticate'] ?? '') &&
+  !speaksAsIndexer(reply);
+
 function pageFailure({ status, body }: HttpReply): Failure | undefined {
   if (status === 400 && /plain HTTP/i.test(body)) {
     return { kind: 'needsTls' };
   }
+  // nginx completes the handshake, and refuses a missing or bad certificate with a page.
   if (status === 400 && /SSL certificate/i.test(body)) {
-    return { kind: 'clientCertificate' };
+    return {
+      kind: /certificate error/i.test(body)
+        ? 'clientCertificateRejected'
+        : 'clientCertificate',
+    };
   }
   if ([200, 401, 403, 407, 511].includes(status)) {
     return { kind: 'signInPage' };
@@ -46,6 +63,9 @@ export function nonApiReply(reply: HttpReply): Failure | undefined {
   }
   if (isGatewayError(reply)) {
     return { kind: 'gateway' };
+  }
+  if (isProxyLogin(reply)) {
+    return { kind: 'proxyLogin' };
   }
   if (isProxyRefusal(reply)) {
     return { kind: 'signInPage' };

@@ -1,11 +1,20 @@
-import { Mutex } from 'async-mutex';
 import type { Login, LoginGuard } from '../../../types/connection';
+import type { HttpReply } from '../../../types/transport';
+import { cancellable } from '../../../utils/async';
+import { failureOf } from '../../../utils/failure';
 import { basicAuth } from '../http/basicAuth';
 import type { Http } from '../http/createHttp';
 
+/** Requests in line would each wait as long again for a server that is silent, so they share its timeout. */
+function shareTimeout(error: unknown): void {
+  if (failureOf(error).kind === 'timeout') {
+    throw error;
+  }
+}
+
 /**
- * Adds the login to requests. Each is an attempt to sign in, so after a rejection they go one at a
- * time until one passes: a burst of failures could lock the account.
+ * Adds the login to requests. Each is an attempt to sign in, so they go one at a time until one has
+ * passed: a burst of failures could lock the account.
  */
 export function withBasicAuth(
   http: Http,
@@ -13,18 +22,37 @@ export function withBasicAuth(
   guard: LoginGuard,
 ): Http['send'] {
   const authorization = basicAuth(login, 'utf8');
-  const queue = new Mutex();
-  let inDoubt = false;
+  let alone: Promise<HttpReply> | undefined;
 
-  const send: Http['send'] = async (request, signal) => {
+  const attempt: Http['send'] = async (request, signal) => {
     guard.check();
     const reply = await http.send({ ...request, authorization }, signal);
-    inDoubt = reply.status === 401;
-    return inDoubt ? guard.reject() : reply;
+    if (reply.status === 401) {
+      guard.reject();
+    }
+    // While it starts, the indexer answers 503 without looking at the login.
+    if (reply.status !== 503) {
+      guard.accept();
+    }
+    return reply;
   };
 
-  return (request, signal) =>
-    inDoubt
-      ? queue.runExclusive(() => send(request, signal))
-      : send(request, signal);
+  const send: Http['send'] = async (request, signal) => {
+    if (guard.isAccepted()) {
+      return attempt(request, signal);
+    }
+    const ahead = alone;
+    if (ahead) {
+      await cancellable(
+        signal,
+        () => ahead.catch(shareTimeout),
+        () => {},
+      );
+      return send(request, signal);
+    }
+    alone = attempt(request, signal).finally(() => (alone = undefined));
+    return alone;
+  };
+
+  return send;
 }

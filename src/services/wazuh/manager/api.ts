@@ -6,10 +6,13 @@ import { msSince } from '../../../utils/clock';
 import { stopIfCancelled } from '../../../utils/failure';
 import type { Query } from '../http/createHttp';
 import { readJson } from '../http/replies';
-import { refusalOf } from './refusals';
+import { isUnauthenticated, refusalOf } from './refusals';
 import { createTokens, type ManagerOptions } from './tokens';
 
 const VERSION_LASTS_MS = 10 * 60_000;
+
+/** Sent side by side, so that they take separate connections and can reach separate nodes. */
+const NODE_PROBES = 4;
 
 const Root = v.object({
   api_version: v.pipe(v.string(), v.transform(bareVersion), v.string()),
@@ -32,24 +35,53 @@ export function createManagerApi(options: ManagerOptions) {
   const tokens = createTokens(options);
   let versionReadAt = -Infinity;
 
+  let probing: Promise<boolean> | undefined;
+
+  const sendWith = (
+    token: string,
+    read: Pick<Read<unknown>, 'path' | 'query'>,
+    signal?: AbortSignal,
+  ) =>
+    http.send(
+      { ...read, method: 'GET', authorization: `Bearer ${token}` },
+      signal,
+    );
+
+  /** A new token was refused. One that works on some requests only has met a node that did not issue it. */
+  async function rejectToken(token: string, signal?: AbortSignal) {
+    guard.check();
+    probing ??= Promise.allSettled(
+      Array.from({ length: NODE_PROBES }, () =>
+        sendWith(token, { path: '/' }, signal),
+      ),
+    )
+      .then(probes =>
+        probes.some(probe => 'value' in probe && probe.value.status === 200),
+      )
+      .finally(() => (probing = undefined));
+    const worksSometimes = await probing;
+    stopIfCancelled(signal);
+    guard.reject(
+      worksSometimes
+        ? { kind: 'severalNodes' }
+        : { kind: 'credentialsRejected', how: 'tokenRefused' },
+    );
+  }
+
   async function get<Schema extends v.GenericSchema>(
     { path, query, subject, schema }: Read<Schema>,
     signal?: AbortSignal,
   ): Promise<v.InferOutput<Schema>> {
-    const send = (token: string) =>
-      http.send(
-        { method: 'GET', path, query, authorization: `Bearer ${token}` },
-        signal,
-      );
-
-    const token = await tokens.usable(signal);
-    let reply = await send(token);
-    if (reply.status === 401) {
-      reply = await send(await tokens.usable(signal, token));
+    let token = await tokens.usable(signal);
+    let reply = await sendWith(token, { path, query }, signal);
+    if (isUnauthenticated(reply)) {
+      token = await tokens.usable(signal, token);
+      reply = await sendWith(token, { path, query }, signal);
     }
-    if (reply.status === 401) {
-      guard.reject();
+    if (isUnauthenticated(reply)) {
+      await rejectToken(token, signal);
     }
+    guard.accept();
     if (reply.status !== 200) {
       throw refusalOf(reply, subject);
     }

@@ -1,59 +1,83 @@
+import type { WaitListener } from '../../../types/connection';
+import type { HttpReply } from '../../../types/transport';
 import { delay } from '../../../utils/async';
 import { FailureError, stopIfCancelled } from '../../../utils/failure';
 import type { RateLimiter } from '../http/createHttp';
+import { isUnauthenticated, limitOf } from './refusals';
 
 const WINDOW_MS = 60_000;
 /** The manager's 300 a minute are shared with everyone's web dashboard. */
 const MOST_PER_WINDOW = 55;
-const FIRST_PAUSE_MS = 15_000;
+const PAUSE_MS = 10_000;
+
+interface Period {
+  from: number;
+  ms: number;
+}
+
+/** A start in the future means that the clock was set back. It must not hold requests forever. */
+function leftOf({ from, ms }: Period): number {
+  const elapsed = Date.now() - from;
+  return elapsed < 0 ? 0 : Math.max(0, ms - elapsed);
+}
 
 /**
- * Holds requests back to stay within our share of the manager's rate limit. After a 429 it
- * sends nothing for a pause that doubles, up to the length of the manager's own window.
+ * Holds requests back to stay within our share of the manager's rate limit. The manager's own window
+ * is fixed, so it ends at most a minute after its first 429: that is the wait reported. It may end
+ * sooner, so after a short pause a request is let through again.
  */
 export function createRateLimiter(): RateLimiter {
   let starts: number[] = [];
-  let pause = { from: 0, ms: 0 };
-
-  // A time in the future means that the clock was set back. It must not hold requests forever.
-  const leftOf = (from: number, ms: number) => {
-    const elapsed = Date.now() - from;
-    return elapsed < 0 ? 0 : Math.max(0, ms - elapsed);
-  };
+  let refusal: { reply: HttpReply; wait: Period; pause: Period } | undefined;
 
   function stopIfPaused() {
-    const left = leftOf(pause.from, pause.ms);
-    if (left > 0) {
+    if (refusal && Math.min(leftOf(refusal.pause), leftOf(refusal.wait)) > 0) {
       throw new FailureError({
         kind: 'rateLimited',
         endpoint: 'manager',
-        waitSeconds: Math.ceil(left / 1000),
+        waitSeconds: Math.ceil(leftOf(refusal.wait) / 1000),
+        limit: limitOf(refusal.reply),
       });
     }
   }
 
-  async function takeTurn(signal?: AbortSignal): Promise<void> {
+  function noteRefusal(reply: HttpReply) {
+    const from = Date.now();
+    // Only a proxy sends this header.
+    const toldMs = Number(reply.headers['retry-after']) * 1000;
+    const wait =
+      !toldMs && refusal && leftOf(refusal.wait) > 0
+        ? refusal.wait
+        : { from, ms: toldMs || WINDOW_MS };
+    refusal = { reply, wait, pause: { from, ms: PAUSE_MS } };
+  }
+
+  async function takeTurn(
+    signal?: AbortSignal,
+    onWait?: WaitListener,
+  ): Promise<void> {
     stopIfCancelled(signal);
     stopIfPaused();
-    starts = starts.filter(start => leftOf(start, WINDOW_MS) > 0);
+    starts = starts.filter(from => leftOf({ from, ms: WINDOW_MS }) > 0);
     if (starts.length < MOST_PER_WINDOW) {
       starts.push(Date.now());
       return;
     }
-    await delay(leftOf(Math.min(...starts), WINDOW_MS), signal);
-    return takeTurn(signal);
+    const ms = leftOf({ from: Math.min(...starts), ms: WINDOW_MS });
+    await delay(ms, signal).finally(onWait?.(Date.now() + ms));
+    return takeTurn(signal, onWait);
   }
 
-  return async (attempt, signal) => {
-    await takeTurn(signal);
+  return async (attempt, signal, onWait) => {
+    await takeTurn(signal, onWait);
+    const before = refusal;
     const reply = await attempt();
-    // Requests that were already under way neither lengthen nor end a pause.
-    if (leftOf(pause.from, pause.ms) === 0) {
-      const longer = Math.min(pause.ms * 2 || FIRST_PAUSE_MS, WINDOW_MS);
-      pause = { from: Date.now(), ms: reply.status === 429 ? longer : 0 };
-    }
-    if (reply.status === 429) {
+    if (reply.status === 429 && !isUnauthenticated(reply)) {
+      noteRefusal(reply);
       stopIfPaused();
+    } else if (refusal === before) {
+      // A request that was already under way at the refusal says nothing about its end.
+      refusal = undefined;
     }
     return reply;
   };

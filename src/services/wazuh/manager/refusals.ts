@@ -8,6 +8,7 @@ import { toDaemon } from './daemonRecord';
 const Problem = v.object({
   detail: v.optional(v.string()),
   error: v.optional(v.number()),
+  remediation: v.fallback(v.string(), ''),
   /** Keyed by the name of the node where it went wrong. */
   dapi_errors: v.fallback(v.record(v.string(), v.unknown()), {}),
 });
@@ -27,6 +28,22 @@ const daemonsIn = (detail = '') =>
     detail.matchAll(/(wazuh-[\w-]+?)->(\w+)/g),
     ([, name = '', state = '']) => toDaemon(name, state),
   );
+
+/** After ten of these from an address in a minute, Wazuh 5 answers with error 6005 in place of the 401. */
+export const isUnauthenticated = (reply: HttpReply): boolean =>
+  reply.status === 401 ||
+  (reply.status === 429 && tryJson(Problem, reply)?.error === 6005);
+
+/** Which limit a 429 is about. It can come before the version is known, but it links to its version's manual. */
+export function limitOf(reply: HttpReply): 'shared' | 'perAddress' | undefined {
+  const [, major] =
+    /wazuh\.com\/(\d+)\./.exec(tryJson(Problem, reply)?.remediation ?? '') ??
+    [];
+  if (!major) {
+    return undefined;
+  }
+  return Number(major) < 5 ? 'shared' : 'perAddress';
+}
 
 /** `subject` is what the request was for, where reading it takes a permission. */
 export function refusalOf(reply: HttpReply, subject?: Subject): ManagerRefusal {

@@ -1,6 +1,6 @@
 import { jwtDecode } from 'jwt-decode';
 import * as v from 'valibot';
-import { refreshTime } from '../../../rules/connection/credentials';
+import { EARLY_MS, refreshTime } from '../../../rules/connection/credentials';
 import type {
   Login,
   LoginGuard,
@@ -8,11 +8,15 @@ import type {
   SessionHolder,
 } from '../../../types/connection';
 import { shared } from '../../../utils/async';
-import { FailureError, stopIfCancelled } from '../../../utils/failure';
+import {
+  FailureError,
+  failureOf,
+  stopIfCancelled,
+} from '../../../utils/failure';
 import { basicAuth } from '../http/basicAuth';
 import type { Http } from '../http/createHttp';
 import { readJson } from '../http/replies';
-import { refusalOf } from './refusals';
+import { isUnauthenticated, refusalOf } from './refusals';
 
 export interface ManagerOptions {
   http: Http;
@@ -37,7 +41,10 @@ function claimsOf(token: string) {
 
 /** The life of the manager's token. However many requests need one, there is a single login. */
 export function createTokens({ http, login, guard, session }: ManagerOptions) {
-  const signIn = shared(async signal => {
+  /** The token whose early renewal has failed. It is used to its end without another try. */
+  let unrenewed: string | undefined;
+
+  const requestToken = shared(async signal => {
     guard.check();
     const requestedAt = Date.now();
     const reply = await http.send(
@@ -49,8 +56,12 @@ export function createTokens({ http, login, guard, session }: ManagerOptions) {
       signal,
     );
     stopIfCancelled(signal);
-    if (reply.status === 401) {
-      guard.reject();
+    if (isUnauthenticated(reply)) {
+      // Wazuh 5 lets the right password in even then, so its 429 is a rejection too.
+      throw new FailureError({
+        kind: 'credentialsRejected',
+        how: reply.status === 429 ? 'manyFailures' : undefined,
+      });
     }
     if (reply.status === 405) {
       // Up to 4.3 the login was a GET, and the version cannot be read without one.
@@ -70,16 +81,37 @@ export function createTokens({ http, login, guard, session }: ManagerOptions) {
     return value;
   });
 
-  /** A token that is not due for refresh, and is not the one that was just `refused`. */
+  const signIn = (signal?: AbortSignal) =>
+    requestToken(signal).catch(error => {
+      const failure = failureOf(error);
+      if (failure.kind === 'credentialsRejected') {
+        guard.reject(failure);
+      }
+      throw error;
+    });
+
+  /** A token that should still work, and is not the one that was just `refused`. */
   async function usable(
     signal?: AbortSignal,
     refused?: string,
   ): Promise<string> {
     guard.check();
     const { token } = session.read();
-    return token && token.value !== refused && Date.now() < token.refreshAt
-      ? token.value
-      : signIn(signal);
+    if (
+      !token ||
+      token.value === refused ||
+      Date.now() >= token.refreshAt + EARLY_MS
+    ) {
+      return signIn(signal);
+    }
+    if (Date.now() < token.refreshAt || token.value === unrenewed) {
+      return token.value;
+    }
+    return requestToken(signal).catch(() => {
+      stopIfCancelled(signal);
+      unrenewed = token.value;
+      return token.value;
+    });
   }
 
   return { signIn, usable };

@@ -1,13 +1,21 @@
 import { sameOrigin } from '../../../rules/connection/address';
 import { partsOf } from '../../../rules/connection/endpoint';
+import { changeBetween, hasMoved } from '../../../rules/connection/saving';
 import type {
   Connection,
   ConnectionWithSecrets,
   ManagerSession,
 } from '../../../types/connection';
+import { TOPICS } from '../../storage/database';
 import { readConnection, writeConnection } from '../../storage/endpoints';
+import {
+  eraseInstallData,
+  holdsIndexerData,
+  holdsInstallData,
+} from '../../storage/installData';
 import type { Secrets } from '../../storage/secrets';
 import type { Runtime } from '../runtime';
+import { loadConnection } from './load';
 
 type Item = Parameters<Secrets['write']>;
 
@@ -50,27 +58,54 @@ function forget(
   );
 }
 
+/** Whether saving could mix one Wazuh's stored data with another's. No version has a sure id, so only the user knows. */
+export function mayMixInstalls(
+  { database }: Runtime,
+  setup: Connection,
+): Promise<boolean> {
+  return database.read(async db => {
+    const old = await readConnection(db);
+    if (hasMoved(setup, old)) {
+      return holdsInstallData(db);
+    }
+    // An indexer that was set aside has left its data, and not its address.
+    return setup.indexer !== undefined && !old?.indexer && holdsIndexerData(db);
+  });
+}
+
 /**
- * Stores a connection and switches the app to it. `session` is the one that its test opened.
- * A save that fails leaves the old connection as it was.
+ * Stores a connection and switches the app to it. `tested` is the session that its test opened.
+ * A save that fails leaves the old connection, and its data, as they were.
  */
 export async function saveConnection(
   runtime: Runtime,
   setup: ConnectionWithSecrets,
-  session: ManagerSession = {},
+  tested?: ManagerSession,
+  install: 'same' | 'different' = 'same',
 ): Promise<void> {
   const { database, secrets, requestScope, clients, device } = runtime;
+  const old = await loadConnection(runtime);
+  const keepsSession =
+    install === 'same' && changeBetween(old?.manager, setup.manager) === 'none';
+  const kept = keepsSession
+    ? await secrets.read('session', setup.manager.url)
+    : undefined;
+  const session = tested ?? kept ?? {};
   const items: Item[] = [
     ...partsOf(setup).map(
       ([name, endpoint]): Item => [name, endpoint.url, endpoint],
     ),
     ['session', setup.manager.url, session],
   ];
-  const old = await database.read(readConnection);
   const reopen = requestScope.close();
   try {
     await withItems(secrets, items, () =>
-      database.write(['connection'], db => writeConnection(db, setup)),
+      database.write([...TOPICS], async db => {
+        await writeConnection(db, setup);
+        if (install === 'different') {
+          await eraseInstallData(db);
+        }
+      }),
     );
     await forget(secrets, old, setup);
     device.transport.reset();

@@ -1,11 +1,17 @@
 import { protectionOf } from '../../../rules/connection/endpoint';
+import { managerHealth } from '../../../rules/dashboard/health';
+import { serverDownBy } from '../../../rules/failures';
 import {
   generationOf,
   requireSupport,
   supports,
 } from '../../../rules/versions';
 import type { EndpointSettings } from '../../../types/connection';
-import type { PassedStep, TestNote } from '../../../types/connectionTest';
+import type {
+  PassedStep,
+  TestedData,
+  TestNote,
+} from '../../../types/connectionTest';
 import type { Failure } from '../../../types/failure';
 import type { IndexerClient } from '../../../types/indexerClient';
 import type { ManagerClient } from '../../../types/managerClient';
@@ -22,6 +28,7 @@ const IN_HANDSHAKE: Failure['kind'][] = [
   'untrustedCertificate',
   'certificateChanged',
   'clientCertificate',
+  'clientCertificateRejected',
   'notTls',
   'needsTls',
   'tls',
@@ -30,6 +37,9 @@ const IN_REPLY: Failure['kind'][] = [
   'wrongService',
   'redirected',
   'signInPage',
+  'proxyLogin',
+  'rateLimited',
+  'stalled',
   'gateway',
   'serverError',
   'tooLarge',
@@ -62,6 +72,28 @@ export async function reachSteps(
   pass({ step: 'service' });
 }
 
+/** A failure of one read is worth a note. One that shows the server to be unusable ends the test. */
+function asNote(error: unknown): Failure {
+  const failure = failureOf(error);
+  if (
+    serverDownBy(failure) ||
+    ['cancelled', 'offline', 'unexpected'].includes(failure.kind)
+  ) {
+    throw error;
+  }
+  return failure;
+}
+
+async function daemonNote(
+  manager: ManagerClient,
+  signal: AbortSignal,
+): Promise<TestNote | undefined> {
+  const { unhealthy } = managerHealth(await manager.daemonStatus(signal));
+  return unhealthy.length > 0
+    ? { kind: 'daemonTrouble', daemons: unhealthy }
+    : undefined;
+}
+
 export async function managerSteps(
   manager: ManagerClient,
   { signal, pass, note }: Progress,
@@ -88,13 +120,12 @@ export async function managerSteps(
   if (access.agents === 'some') {
     note({ kind: 'someHosts' });
   }
-  for (const subject of ['inventory', 'health'] as const) {
-    if (
-      !access[subject] &&
-      (subject === 'health' || generationOf(version) === 4)
-    ) {
-      note({ kind: 'forbidden', endpoint: 'manager', subject });
-    }
+  if (!access.inventory && generationOf(version) === 4) {
+    note({ kind: 'forbidden', endpoint: 'manager', subject: 'inventory' });
+  }
+  const aboutDaemons = await daemonNote(manager, signal).catch(asNote);
+  if (aboutDaemons) {
+    note(aboutDaemons);
   }
   if (access.canWrite) {
     note({ kind: 'canWrite' });
@@ -103,49 +134,64 @@ export async function managerSteps(
   pass({ step: 'data', hosts: (await manager.agentCounts(signal)).total });
 }
 
-const INDEXED = ['alerts', 'vulnerabilities'] as const;
+const INDEXED: TestedData[] = ['alerts', 'vulnerabilities'];
 
-/** These are about one kind of data, not about the connection. */
-const TOLERATED: Failure['kind'][] = [
-  'forbidden',
-  'missingIndex',
-  'partialResult',
-  'unsupportedVersion',
-];
-
-function tolerate(error: unknown): Failure {
-  const failure = failureOf(error);
-  if (!TOLERATED.includes(failure.kind)) {
-    throw error;
-  }
-  return failure;
-}
+/** With these it is known that there is nothing to read. */
+const NOTHING_THERE: Failure['kind'][] = ['missingIndex', 'unsupportedVersion'];
 
 /** There is no version step: a stock indexer reports a made-up one. */
-export async function indexerSteps(
+export async function indexerSignIn(
   indexer: IndexerClient,
   { signal, pass, note }: Progress,
 ): Promise<void> {
-  const noHealth = await indexer.health(signal).then(() => undefined, tolerate);
+  await indexer.health(signal).catch(error => {
+    // Only an accepted login can be refused a permission.
+    if (failureOf(error).kind !== 'forbidden') {
+      throw error;
+    }
+    note(failureOf(error));
+  });
   pass({ step: 'signIn' });
+}
 
+export async function indexerDataSteps(
+  indexer: IndexerClient,
+  { signal, pass, note }: Progress,
+): Promise<void> {
   const outcomes = await Promise.all(
-    INDEXED.map(subject => indexer.holds(subject, signal).catch(tolerate)),
+    INDEXED.map(subject =>
+      indexer.holds(subject, signal).then(
+        found => ({ subject, found, failure: undefined }),
+        error => ({ subject, found: false, failure: asNote(error) }),
+      ),
+    ),
   );
-  const failures = outcomes.filter(outcome => typeof outcome !== 'boolean');
-  const refusal = failures.find(({ kind }) => kind === 'forbidden');
-  if (refusal && failures.length === outcomes.length) {
+  const existing = outcomes.filter(
+    ({ failure }) => !failure || !NOTHING_THERE.includes(failure.kind),
+  );
+  const refusal = existing[0]?.failure;
+  if (
+    refusal &&
+    existing.every(({ failure }) => failure?.kind === 'forbidden')
+  ) {
     throw new FailureError(refusal);
   }
-  pass({ step: 'read' });
+  const searched = existing.some(
+    ({ failure }) => !failure || failure.kind === 'foreignFormat',
+  );
+  pass({ step: 'read', unconfirmed: !searched });
   pass({
     step: 'data',
-    found: INDEXED.filter((_, place) => outcomes[place] === true),
+    found: outcomes.flatMap(({ subject, found }) => (found ? [subject] : [])),
+    unread: existing.flatMap(({ subject, failure }) =>
+      failure ? [subject] : [],
+    ),
   });
 
-  // The manager's report already says what its version lacks.
-  [noHealth ?? [], failures]
-    .flat()
-    .filter(({ kind }) => kind !== 'unsupportedVersion')
-    .forEach(note);
+  for (const { failure } of outcomes) {
+    // The manager's report already says what its version lacks.
+    if (failure && failure.kind !== 'unsupportedVersion') {
+      note(failure);
+    }
+  }
 }
