@@ -2,7 +2,10 @@ import fc from 'fast-check';
 import { windowEndingAt } from '../../src/rules/time';
 import { loadConnection } from '../../src/services/workflows/connection/load';
 import { FLEET_SIZES, readFleet } from '../../src/services/workflows/fleet';
+import { refreshAlerts } from '../../src/services/workflows/inbox/refreshAlerts';
+import { refreshPackages } from '../../src/services/workflows/inbox/refreshPackages';
 import { failureOf } from '../../src/utils/failure';
+import { watched } from '../../src/utils/watched';
 import { startConnected } from '../support/harness';
 
 const FAULTS = [
@@ -41,7 +44,11 @@ const MANAGER_READS = [
     (await manager.inventory('001', 'ports', signal)).items,
   async (manager, signal) => {
     const sizes = { ...FLEET_SIZES, page: 40 };
-    const fleet = await readFleet(manager, { sizes, onProgress() {} }, signal);
+    const fleet = await readFleet(
+      manager,
+      { sizes, held: watched(undefined) },
+      signal,
+    );
     return [fleet.whole, fleet.total, fleet.hosts.map(({ serial }) => serial)];
   },
 ];
@@ -68,6 +75,11 @@ const INDEXER_READS = [
       ),
     ),
 ];
+
+async function refreshInbox(runtime) {
+  await refreshAlerts(runtime);
+  await refreshPackages(runtime);
+}
 
 const readAll = ({ clients }) => [
   ...MANAGER_READS.map(read => clients.withManager(read)),

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { LOGINS } from '../../dev/logins';
 import { startStandIns } from '../../dev/servers/startStandIns';
 import { loadConnection } from '../../src/services/workflows/connection/load';
-import { refreshInbox } from '../../src/services/workflows/inbox/refreshInbox';
+import { refreshAlerts } from '../../src/services/workflows/inbox/refreshAlerts';
 import {
   mayMixInstalls,
   saveConnection,
@@ -93,7 +93,7 @@ describe('another address', () => {
   async function startWithData() {
     const app = await startConnected({ ...small, alerts: 300, findings: 100 });
     expect(await mayMixInstalls(app.runtime, app.setup(ELSEWHERE))).toBe(false);
-    await refreshInbox(app.runtime);
+    await refreshAlerts(app.runtime);
     for (const statement of [
       "INSERT INTO daily_snapshots (date) VALUES ('2027-01-01')",
       "INSERT INTO group_history (date, package_name, package_version, cve_count, host_names) VALUES ('2027-01-01', 'xz', '5', 1, '[]')",

@@ -11,6 +11,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ConcealedContext } from '../../contexts/ConcealedContext';
 import { usePaletteStyles } from '../../contexts/PaletteContext';
 import { ShownContext } from '../../contexts/ShownContext';
+import { useTapGuard } from '../../contexts/TapGuardContext';
 import { WindowInsetsContext } from '../../contexts/WindowInsetsContext';
 import type { Palette } from '../../styles/palettes';
 import { corner, space } from '../../styles/tokens';
@@ -34,6 +35,7 @@ const Overlay: React.FC<OverlayProps> = ({
   const concealed = useContext(ConcealedContext);
   const { top, bottom } = useContext(WindowInsetsContext);
   const { height } = useSafeAreaFrame();
+  const isNewTap = useTapGuard();
   const [shown, setShown] = useState(false);
 
   // Its window would otherwise stay on top of the next screen.
@@ -55,7 +57,7 @@ const Overlay: React.FC<OverlayProps> = ({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={event => isNewTap(event.nativeEvent) && onClose()}
           style={StyleSheet.absoluteFill}
         />
         <View

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from './database';
-import { writePreferences } from './preferences';
+import { readPreferences, writePreferences } from './preferences';
 import {
   dailySnapshots,
   groupHistory,
@@ -38,6 +38,7 @@ export const holdsIndexerData = (db: Db): Promise<boolean> =>
 
 export const holdsInstallData = async (db: Db): Promise<boolean> =>
   (await hasRows(db, [...FROM_INDEXER, dailySnapshots])) ||
+  Object.values((await readPreferences(db)).hostFilter).some(Boolean) ||
   hasRows(db, [savedViews], HAS_HOST);
 
 /** Erases the Inbox, history and every filter on a host. Saved views stay, without their host. */
@@ -46,5 +47,9 @@ export async function eraseInstallData(db: Db): Promise<void> {
     await db.delete(table);
   }
   await db.update(savedViews).set({ filters: WITHOUT_HOST });
-  await writePreferences(db, { lastRefresh: null, countsReadAt: {} });
+  await writePreferences(db, {
+    lastRefresh: null,
+    countsReadAt: {},
+    hostFilter: {},
+  });
 }
