@@ -49,6 +49,11 @@ const SCENARIOS: Record<string, Scenario> = {
   'Manager daemon stopped': {
     manager: { state: { daemons: { analysisd: 'stopped' } } },
   },
+  'A worker node died': {
+    fleetSize: 3000,
+    deadNode: 'worker01',
+    manager: { state: { cluster: true, missingNodes: ['worker01'] } },
+  },
   'Manager stalls': { manager: { fault: 'stall' } },
   'Indexer drops connections': { indexer: { fault: 'drop' } },
   'Indexer lost a shard': {

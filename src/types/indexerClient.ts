@@ -138,7 +138,7 @@ export interface IndexerClient
   health(signal?: AbortSignal): Promise<IndexerHealth>;
   /** Only Wazuh 5 has this. */
   inventory<Kind extends InventoryKind>(
-    host: HostLink | string,
+    host: HostLink,
     kind: Kind,
     signal?: AbortSignal,
   ): Promise<Inventory<Kind>>;

@@ -4,6 +4,7 @@ import { USUAL_VULN_VIEW } from '../../components/vulnerabilities/useVulnPages';
 import { useRuntime, useStoreState } from '../../hooks/query/useApp';
 import { useCanFetch } from '../../hooks/query/useCanFetch';
 import { useClockCorrection } from '../../hooks/query/useClock';
+import { usePrefetchHosts } from '../../hooks/query/useFleet';
 import { usePreferences } from '../../hooks/query/usePreferences';
 import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
 import { freshnessOf, isOlderThan } from '../../rules/freshness';
@@ -41,6 +42,7 @@ function useIdleOncePerVisit(tilesIn: boolean): boolean {
 /** Fetches the first screens of the three lists, so that a tap on their tabs shows rows at once. */
 export function usePrefetch(tilesIn: boolean): void {
   const ready = useIdleOncePerVisit(tilesIn);
+  usePrefetchHosts(ready);
   // The subscriptions stay, because they are what keeps the rows in the store.
   const [started, setStarted] = useState(false);
   const options = { skip: !started };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AlertList from '../../components/alerts/AlertList';
 import AgentStatusPill from '../../components/hosts/AgentStatusPill';
+import AppText from '../../components/ui/AppText';
 import Page from '../../components/ui/Page';
 import UnderlineTabs from '../../components/ui/UnderlineTabs';
 import VulnList from '../../components/vulnerabilities/VulnList';
@@ -12,7 +13,6 @@ import { MANAGER_ID } from '../../rules/hosts/status';
 import { GUTTER, space } from '../../styles/tokens';
 import type { HostLink } from '../../types/agent';
 import { joinFacts } from '../../utils/format';
-import { excerpt } from '../../utils/text';
 import { useConnectionHistory } from './history/useConnectionHistory';
 import HostInventory from './HostInventory';
 import HostSummary from './HostSummary';
@@ -22,14 +22,8 @@ import { useHostView } from './useHostView';
 
 const TABS = ['inventory', 'alerts', 'vulnerabilities'] as const;
 
-/** What two lines of the title hold on a phone. */
-const LONGEST_TITLE = 26;
-
-/** Names of one family differ at the end, so that is kept. */
-const shortenedInMiddle = (name: string, length: number) =>
-  name.length > length
-    ? excerpt(name, length / 2) + name.slice(1 - length / 2)
-    : name;
+/** A longer name may be cut in the title, and names of one family differ at the end. */
+const LONGEST_TITLE = 18;
 
 type HostDetailProps = HostLink & { onBack?(): void };
 
@@ -48,14 +42,17 @@ const HostDetail: React.FC<HostDetailProps> = ({ onBack, ...link }) => {
     view.tab !== 'inventory' || !view.searches[view.kind],
   );
   const history = useConnectionHistory(host, '7d', agent, historyWanted);
-  const title = name
-    ? shortenedInMiddle(name, LONGEST_TITLE)
-    : t('host.unnamed', { id });
+  const title = name ?? t('host.unnamed', { id });
 
   const shared = {
     onRefresh: alsoOnRefresh(result, history?.refresh).refresh,
     header: (
       <>
+        {title.length > LONGEST_TITLE && (
+          <AppText selectable kind="detail" style={styles.name}>
+            {title}
+          </AppText>
+        )}
         <HostSummary
           host={host}
           result={result}
@@ -86,7 +83,6 @@ const HostDetail: React.FC<HostDetailProps> = ({ onBack, ...link }) => {
     <Page
       title={title}
       subtitle={joinFacts(
-        name !== title && name,
         t('host.id', { id }),
         view.summary === 'line' && agent?.ip,
       )}
@@ -110,6 +106,7 @@ const HostDetail: React.FC<HostDetailProps> = ({ onBack, ...link }) => {
 };
 
 const styles = StyleSheet.create({
+  name: { paddingHorizontal: GUTTER, paddingBottom: space(1) },
   beside: { paddingRight: space(3) },
   under: { alignItems: 'flex-start', paddingHorizontal: GUTTER },
 });

@@ -17,7 +17,7 @@ testOn(4)(
   'Wazuh 4 has no such indices, which is not an empty inventory',
   async () => {
     expect(
-      await failureOf(indexer.client.inventory('001', 'os')),
+      await failureOf(indexer.client.inventory({ id: '001' }, 'os')),
     ).toMatchObject({ kind: 'missingIndex' });
   },
 );
@@ -25,7 +25,7 @@ testOn(4)(
 testOn(5)(
   'all five kinds are read for one host, with the time of the last change',
   async () => {
-    const read = kind => indexer.client.inventory('001', kind);
+    const read = kind => indexer.client.inventory({ id: '001' }, kind);
     const rows = kind => INVENTORY[kind](agent(1));
 
     expect(await read('os')).toMatchObject({
@@ -65,7 +65,7 @@ testOn(5)('more packages than one search can give are all read', async () => {
   }));
   await indexer.add({ documents: many });
 
-  const { items } = await indexer.client.inventory('003', 'packages');
+  const { items } = await indexer.client.inventory({ id: '003' }, 'packages');
   expect([items.length, new Set(items.map(({ name }) => name)).size]).toEqual([
     10_050, 10_050,
   ]);

@@ -111,6 +111,8 @@ const HistorySheet: React.FC<HistorySheetProps> = ({
           body: t('host.history.empty.body'),
         }}
         renderItem={renderEntry}
+        // No row can take the focus, so the list must, or a keyboard could not scroll it.
+        tabIndex={0}
         header={
           history && (
             <>

@@ -1,5 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import type { TFunction } from 'i18next';
 import { formatAge } from '../../../localization/format';
 import {
@@ -76,11 +75,7 @@ export function absenceWords(
     detail: joinFacts(
       backBy
         ? t('host.history.backBy', {
-            time: moment(
-              roundToNearestMinutes(backBy, {
-                roundingMethod: 'ceil',
-              }).getTime(),
-            ),
+            time: moment(backBy),
           })
         : open,
       stillDownAt - startOfAbsence(absence) >= millisecondsInMinute &&

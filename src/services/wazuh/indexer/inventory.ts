@@ -97,10 +97,9 @@ export const inventoryIndexOf = (kind: InventoryKind) =>
 /** Wazuh 5 keeps a document for each row, with the time of its last change and none of the scan. */
 export async function readIndexedInventory<Kind extends InventoryKind>(
   search: Search,
-  host: HostLink | string,
+  { id, name }: HostLink,
   kind: Kind,
 ): Promise<Inventory<Kind>> {
-  const { id, name }: HostLink = typeof host === 'string' ? { id: host } : host;
   const { agent } = search.schema;
   const ofAgent = all(is(agent.id, id), name && is(agent.name, name));
   const read = (query: Clause) =>
