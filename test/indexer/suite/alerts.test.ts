@@ -187,8 +187,13 @@ describe('buckets', () => {
 
   test('give their unknown alerts, the most severe first', async () => {
     const buckets = (await read()).slice(0, 50);
-    const held = buckets.flatMap(bucket =>
-      alertRows(alerts, { ...bucket, window: bucket }),
+    const held = rows.filter(row =>
+      buckets.some(
+        ({ minLevel, from, to }) =>
+          stepOf(row) === minLevel &&
+          row.timestamp >= from &&
+          row.timestamp <= to,
+      ),
     );
     const known = held.filter((_, place) => place % 2).map(row => row.docId);
 
