@@ -19,6 +19,8 @@ test('check 1: a fresh install opens Onboarding, with no tabs', async ({
     page.getByRole('heading', { name: 'Connect to your Wazuh' }),
   ).toBeVisible();
   await expect(page.getByRole('tab')).toHaveCount(0);
+  await expect(form.button('Save')).toBeDisabled();
+  await expect(page.getByText('To save, test the connection')).toBeVisible();
 
   await form.field('Manager URL').fill('http://10.0.0.1.example.com');
   await form.field('Manager password').fill('5 €');

@@ -8,6 +8,7 @@ import {
   refreshTime,
   usernameProblem,
 } from '../../src/rules/connection/credentials';
+import { wholeEndpoint } from '../../src/rules/connection/endpoint';
 import {
   headerNameProblem,
   headerValueProblem,
@@ -130,6 +131,15 @@ describe('what blocks Save', () => {
     expect(blockingSave({ manager: endpoint }, undefined, ['manager'])).toEqual(
       [],
     );
+  });
+
+  test('so does one that is still blank, or has lost its login', () => {
+    const blank = { manager: endpoint, indexer: wholeEndpoint() };
+    expect(blockingSave(blank, undefined, ['manager'])).toEqual(['indexer']);
+    const lost = { url: endpoint.url };
+    expect(
+      blockingSave({ manager: wholeEndpoint(lost) }, { manager: lost }, []),
+    ).toEqual(['manager']);
   });
 
   test('withdrawing trust needs none', () => {

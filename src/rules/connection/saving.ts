@@ -35,8 +35,12 @@ export function changeBetween(
     : 'stricter';
 }
 
+/** A saved endpoint whose login the keychain has lost is as good as new. */
+const needsTest = (before: Partial<Endpoint> | undefined, after: Endpoint) =>
+  before?.password === undefined || changeBetween(before, after) === 'other';
+
 /**
- * The endpoints that keep a setup from being saved. Each edited one needs a passing test, except that
+ * The endpoints that keep a setup from being saved. Each new or edited one needs a passing test, except that
  * withdrawing trust can always be saved: it is the very thing that makes the test fail.
  */
 export const blockingSave = (
@@ -45,9 +49,7 @@ export const blockingSave = (
   passed: EndpointName[],
 ): EndpointName[] =>
   partsOf(setup).flatMap(([name, endpoint]) =>
-    !passed.includes(name) && changeBetween(saved?.[name], endpoint) === 'other'
-      ? [name]
-      : [],
+    !passed.includes(name) && needsTest(saved?.[name], endpoint) ? [name] : [],
   );
 
 /** Whether any saved endpoint now has another scheme, host or port. */
