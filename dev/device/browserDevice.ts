@@ -3,11 +3,9 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { Transport } from '../../src/types/transport';
 import { delay } from '../../src/utils/async';
 import { callBridge } from '../bridge/client';
-import type { Disk } from './databaseFile';
+import { openDisk } from './browserDisk';
 import type { KeychainVault } from './keychain';
 import { createStandInDevice } from './standInDevice';
-
-const DATABASE = '/bartizan.sqlite';
 
 const ignore = () => {};
 
@@ -19,15 +17,6 @@ const transport: Transport = {
   cancel: id => callBridge('cancel', id).catch(ignore),
   reset: () => callBridge('reset').catch(ignore),
 };
-
-async function openDisk(): Promise<Disk> {
-  const files = await caches.open('device');
-  const saved = await files.match(DATABASE);
-  return {
-    bytes: saved && new Uint8Array(await saved.arrayBuffer()),
-    keep: bytes => files.put(DATABASE, new Response(bytes as BufferSource)),
-  };
-}
 
 async function openVault(): Promise<KeychainVault> {
   const profile = localStorage.getItem('profile') ?? crypto.randomUUID();
