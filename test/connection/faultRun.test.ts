@@ -77,8 +77,8 @@ const INDEXER_READS = [
 ];
 
 async function refreshInbox(runtime) {
-  await refreshAlerts(runtime);
-  await refreshPackages(runtime);
+  await refreshAlerts(runtime, 12);
+  await refreshPackages(runtime, 'Critical');
 }
 
 const readAll = ({ clients }) => [

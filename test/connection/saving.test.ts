@@ -93,7 +93,7 @@ describe('another address', () => {
   async function startWithData() {
     const app = await startConnected({ ...small, alerts: 300, findings: 100 });
     expect(await mayMixInstalls(app.runtime, app.setup(ELSEWHERE))).toBe(false);
-    await refreshAlerts(app.runtime);
+    await refreshAlerts(app.runtime, 3);
     for (const statement of [
       "INSERT INTO daily_snapshots (date) VALUES ('2027-01-01')",
       "INSERT INTO group_history (date, package_name, package_version, cve_count, host_names) VALUES ('2027-01-01', 'xz', '5', 1, '[]')",

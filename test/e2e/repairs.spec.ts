@@ -96,8 +96,8 @@ test('a rejection that has passed is cleared by Test, and the next one opens set
 });
 
 for (const [answer, rows] of [
-  ['The same Wazuh: keep it', 1],
-  ['A different Wazuh: erase it', 0],
+  ['Same Wazuh: keep data', 1],
+  ['Different Wazuh: erase data', 0],
 ] as const) {
   test(`at another address, "${answer}" leaves ${rows} in the Inbox and no screen open`, async ({
     page,

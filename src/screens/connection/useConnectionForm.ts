@@ -87,7 +87,7 @@ export function useConnectionForm(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ type }) => type === 'change' && scroll.followResult(false),
+        callback: () => scroll.followResult(false),
       }),
     [form, scroll],
   );

@@ -188,7 +188,10 @@ export async function indexerDataSteps(
     ),
   });
 
-  for (const { failure } of outcomes) {
+  const distinct = new Map(
+    outcomes.map(({ failure }) => [JSON.stringify(failure), failure]),
+  );
+  for (const failure of distinct.values()) {
     // The manager's report already says what its version lacks.
     if (failure && failure.kind !== 'unsupportedVersion') {
       note(failure);
