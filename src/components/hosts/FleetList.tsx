@@ -14,6 +14,7 @@ import FleetWarnings from './FleetWarnings';
 import HostRow from './HostRow';
 import { noHostsPanel } from './noHostsPanel';
 import type { HostList } from './useHostList';
+import { useRowsInSteps } from './useRowsInSteps';
 
 type Row = Host | HostHeading;
 
@@ -29,6 +30,9 @@ interface FleetListProps {
 /** Pages arrive while the user scrolls, and must not move the rows in view. */
 const ANCHORED = { disabled: false };
 
+/** FlashList's own distance on phones. Its default in a browser is twice that. */
+const DRAW_DISTANCE = 250;
+
 const typeOf = (row: Row) => typeof row;
 
 /** The rows of a `useHostList`, in each of the fleet's states. */
@@ -40,21 +44,22 @@ const FleetList: React.FC<FleetListProps> = ({
   onClear,
 }) => {
   const { t } = useTranslation();
-  const { result, fleet, rows, view, touch, dropsOf } = list;
+  const { result, fleet, touch, dropsOf } = list;
+  const { rows, revision, revisionAt } = useRowsInSteps(list.rows, list.view);
   const scroller = useRef<FlashListRef<Row>>(null);
 
   useLayoutEffect(() => {
     scroller.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [view]);
+  }, [revision]);
 
   // FlashList keeps the top visible row in place by its key. Including the heading and the view in the key
   // stops it from scrolling after a host that moves.
   const keyOf = useCallback(
     (row: Row, place: number) => {
       const own = typeof row === 'string' ? row : row.attention + row.agent.id;
-      return place === 0 ? view : own + view;
+      return `${revisionAt(place)} ${place === 0 ? '' : own}`;
     },
-    [view],
+    [revisionAt],
   );
 
   const renderRow = useCallback(
@@ -91,6 +96,7 @@ const FleetList: React.FC<FleetListProps> = ({
         }
         keyExtractor={keyOf}
         getItemType={typeOf}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderRow}
       />
       {isUnfinished(fleet) && fleet?.total !== undefined && !result.failure && (

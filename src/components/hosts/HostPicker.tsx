@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MANAGER_ID } from '../../rules/hosts/status';
 import type { HostLink } from '../../types/agent';
 import type { HostFilter } from '../../types/fleet';
+import type { HostSort } from '../../types/preferences';
 import { searchTermOf, searchTextOf } from '../../utils/text';
 import Button from '../ui/Button';
 import ListRow from '../ui/ListRow';
@@ -19,6 +20,8 @@ interface HostPickerProps {
   onClose(): void;
 }
 
+const BY_NAME: HostSort = { field: 'name', dir: 'asc' };
+
 /** A sheet that searches the fleet for one host. */
 const HostPicker: React.FC<HostPickerProps> = ({
   selectedId,
@@ -27,7 +30,7 @@ const HostPicker: React.FC<HostPickerProps> = ({
 }) => {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<HostFilter>({});
-  const list = useHostList(filter, { field: 'name', dir: 'asc' });
+  const list = useHostList(filter, BY_NAME);
   // The manager is in no list of hosts, but it has alerts of its own, under each node's name.
   const manager = { id: MANAGER_ID, name: t('hosts.picker.manager') };
   const offersManager = searchTextOf(manager.id, manager.name).includes(

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { joinResults } from '../../hooks/query/queryResult';
 import { useFleet } from '../../hooks/query/useFleet';
 import { useScreenQuery } from '../../hooks/query/useScreenQuery';
+import { useNextTask } from '../../hooks/ui/useNextTask';
 import { hidesData } from '../../rules/failures';
 import {
   filterHosts,
@@ -22,13 +23,16 @@ const NO_HOSTS: Host[] = [];
 
 /**
  * The fleet, sorted and then filtered, so that a keystroke costs no sort. Nothing here may be
- * deferred: FlashList changes its own state while it renders, and crashes if React discards that render.
+ * a transition: FlashList changes its own state while it renders, and crashes if React discards that render.
  */
 export function useHostList(
-  filter: HostFilter,
-  { field, dir }: HostSort,
+  chosenFilter: HostFilter,
+  chosenSort: HostSort,
   countedAt?: number,
 ) {
+  // The controls show a choice first, and the work on the fleet follows.
+  const filter = useNextTask(chosenFilter, chosenFilter);
+  const { field, dir } = useNextTask(chosenSort, chosenSort);
   const fleetResult = useFleet(countedAt);
   const { steady: fleet, touch } = useFrozenWhileTouching(fleetResult.data);
   const outages = useMemo(() => (fleet ? findOutages(fleet) : []), [fleet]);

@@ -159,16 +159,22 @@ export function facetChoices(
 ): [string, number][] {
   const chosen = filter[facet];
   const counted = passes({ ...filter, [facet]: undefined });
-  const counts = new Map<string, number>(chosen ? [[chosen, 0]] : []);
-  for (const host of hosts) {
+  const choices = new Map<string, [string, number]>(
+    chosen ? [[chosen, [chosen, 0]]] : [],
+  );
+  const valuesOf = VALUES[facet];
+  hosts.forEach(host => {
     const more = counted(host) ? 1 : 0;
-    for (const value of VALUES[facet](host)) {
-      if (value) {
-        counts.set(value, (counts.get(value) ?? 0) + more);
+    valuesOf(host).forEach((value = '') => {
+      const choice = choices.get(value);
+      if (choice) {
+        choice[1] += more;
+      } else if (value) {
+        choices.set(value, [value, more]);
       }
-    }
-  }
-  return orderBy([...counts], ([value]) => naturalKey(value));
+    });
+  });
+  return orderBy([...choices.values()], ([value]) => naturalKey(value));
 }
 
 export function prepareHost(agent: Agent): Host {

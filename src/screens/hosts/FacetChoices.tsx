@@ -1,34 +1,38 @@
-import React, { useMemo, useState } from 'react';
+import React, { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { HostList } from '../../components/hosts/useHostList';
 import ButtonRow from '../../components/ui/ButtonRow';
 import Chip from '../../components/ui/Chip';
 import SearchField from '../../components/ui/SearchField';
 import SectionHeading from '../../components/ui/SectionHeading';
-import { facetChoices } from '../../rules/hosts/filter';
-import type { HostFacet } from '../../types/fleet';
+import { facetChoices, type HostCriteria } from '../../rules/hosts/filter';
+import type { Host, HostFacet } from '../../types/fleet';
 import { searchTermOf, searchTextOf } from '../../utils/text';
 
 /** With more values than this, a search field finds the rest. */
 const MOST_CHIPS = 16;
 
 interface FacetChoicesProps {
-  list: HostList;
+  hosts?: readonly Host[];
+  criteria?: HostCriteria;
+  /** The counts are of the whole fleet, and can be shown. */
+  complete: boolean;
   facet: HostFacet;
-  onChoose(value?: string): void;
+  onChoose(facet: HostFacet, value?: string): void;
 }
 
 const FacetChoices: React.FC<FacetChoicesProps> = ({
-  list: { fleet, criteria, complete },
+  hosts,
+  criteria,
+  complete,
   facet,
   onChoose,
 }) => {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const chosen = criteria[facet];
+  const chosen = criteria?.[facet];
   const choices = useMemo(
-    () => facetChoices(fleet?.hosts ?? [], facet, criteria),
-    [fleet?.hosts, facet, criteria],
+    () => (hosts && criteria ? facetChoices(hosts, facet, criteria) : []),
+    [hosts, facet, criteria],
   );
   if (choices.length === 0) {
     return null;
@@ -60,7 +64,7 @@ const FacetChoices: React.FC<FacetChoicesProps> = ({
         <Chip
           label={t(`hosts.filter.any.${facet}`)}
           selected={chosen === undefined}
-          onPress={onChoose}
+          onPress={() => onChoose(facet)}
         />
         {offered.map(([value, count]) => (
           <Chip
@@ -69,7 +73,7 @@ const FacetChoices: React.FC<FacetChoicesProps> = ({
               complete ? t('hosts.filter.choice', { value, count }) : value
             }
             selected={value === chosen}
-            onPress={() => onChoose(value)}
+            onPress={() => onChoose(facet, value)}
           />
         ))}
       </ButtonRow>
@@ -77,4 +81,4 @@ const FacetChoices: React.FC<FacetChoicesProps> = ({
   );
 };
 
-export default FacetChoices;
+export default memo(FacetChoices);

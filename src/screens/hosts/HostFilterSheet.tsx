@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FilterControl } from '../../components/hosts/HostSearch';
 import type { HostList } from '../../components/hosts/useHostList';
@@ -8,8 +8,10 @@ import ButtonRow from '../../components/ui/ButtonRow';
 import Sheet from '../../components/ui/Sheet';
 import ToggleRow from '../../components/ui/ToggleRow';
 import { useHasIndexer } from '../../hooks/query/useHasIndexer';
-import { HOST_FACETS } from '../../rules/hosts/filter';
+import { useNextTask } from '../../hooks/ui/useNextTask';
+import { HOST_FACETS, type HostCriteria } from '../../rules/hosts/filter';
 import { KEEPS_DROPPING_FROM } from '../../rules/hosts/history';
+import type { HostFacet } from '../../types/fleet';
 import FacetChoices from './FacetChoices';
 
 interface HostFilterSheetProps extends FilterControl {
@@ -27,6 +29,21 @@ const HostFilterSheet: React.FC<HostFilterSheetProps> = ({
   const { t } = useTranslation();
   const { fleet, shown, complete } = list;
   const hasIndexer = useHasIndexer();
+
+  // Each facet counts through the whole fleet, so they take turns.
+  const group = useNextTask<HostCriteria | undefined>(list.criteria, undefined);
+  const system = useNextTask(group, undefined);
+  const counted = { group, system, node: useNextTask(system, undefined) };
+
+  const latest = useRef({ filter, onChange });
+  useEffect(() => {
+    latest.current = { filter, onChange };
+  });
+  const choose = useCallback(
+    (facet: HostFacet, value?: string) =>
+      latest.current.onChange({ ...latest.current.filter, [facet]: value }),
+    [],
+  );
 
   function clear() {
     onChange({});
@@ -76,9 +93,11 @@ const HostFilterSheet: React.FC<HostFilterSheetProps> = ({
       {HOST_FACETS.map(facet => (
         <FacetChoices
           key={facet}
-          list={list}
+          hosts={fleet?.hosts}
+          criteria={counted[facet]}
+          complete={complete}
           facet={facet}
-          onChoose={value => onChange({ ...filter, [facet]: value })}
+          onChoose={choose}
         />
       ))}
     </Sheet>

@@ -1,10 +1,6 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import SortSheet from '../../components/SortSheet';
-import {
-  useChangePreferences,
-  usePreferences,
-} from '../../hooks/query/usePreferences';
+import SortSheet, { type SortSheetProps } from '../../components/SortSheet';
 import type { HostSort } from '../../types/preferences';
 
 const SORTS = [
@@ -16,19 +12,17 @@ const SORTS = [
   { field: 'lastSeen', dir: 'desc' },
 ] as const;
 
-const HostSortSheet: React.FC<{ onClose(): void }> = ({ onClose }) => {
+const HostSortSheet: React.FC<
+  Omit<SortSheetProps<HostSort['field']>, 'starts' | 'words'>
+> = props => {
   const { t } = useTranslation();
-  const change = useChangePreferences();
-
   return (
-    <SortSheet<HostSort['field']>
-      sort={usePreferences().hostSort}
-      onChange={hostSort => change({ hostSort })}
-      onClose={onClose}
+    <SortSheet
+      {...props}
       starts={SORTS}
       words={t('hosts.sort', { returnObjects: true })}
     />
   );
 };
 
-export default HostSortSheet;
+export default memo(HostSortSheet);
