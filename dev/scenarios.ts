@@ -1,6 +1,10 @@
 import type { Stage } from './bridge/protocol';
 import { CURRENT_VERSION } from './environment/agent';
 import { alertDocument } from './environment/alerts';
+import {
+  type VulnerabilityDocument,
+  vulnerabilityDocument,
+} from './environment/findings';
 import type { Fault } from './servers/faults';
 import { healthyIndexer, type IndexerState } from './servers/indexer/state';
 import { healthyManager, type ManagerState } from './servers/manager/state';
@@ -18,6 +22,8 @@ interface Part<State> extends Pick<ServerOptions, 'certificate'> {
 }
 
 interface Scenario extends StandInOptions {
+  /** Changes the usual day's findings, as a later scan would. */
+  rescan?(findings: VulnerabilityDocument[]): VulnerabilityDocument[];
   manager?: Part<ManagerState>;
   indexer?: Part<IndexerState>;
 }
@@ -27,8 +33,31 @@ const both = (part: Part<never>): Scenario => ({
   indexer: part,
 });
 
+/** Of the packages with a Critical CVE, the last by name is patched and every other gains a CVE. */
+function newCveAndPatch(findings: VulnerabilityDocument[]) {
+  const critical = findings
+    .map(({ _source }) => _source)
+    .filter(({ vulnerability }) => vulnerability.severity === 'Critical');
+  const byName = new Map(critical.map(one => [one.package.name, one]));
+  const patched = Array.from(byName.keys()).sort().at(-1);
+  const added = Array.from(
+    byName.values(),
+    ({ package: { name, version = '' }, agent }) =>
+      vulnerabilityDocument({
+        name,
+        version,
+        host: agent,
+        cveId: 'CVE-2027-900001',
+      }),
+  );
+  return [...findings, ...added].filter(
+    ({ _source }) => _source.package.name !== patched,
+  );
+}
+
 const SCENARIOS: Record<string, Scenario> = {
   'A usual day': {},
+  'A new CVE and a patch': { rescan: newCveAndPatch },
   'Nothing enrolled': { fleetSize: 0, alerts: 0 },
   '10,000 hosts': { fleetSize: 10_000, alerts: 20_000, findings: 20_000 },
   '100,000 hosts': { fleetSize: 100_000 },
@@ -99,6 +128,7 @@ export function createStage({ manager, indexer, setup }: StandIns): Stage {
       const scenario = SCENARIOS[name]!;
       const { version = CURRENT_VERSION } = scenario;
       const agents = fleetFor(scenario);
+      const { findings = [], ...documents } = documentsFor(agents, scenario);
       arrange(
         manager,
         { ...healthyManager(), version, agents },
@@ -106,7 +136,10 @@ export function createStage({ manager, indexer, setup }: StandIns): Stage {
       );
       arrange(
         indexer,
-        healthyIndexer(documentsFor(agents, scenario)),
+        healthyIndexer({
+          ...documents,
+          findings: scenario.rescan?.(Array.from(findings)) ?? findings,
+        }),
         scenario.indexer,
       );
       manager.expireTokens();

@@ -6,6 +6,7 @@ import type { Stage } from '../bridge/protocol';
 import { BARE, PAUSED, type PreviewHandle } from '../preview/handle';
 import Choice from './Choice';
 import DeviceSwitches from './DeviceSwitches';
+import { ADD_PAST_DAYS } from './pastDays';
 
 import './workbench.css';
 
@@ -77,6 +78,14 @@ export default function Workbench() {
         <h2>Device</h2>
         <Choice label="Size" value={size} options={SIZES} onChange={setSize} />
         {preview && <DeviceSwitches preview={preview} />}
+        <button
+          onClick={async () => {
+            await preview?.device.sql(ADD_PAST_DAYS);
+            relaunch();
+          }}
+        >
+          Add 30 days of history
+        </button>
         <button onClick={() => relaunch()}>Relaunch the app</button>
         <a href={BARE}>Open the app alone</a>
       </aside>

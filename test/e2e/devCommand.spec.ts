@@ -30,6 +30,11 @@ test('the dev command serves the app beside its panel, and stops on Ctrl-C', asy
     await app.getByRole('tab', { name: 'Hosts' }).click();
     await expect(app.getByText('No hosts enrolled').last()).toBeVisible();
 
+    await page.getByText('Add 30 days of history').click();
+    await expect(
+      app.getByTestId('trend').locator('polyline').first(),
+    ).toBeAttached();
+
     await page.getByLabel('Size').selectOption('Tablet');
     await expect(app.locator('html')).toHaveJSProperty('clientWidth', 1024);
   } finally {
