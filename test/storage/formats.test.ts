@@ -18,11 +18,14 @@ import { startRuntime, testDevice } from '../support/harness';
 const TIME = Date.parse('2027-01-05T09:00:00Z');
 const OPENSSL = { name: 'openssl', version: '3.0.2' };
 
-async function openFormat(version) {
+async function openFormat(version, ...changes) {
   const { device, controls } = await testDevice();
   await controls.replaceDatabase(
     await readFile(`${__dirname}/fixtures/format-${version}.db`),
   );
+  for (const change of changes) {
+    await controls.sql(change);
+  }
   const database = createDatabase(device);
   await database.open(() => Promise.reject(new Error('Taken for a new one.')));
   return { read: database.read, controls };
@@ -59,6 +62,15 @@ describe('a database of format 1', () => {
       { name: 'Crit 24h', filters: { minLevel: 12 }, sort: { field: 'level' } },
       { name: 'Web CVEs', filters: { by: 'cve', agentId: '001' } },
     ]);
+  });
+
+  test('keeps a view of the manager, without the label that stood for its name', async () => {
+    const { read } = await openFormat(
+      1,
+      `UPDATE saved_views SET filters = '{"agentId":"000","agentName":"The manager itself"}'`,
+    );
+    const [{ filters }] = await read(readSavedViews);
+    expect(filters).toEqual({ agentId: '000' });
   });
 
   test('keeps its history, with what was unknown', async () => {

@@ -85,6 +85,9 @@ export const MIGRATIONS: string[][] = [
     'ALTER TABLE endpoints ADD indices TEXT',
     `ALTER TABLE preferences ADD counts_read_at TEXT NOT NULL DEFAULT '{}'`,
     `ALTER TABLE preferences ADD host_filter TEXT NOT NULL DEFAULT '{}'`,
+    // A view's host name is now searched for. For the manager, format 1 stored a label there.
+    `UPDATE saved_views SET filters = json_remove(filters, '$.agentName')
+      WHERE filters ->> 'agentId' = '000'`,
     'ALTER TABLE group_history ADD host_count INTEGER',
     `UPDATE group_history SET host_count = json_array_length(host_names)
       WHERE json_array_length(host_names) BETWEEN 1 AND 9`,

@@ -1,4 +1,3 @@
-import { MANAGER_ID } from '../../../../rules/hosts/status';
 import type { HostChoice } from '../../../../types/savedView';
 import type { Schema } from '../schema';
 
@@ -41,10 +40,7 @@ export function isOneOf(
 /** Every manager node reports as agent 000 under its own name, so that id stands for them all. */
 export const ofHost = ({ agent }: Schema, { agentId, agentName }: HostChoice) =>
   agentId &&
-  all(
-    is(agent.id, agentId),
-    agentName && agentId !== MANAGER_ID && hasPhrase([agent.name], agentName),
-  );
+  all(is(agent.id, agentId), agentName && hasPhrase([agent.name], agentName));
 
 export const isInAnyCase = (field: string, value: string): Clause => ({
   term: { [field]: { value, case_insensitive: true } },
