@@ -64,8 +64,11 @@ test('a 4.x agent’s inventory and vulnerabilities are unknown, never none', as
   await button('Back').click();
   await page.getByTestId('host-row').filter({ hasText: 'legacy-1' }).click();
   await expect(text('One agent is not scanned')).toBeVisible();
-  await tab('Vulnerabilities').click();
+  await tab('Vulnerabilities').first().click();
   await expect(text('None in what could be read')).toBeVisible();
+  await expect(text('One agent is not scanned')).toBeVisible();
+
+  await openTab('Inbox');
   await expect(text('One agent is not scanned')).toBeVisible();
 });
 

@@ -14,6 +14,7 @@ import {
 } from '../../hooks/query/queryResult';
 import { useClock } from '../../hooks/query/useClock';
 import { useAlertRefresh, usePackageRefresh } from '../../hooks/query/useInbox';
+import { useUnscannedWarning } from '../../hooks/query/useUnscannedAgents';
 import { sameCause } from '../../rules/failures';
 import { useInboxListingQuery } from '../../store/inboxApi';
 import type { InboxFilter, InboxState } from '../../types/inbox';
@@ -37,7 +38,7 @@ const InboxScreen: React.FC = () => {
   const [choosing, setChoosing] = useState(false);
   const checks = {
     alerts: useAlertRefresh(),
-    vulnerabilities: usePackageRefresh(),
+    vulnerabilities: useUnscannedWarning(usePackageRefresh()),
   };
   const query = useInboxListingQuery(filter);
 

@@ -33,7 +33,7 @@ const PackageGroupScreen: React.FC<ScreenProps<'PackageGroup'>> = ({
   const severity = detail === undefined ? row?.severity : detail?.severity;
 
   const cveIds = useMemo(
-    () => (detail === null ? [] : detail?.cves.map(({ cveId }) => cveId)),
+    () => detail?.cves.map(({ cveId }) => cveId),
     [detail],
   );
   const facts = groupFacts(key, severity, now, cveIds ? { cveIds } : null);
