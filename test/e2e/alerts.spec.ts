@@ -121,7 +121,7 @@ test('alerts are narrowed by text, rule and host, and bad input is explained', a
   await button('Apply').click();
   await expect(text('A rule ID is one number')).toBeVisible();
   await page.getByLabel('Rule ID').fill(' 531 ');
-  await button('Apply').click();
+  await page.getByLabel('Rule ID').press('Enter');
   await expect(rows('alert')).toHaveText([/Rule 531/]);
 
   await pickHost(DB.name);
@@ -131,7 +131,7 @@ test('alerts are narrowed by text, rule and host, and bad input is explained', a
 
   indexer.state.expensiveQueries = false;
   await search.fill('disk');
-  await expect(text('Descriptions were not searched')).toBeVisible();
+  await expect(text('A narrower search')).toBeVisible();
   await expect(rows('alert')).toHaveCount(1);
 });
 

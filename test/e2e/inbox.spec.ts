@@ -2,6 +2,7 @@ import { alertDocument } from '../../dev/environment/alerts';
 import { inboxOf } from '../inbox/inboxPage';
 import { burst, cves, host, HOUR, newCve } from '../inbox/support';
 import { expect, test } from '../support/browser';
+import { doubleTap } from '../support/taps';
 import { inFront, listsOn } from '../support/lists';
 
 test.use({
@@ -84,7 +85,9 @@ test('rows are reviewed by swipe, button and keyboard while offline, with Undo',
 
   await tap(/^Mark reviewed: Rootkit found/);
   await expect(rows).toHaveText([/host-2/]);
-  await rows.getByRole('button', { name: 'Mark reviewed' }).press('Enter');
+  await rows
+    .getByRole('button', { name: 'Mark reviewed' })
+    .press('Enter', { delay: 400 });
   await expect(rows).toHaveCount(0);
   await expect(says('You are offline')).toBeVisible();
   await expect(clear).toBeHidden();
@@ -167,10 +170,6 @@ test('a double tap makes one change, in a row and in a detail', async ({
   standIns.indexer.state.alerts = [1, 2, 3].flatMap(number =>
     burst(1, { host: host(number), newestAt: Date.now() - number * 1000 }),
   );
-  async function doubleTap(target) {
-    const { x, y, width, height } = await target.boundingBox();
-    await page.mouse.dblclick(x + width - 30, y + height / 2, { delay: 50 });
-  }
   await connect();
   await openTab('Inbox');
   await expect(rows).toHaveCount(3);

@@ -1,6 +1,7 @@
 import { alertDocument } from '../../dev/environment/alerts';
 import { version } from '../../package.json';
 import { expect, test } from '../support/browser';
+import { doubleTap } from '../support/taps';
 
 test.use({
   environment: {
@@ -111,7 +112,7 @@ test('check 10: Reset Defaults, confirmed twice and during a request, leaves a f
   await button(page, 'Reset Defaults').click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await checkAccessibility();
-  await button(page, 'Continue').dblclick();
+  await doubleTap(button(page, 'Continue'));
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await filledTables(device)).toEqual(stored);
 

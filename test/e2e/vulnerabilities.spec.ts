@@ -44,7 +44,7 @@ test('a filtered list leads to the whole group, its CVEs and its hosts', async (
   await connect({
     beforeLaunch: () =>
       device.sql(
-        `INSERT INTO group_history VALUES (date('now', '-3 days'), 'openssl', '3.0.2', 1, '["web-1"]')`,
+        `INSERT INTO group_history VALUES (date('now', '-3 days'), 'openssl', '3.0.2', 1, '["web-1"]', 1)`,
       ),
   });
   await openTab('Vulnerabilities');
@@ -63,7 +63,7 @@ test('a filtered list leads to the whole group, its CVEs and its hosts', async (
     /CVE-2.*HighCVSS 7\.5/,
     /CVE-3.*UnratedNo score/,
   ]);
-  await expect(text(/^2 more CVEs than on /)).toBeVisible();
+  await expect(text(/^2 more CVEs and 1 more host than on /)).toBeVisible();
   await button('Mark group reviewed').click();
   await expect(button('Unmark')).toBeVisible();
   await checkAccessibility();

@@ -8,9 +8,7 @@ export function inboxOf(page) {
     says,
     rows: page.getByTestId('inbox-row'),
     clear: says('Nothing needs attention'),
-    /** A deliberate tap, long enough after the last not to be half of a double tap. */
-    tap: name =>
-      page.getByRole('button', { name, exact: true }).click({ delay: 400 }),
+    tap: name => page.getByRole('button', { name, exact: true }).click(),
     show: name => page.getByRole('tab', { name, exact: true }).click(),
     async swipe(row) {
       const { x, y, width, height } = await row.boundingBox();

@@ -199,3 +199,20 @@ test('alerts on a remote cluster are read through the user’s pattern', async (
   );
   expect(await client.alert(items[0])).toMatchObject({ docId: 'remote' });
 });
+
+test('a search over more fields than the indexer allows is narrowed, and says so', async () => {
+  const { client, indexer } = await start();
+  const reason =
+    'field expansion for [data.*] matches too many fields, limit: 1024, got: 1300';
+  indexer.faults.always(
+    { status: 400, body: { error: { type: 'query_shard_exception', reason } } },
+    ({ body }) => /"fields":\[[^\]]*\*/.test(body),
+  );
+
+  expect(
+    await client.searchAlerts(
+      { window: windowEndingAt(Date.now(), '24h'), text: 'login' },
+      { field: 'time', dir: 'desc' },
+    ),
+  ).toMatchObject({ total: 1, narrowed: 'tooManyFields' });
+});

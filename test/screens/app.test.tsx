@@ -78,3 +78,20 @@ test('unmounting closes the database and stops the requests', async () => {
   await waitFor(() => expect(controls.openConnections()).toBe(0));
   expect(request.aborted).toBe(true);
 });
+
+test('a crash is logged and can be copied, without its message', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const fakes = createFakeClients();
+  const { items } = await fakes.indexer.canned.searchAlerts({});
+  fakes.indexer.canned.searchAlerts = async () => ({
+    items: [{ ...items[0], description: { payrollServer: 1 } }],
+  });
+  const { controls } = await renderApp(fakes);
+  await openTab('Alerts');
+  await press('Copy error details');
+
+  const { clipboard, errorLog } = controls.observed();
+  expect(clipboard).toMatch(/^Bartizan · .*\nError\n\s*at /);
+  expect(clipboard).toContain(errorLog.at(-1));
+  expect(clipboard).not.toContain('payrollServer');
+});

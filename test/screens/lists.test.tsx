@@ -57,3 +57,20 @@ test('the spinner of a pull stays until the reply is in', async () => {
   reply({ items: [], total: 0 });
   await waitFor(() => expect(spinning()).toBe(false));
 });
+
+test('a package whose severity changes between two pages is listed once', async () => {
+  const fakes = createFakeClients();
+  const { canned } = fakes.indexer;
+  const { items } = await canned.searchVulns({ by: 'package' });
+  const zlib = { ...items[0], key: { name: 'zlib', version: '1' } };
+  canned.searchVulns = async (_, cursor) =>
+    cursor
+      ? { items: [{ ...items[0], severity: 'Low' }, zlib] }
+      : { items, next: 'more' };
+  await renderApp(fakes);
+  await openTab('Vulnerabilities');
+  fireEvent((await screen.findAllByTestId('vuln-row'))[0], 'endReached');
+
+  await screen.findByText('zlib');
+  expect(screen.getAllByTestId('vuln-row')).toHaveLength(2);
+});

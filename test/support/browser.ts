@@ -33,6 +33,7 @@ import {
 } from '../../dev/servers/startStandIns';
 import type { TabName } from '../../src/types/routes';
 import { checkAccessibility } from './accessibility';
+import { paceTaps } from './taps';
 
 interface Fixtures {
   environment: StandInOptions;
@@ -58,6 +59,11 @@ export const test = base.extend<Fixtures, { previewUrl: string }>({
     { scope: 'worker' },
   ],
   baseURL: ({ previewUrl }, provide) => provide(previewUrl),
+
+  async page({ page }, provide) {
+    await paceTaps(page);
+    await provide(page);
+  },
 
   environment: [{}, { option: true }],
   async standIns({ environment }, provide) {
