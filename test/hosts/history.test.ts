@@ -1,4 +1,5 @@
 import { connectionHistory } from '../../src/rules/hosts/history';
+import { historyGist } from '../../src/screens/host/history/historyWords';
 import { DAY, MINUTE, NOW } from './agents';
 
 const at = minutesAgo => NOW - minutesAgo * MINUTE;
@@ -70,4 +71,33 @@ test('a gap in the snapshots is not counted as connected', () => {
     { from: at(300), to: at(285) },
     { from: at(30), to: at(15) },
   ]);
+});
+
+test('a keep-alive that is stamped just after a stop is not a return', () => {
+  const { absences } = historyOf({
+    absences: [alert(100, 'stopped'), snapshot(90, 99.9)],
+  });
+  expect(absences).toMatchObject([{ reason: 'stopped', backBy: undefined }]);
+});
+
+test.each([
+  ['noRecords', {}, { status: 'active', lastKeepAlive: NOW }],
+  ['noDrops', { signsOfLife: [at(15)] }, undefined],
+  ['incomplete', { signsOfLife: [at(15)], incomplete: true }, undefined],
+  ['droppedAtLeast', { absences: [alert(15)], incomplete: true }, undefined],
+  [
+    'offlineThroughout',
+    {},
+    { status: 'disconnected', lastKeepAlive: NOW - 45 * DAY, readAt: NOW },
+  ],
+])('the line says %s', (key, facts, agent) => {
+  const records = {
+    period: { from: NOW - 7 * DAY, to: NOW },
+    absences: [],
+    starts: [],
+    signsOfLife: [],
+    ...facts,
+  };
+  const data = { ...records, ...connectionHistory(records, agent) };
+  expect(historyGist(String, { data }, '7d').text).toBe(`host.history.${key}`);
 });

@@ -202,9 +202,12 @@ test.each([
   },
 );
 
-test('the list shows without the policies and the summary, and then calls no host gone', async () => {
+test('the list shows without the policies, the summary and the latest drops, and then calls no host gone', async () => {
   const { clients, manager } = await start({ fleetSize: 20 });
-  const mend = manager.faults.always(BROKEN, /policies|summary/);
+  const mend = manager.faults.always(
+    BROKEN,
+    /policies|summary|status=disconnected/,
+  );
   const fleet = await heldFleet(clients.manager, SMALL).read();
   expect(fleet).toMatchObject({ whole: true, total: 20, access: null });
   expect(isGone(fleet, { id: '777' })).toBe(false);

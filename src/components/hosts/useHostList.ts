@@ -85,6 +85,7 @@ export function useHostList(
     /** Whether `shown` is every host that passes the filter. */
     complete:
       fleet?.whole === true &&
+      fleet.unreadable === 0 &&
       decided &&
       !(keepsDropping && drops.warnings?.some(hidesData)),
     /** Absent where they cannot be known yet. */

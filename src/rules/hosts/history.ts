@@ -37,7 +37,11 @@ export const isDrop = ({ reason }: Absence): boolean =>
 /** Whether a later record is of the same absence as an earlier one. */
 function continues(earlier: Absence, later: Absence, signs: number[]): boolean {
   if (later.lastSeen !== undefined) {
-    return later.lastSeen <= earlier.stillDownAt;
+    // Through a worker, the last keep-alive can be stamped some seconds after the alert of a stop.
+    return (
+      later.lastSeen <=
+      earlier.stillDownAt + (earlier.lastSeen === undefined ? SLACK_MS : 0)
+    );
   }
   // An alert has no last keep-alive. It is of an absence that is known otherwise, if nothing shows a return before it.
   return (

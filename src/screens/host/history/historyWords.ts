@@ -24,7 +24,7 @@ export function historyGist(
       tone: 'muted',
     };
   }
-  const { drops, absences, connected, incomplete } = data;
+  const { drops, absences, signsOfLife, incomplete } = data;
   if (drops > 0) {
     return {
       text: t(
@@ -37,6 +37,16 @@ export function historyGist(
   if (incomplete) {
     return { text: t('host.history.incomplete'), tone: 'muted' };
   }
+  if (
+    absences.some(
+      absence => absence.ongoing && startOfAbsence(absence) < data.period.from,
+    )
+  ) {
+    return {
+      text: t('host.history.offlineThroughout', { range }),
+      tone: 'muted',
+    };
+  }
   if (absences.length > 0) {
     return {
       text: t('host.history.offline', { count: absences.length, range }),
@@ -45,7 +55,9 @@ export function historyGist(
   }
   return {
     text: t(
-      connected.length > 0 ? 'host.history.noDrops' : 'host.history.noRecords',
+      signsOfLife.length > 0
+        ? 'host.history.noDrops'
+        : 'host.history.noRecords',
       { range },
     ),
     tone: 'muted',

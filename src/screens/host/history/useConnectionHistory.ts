@@ -16,8 +16,7 @@ import type {
 } from '../../../types/hostHistory';
 
 export type HistoryResult = QueryResult<
-  ConnectionHistory &
-    Pick<ConnectionRecords, 'managerStarts' | 'incomplete' | 'withoutSnapshots'>
+  ConnectionHistory & Omit<ConnectionRecords, 'absences'>
 >;
 
 /** Absent where there can be no history: without an indexer, and for the manager itself. */
