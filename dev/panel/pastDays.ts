@@ -5,6 +5,6 @@ export const ADD_PAST_DAYS = `
     date, agents_active, agents_disconnected, alerts_total, alerts_high,
     vuln_critical, vuln_high, vuln_medium, vuln_low
   )
-  SELECT date('now', 'localtime', -age || ' days'), 48 - age * 7 % 5, 6 + age * 7 % 5,
-    240 + age * 83 % 170, 8 + age * 13 % 19, 60 + age, 230 + age * 2, 340 - age, 110 + age % 6
+  SELECT date('now', 'localtime', -age || ' days'), 41 - age * age % 7 / 2, 4 + age * age % 7 / 2,
+    80 + age * age * 7 % 67, 3 + age * age * 5 % 11, 63 + age / 3, 268 + age, 380 - age, 55 + age / 6
   FROM past`;

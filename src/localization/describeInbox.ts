@@ -26,7 +26,7 @@ export function describeTarget(
   return 'group' in subject
     ? `${title} ${subject.group.version ?? ''}`.trim()
     : joinFacts(
-        excerpt(title, 40) || t('alerts.noDescription'),
+        excerpt(title.replace(/\.$/, ''), 40) || t('alerts.noDescription'),
         subject.device ?? subject.host,
       );
 }

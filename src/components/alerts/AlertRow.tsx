@@ -33,15 +33,13 @@ const AlertRow: React.FC<{ alert: Alert; listId: string }> = ({
       titleLines={2}
       onPress={() => open.detail('Alert', { docId, index, row: alert, listId })}
     >
+      <AppText kind="detail" numberOfLines={1}>
+        {originLabel(t, hostLabel(t, alert), alert.device)}
+      </AppText>
       <View style={styles.foot}>
-        <View style={styles.facts}>
-          <AppText kind="detail" numberOfLines={1}>
-            {originLabel(t, hostLabel(t, alert), alert.device)}
-          </AppText>
-          <AppText kind="detail" tone="muted">
-            {joinFacts(moment(timestamp), ruleId && ruleLabel(t, ruleId))}
-          </AppText>
-        </View>
+        <AppText kind="detail" tone="muted" style={styles.facts}>
+          {joinFacts(moment(timestamp), ruleId && ruleLabel(t, ruleId))}
+        </AppText>
         <SeverityPill severity={band} />
       </View>
     </ListRow>
@@ -49,7 +47,7 @@ const AlertRow: React.FC<{ alert: Alert; listId: string }> = ({
 };
 
 const styles = StyleSheet.create({
-  foot: { flexDirection: 'row', alignItems: 'flex-end', gap: space(2) },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: space(2) },
   facts: { flex: 1 },
 });
 

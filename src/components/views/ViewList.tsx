@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { alsoOnRefresh, type QueryResult } from '../../hooks/query/queryResult';
 import { useClock } from '../../hooks/query/useClock';
+import { hidesData } from '../../rules/failures';
 import { GUTTER, space } from '../../styles/tokens';
 import type { ViewScreen } from '../../types/savedView';
 import { joinFacts } from '../../utils/format';
@@ -66,7 +67,9 @@ function ViewList<Screen extends ViewScreen, Item>({
   const result = alsoOnRefresh(rows, showStart, onRefresh);
   const summary = joinFacts(
     control.current && excerpt(control.current.name, LONGEST_NAME_SHOWN),
-    count ?? (rows.fetching && t('common.loading')),
+    count && rows.warnings?.some(hidesData)
+      ? t('views.found', { count: rows.data?.length, found: count })
+      : count ?? (rows.fetching && t('common.loading')),
     rows.fetchedAt !== undefined &&
       t('views.asOf', { time: moment(rows.fetchedAt) }),
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import DetailBlock from '../../components/DetailBlock';
 import Button from '../../components/ui/Button';
 import ButtonRow from '../../components/ui/ButtonRow';
@@ -26,6 +27,7 @@ const RelatedButtons: React.FC<{ alert: Alert; listId?: string }> = ({
         {agentId ? (
           <Button
             glyph="timeline-clock-outline"
+            style={styles.button}
             label={t('alerts.related.around')}
             onPress={related.showAround}
           />
@@ -33,6 +35,7 @@ const RelatedButtons: React.FC<{ alert: Alert; listId?: string }> = ({
         {ruleId ? (
           <Button
             glyph="filter-variant"
+            style={styles.button}
             label={t('alerts.related.rule')}
             onPress={() => related.show({ ruleId })}
           />
@@ -40,6 +43,7 @@ const RelatedButtons: React.FC<{ alert: Alert; listId?: string }> = ({
         {ruleId && listId ? (
           <Button
             glyph="eye-off-outline"
+            style={styles.button}
             label={t('alerts.related.hide')}
             onPress={() => {
               dispatch(listsChanged({ ruleToHide: { listId, ruleId } }));
@@ -51,5 +55,7 @@ const RelatedButtons: React.FC<{ alert: Alert; listId?: string }> = ({
     </DetailBlock>
   );
 };
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 
 export default RelatedButtons;

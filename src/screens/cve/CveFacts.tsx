@@ -37,7 +37,15 @@ const CveFacts: React.FC<{ cve: Cve & Partial<CveDetail> }> = ({ cve }) => {
           />
         )}
       </ButtonRow>
-      {shown ? <AppText selectable>{shown}</AppText> : null}
+      {shown ? (
+        <AppText selectable>{shown}</AppText>
+      ) : (
+        cve.packages && (
+          <AppText tone="muted">
+            {t('vulnerabilities.cve.noDescription')}
+          </AppText>
+        )
+      )}
       {shown !== description && (
         <Button
           look="bare"
