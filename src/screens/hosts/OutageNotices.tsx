@@ -12,7 +12,6 @@ import Notice from '../../components/ui/Notice';
 import { useClock } from '../../hooks/query/useClock';
 import { passes } from '../../rules/hosts/filter';
 import type { Outage } from '../../types/fleet';
-import { joinFacts } from '../../utils/format';
 
 function inCommon(t: TFunction, { shared, hosts }: Outage) {
   const counts = [...new Set(shared.map(({ count }) => count))].sort(
@@ -27,7 +26,7 @@ function inCommon(t: TFunction, { shared, hosts }: Outage) {
         .join(', '),
     }),
   );
-  return joinFacts(...sentences) || t('hosts.outage.nothingShared');
+  return sentences.join('\n') || t('hosts.outage.nothingShared');
 }
 
 function noticeFor(t: TFunction, outage: Outage, time: string) {
@@ -37,10 +36,12 @@ function noticeFor(t: TFunction, outage: Outage, time: string) {
   return {
     ...(stage === 'quiet' ? QUIET_STYLE : AGENT_STYLES.disconnected),
     title: t(`hosts.outage.title.${stage}`, { count: hosts.length, time }),
-    body: joinFacts(
+    body: [
       inCommon(t, outage),
-      stage === 'mixed' && t('hosts.outage.split', { dropped, quiet }),
-    ),
+      ...(stage === 'mixed'
+        ? [t('hosts.outage.split', { dropped, quiet })]
+        : []),
+    ].join('\n'),
   };
 }
 

@@ -105,22 +105,8 @@ async function addSilentHosts(
   }
 }
 
-/** Asks for what only adds to the list. None of it can fail the read. */
-function addExtras(job: FleetJob, sizes: Sizes) {
-  const { manager, signal, current, update } = job;
-  const { whole, total = 0 } = current();
-  return Promise.allSettled(
-    whole || total <= sizes.large
-      ? []
-      : [
-          addSilentHosts(job, sizes),
-          manager
-            .agentCounts(signal)
-            .catch(() => undefined)
-            .then(counts => update({ counts })),
-        ],
-  );
-}
+const addCounts = async ({ manager, signal, update }: FleetJob) =>
+  update({ counts: await manager.agentCounts(signal).catch(() => undefined) });
 
 const addAccess = async ({ manager, signal, current, update }: FleetJob) =>
   update({
@@ -176,10 +162,14 @@ export async function readFleet(
     return job.current();
   }
 
-  const resumed = job.current().next?.from !== undefined;
+  const { next, whole, total = 0 } = job.current();
+  const resumed = next?.from !== undefined;
+  const takesLong = !whole && total > sizes.large;
+  // In the order that the manager should answer them. Only the pages can fail the read.
   await Promise.all([
-    addExtras(job, sizes),
+    takesLong && addSilentHosts(job, sizes),
     readPages(job, sizes),
+    takesLong && addCounts(job),
     addAccess(job),
   ]);
 
