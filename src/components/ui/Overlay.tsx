@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { AppNoticeContext } from '../../contexts/AppNoticeContext';
 import { ConcealedContext } from '../../contexts/ConcealedContext';
 import { usePaletteStyles } from '../../contexts/PaletteContext';
 import { ShownContext } from '../../contexts/ShownContext';
@@ -35,6 +36,7 @@ const Overlay: React.FC<OverlayProps> = ({
   const concealed = useContext(ConcealedContext);
   const { top, bottom } = useContext(WindowInsetsContext);
   const { height } = useSafeAreaFrame();
+  const notice = useContext(AppNoticeContext);
   const isNewTap = useTapGuard();
   const [shown, setShown] = useState(false);
 
@@ -76,6 +78,7 @@ const Overlay: React.FC<OverlayProps> = ({
             ]}
           >
             <ShownContext value={shown}>{children}</ShownContext>
+            {place === 'bottom' && notice}
           </View>
         </View>
       </KeyboardAvoidingView>

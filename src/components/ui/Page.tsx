@@ -74,7 +74,7 @@ const Page: React.FC<PageProps> = ({
           {actions}
         </View>
         {notice}
-        <AppNoticeContext value={null}>{children}</AppNoticeContext>
+        {children}
       </View>
     </KeyboardAvoidingView>
   );
