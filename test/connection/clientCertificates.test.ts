@@ -22,7 +22,7 @@ describe('pasted text', () => {
       text => `\ufeff${text}\n`,
       text => `"${text}"`,
       text => `${text}%`,
-      text => text.replace(/=/g, '').replace(/\+/g, '-').replace(/\//g, '_'),
+      text => text.replaceAll('=', '').replace(/\+/g, '-').replace(/\//g, '_'),
       text =>
         `-----BEGIN CERTIFICATE-----\r\n${text}\r\n-----END CERTIFICATE-----`,
       text => `data:application/x-pkcs12;base64,${text}`,

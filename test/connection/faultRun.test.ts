@@ -86,11 +86,6 @@ const readAll = ({ clients }) => [
   ...INDEXER_READS.map(read => clients.withIndexer(read)),
 ];
 
-const refreshInbox = async runtime => {
-  await refreshAlerts(runtime, 12);
-  await refreshPackages(runtime, 'Critical');
-};
-
 test('under seeded faults every read ends in the right answer or a named failure, and nothing stored is lost', async () => {
   const { runtime, relaunch, device, controls, manager, indexer, setup } =
     await startConnected({ fleetSize: 120, alerts: 120, findings: 150 });

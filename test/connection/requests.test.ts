@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { isAllowed } from '../../src/services/wazuh/http/allowList';
 import { createHttp } from '../../src/services/wazuh/http/createHttp';
 import { createRateLimiter } from '../../src/services/wazuh/manager/rateLimiter';
-import { startClients } from '../support/harness';
+import { startClients, startConnected } from '../support/harness';
 
 const small = { fleetSize: 3, alerts: 0, findings: 0 };
 const failure = kind => ({ failure: { kind } });
@@ -138,6 +138,26 @@ describe('retries', () => {
     expect(request.mock.calls).toMatchObject([[limits], [limits]]);
   });
 });
+
+test.each([
+  [400, { error: 3022 }, { kind: 'nodeMissing' }],
+  [
+    500,
+    { error: 3012, dapi_errors: { node01: {} } },
+    { kind: 'clusterStopped', node: 'node01' },
+  ],
+])(
+  '%i %j is about a node, and leaves the manager in use',
+  async (status, body, expected) => {
+    const { runtime, manager } = await startConnected(small);
+    manager.faults.always({ status, body }, '/agents');
+
+    await expect(
+      runtime.clients.withManager(client => client.agentCounts()),
+    ).rejects.toMatchObject({ failure: expected });
+    expect(runtime.clients.failureAt('manager')).toBeUndefined();
+  },
+);
 
 test('a reply that reached the ceiling is not asked for again', async () => {
   const { clients, controls } = await startClients(small);

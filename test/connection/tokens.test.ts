@@ -91,6 +91,12 @@ test('nodes behind a load balancer are not called a wrong password, and are then
   await expect(count(runtime)).resolves.toMatchObject({ total: 0 });
 });
 
+test('a second 401 on one path alone is not taken for a load balancer', async () => {
+  const { runtime, manager } = await startConnected(small);
+  manager.faults.always({ status: 401, body: '' }, '/agents');
+  await expect(count(runtime)).rejects.toMatchObject(rejected);
+});
+
 test('the token is reused after a relaunch', async () => {
   const { runtime, relaunch, manager } = await startConnected(small);
   await count(runtime);

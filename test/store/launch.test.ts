@@ -1,5 +1,5 @@
 import { createStore } from '../../src/store/createStore';
-import { fleetGrew } from '../../src/store/fleetSlice';
+import { fleetChanged } from '../../src/store/fleetSlice';
 import { followDevice } from '../../src/store/followDevice';
 import { launch } from '../../src/store/launchSlice';
 import { localApi } from '../../src/store/localApi';
@@ -52,7 +52,7 @@ test('a reset leaves nothing in the store', async () => {
   const { store, initial } = await launchLocked();
   await store.dispatch(unlock());
   await store.dispatch(endpoints.probe.initiate()).unwrap();
-  store.dispatch(fleetGrew({ hosts: [{ name: 'web-1' }] }));
+  store.dispatch(fleetChanged({ hosts: [{ name: 'web-1' }] }));
 
   await store.dispatch(launch({ reset: true }));
   expect(store.getState()).toEqual({

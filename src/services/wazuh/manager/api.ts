@@ -47,7 +47,7 @@ export function createManagerApi(options: ManagerOptions) {
       signal,
     );
 
-  /** A new token was refused. One that works on some requests only has met a node that did not issue it. */
+  /** A new token was refused. If the same request then both passes and fails, several nodes answer here. */
   async function rejectToken(token: string, signal?: AbortSignal) {
     guard.check();
     probing ??= Promise.allSettled(
@@ -56,7 +56,12 @@ export function createManagerApi(options: ManagerOptions) {
       ),
     )
       .then(probes =>
-        probes.some(probe => 'value' in probe && probe.value.status === 200),
+        probes.flatMap(probe => ('value' in probe ? [probe.value] : [])),
+      )
+      .then(
+        replies =>
+          replies.some(isUnauthenticated) &&
+          replies.some(({ status }) => status === 200),
       )
       .finally(() => (probing = undefined));
     const worksSometimes = await probing;
