@@ -50,22 +50,35 @@ export async function openDataset(url: string, name: string) {
     );
   }
 
-  async function each(indices: string[], method: string, action = '') {
+  async function each(
+    indices: string[],
+    method: string,
+    action = '',
+    body?: object,
+  ) {
     // A request line may hold 4 kB.
     for (let start = 0; start < indices.length; start += 40) {
       await call(
         method,
         `/${indices.slice(start, start + 40).join()}${action}`,
+        body,
       );
     }
   }
 
   const own = new Set(indicesOf(dataset => dataset === name));
   // The write index of a data stream cannot be closed. Only the suite makes any, and it drops them.
+  const others = indicesOf(dataset => dataset !== name).filter(
+    index => !isBacking(index),
+  );
+  // The app would report closed indices as missing data, unless they are hidden too.
+  await each(others, 'PUT', '/_settings', { 'index.hidden': true });
+  await each(others, 'POST', '/_close');
   await each(
-    indicesOf(dataset => dataset !== name).filter(index => !isBacking(index)),
-    'POST',
-    '/_close',
+    [...own].filter(index => !isBacking(index)),
+    'PUT',
+    '/_settings',
+    { 'index.hidden': false },
   );
   await each([...own], 'POST', '/_open');
 
