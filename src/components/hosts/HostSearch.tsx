@@ -1,4 +1,4 @@
-import React, { useEffect, useState } from 'react';
+import React, { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HostFilter } from '../../types/fleet';
 import SearchField from '../ui/SearchField';
@@ -35,4 +35,4 @@ const HostSearch: React.FC<FilterControl> = ({ filter, onChange }) => {
   );
 };
 
-export default HostSearch;
+export default memo(HostSearch);

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 /** A list that takes a touch over for scrolling may never report its end. */
 const LONGEST_TOUCH_MS = 5000;
@@ -22,20 +22,21 @@ export function useFrozenWhileTouching<Value>(value: Value) {
   }, [value]);
   useEffect(() => () => clearTimeout(hold.current), []);
 
-  const holdFor = (ms: number) => () => {
-    clearTimeout(hold.current);
-    hold.current = setTimeout(() => {
-      hold.current = undefined;
-      setSteady(latest.current);
-    }, ms);
-  };
+  const touch = useMemo(() => {
+    const holdFor = (ms: number) => () => {
+      clearTimeout(hold.current);
+      hold.current = setTimeout(() => {
+        hold.current = undefined;
+        setSteady(latest.current);
+      }, ms);
+    };
 
-  return {
-    steady,
-    touch: {
+    return {
       onTouchStart: holdFor(LONGEST_TOUCH_MS),
       onTouchEnd: holdFor(AFTER_TOUCH_MS),
       onTouchCancel: holdFor(AFTER_TOUCH_MS),
-    },
-  };
+    };
+  }, []);
+
+  return { steady, touch };
 }

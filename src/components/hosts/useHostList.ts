@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
-import { joinResults } from '../../hooks/query/queryResult';
+import { joinResults, type QueryResult } from '../../hooks/query/queryResult';
 import { useFleet } from '../../hooks/query/useFleet';
 import { useScreenQuery } from '../../hooks/query/useScreenQuery';
 import { useNextTask } from '../../hooks/ui/useNextTask';
+import { useStableCallback } from '../../hooks/ui/useStableCallback';
 import { hidesData } from '../../rules/failures';
 import {
   filterHosts,
@@ -71,31 +72,67 @@ export function useHostList(
     [shown, field, exact],
   );
 
-  return {
-    result: keepsDropping
-      ? { ...joinResults(fleetResult, drops), fetchedAt: fleetResult.fetchedAt }
-      : fleetResult,
-    fleet,
-    outages,
-    criteria,
-    dropsOf,
-    shown,
-    /** Absent until it is known which hosts pass the filter. */
-    rows: fleet && decided ? rows : undefined,
-    /** Whether `shown` is every host that passes the filter. */
-    complete:
-      fleet?.whole === true &&
-      fleet.unreadable === 0 &&
-      decided &&
-      !(keepsDropping && drops.warnings?.some(hidesData)),
-    /** Absent where they cannot be known yet. */
-    counts: fleet && decided ? trueCounts(fleet, criteria, tally) : undefined,
-    /** Changes when the user asks for other rows, and not when the same ones are refreshed. */
-    view: JSON.stringify([
-      { ...filter, outage: filter.outage?.at },
+  const {
+    old,
+    failure,
+    fetching,
+    refresh: reload,
+  } = keepsDropping ? joinResults(fleetResult, drops) : fleetResult;
+  const { fetchedAt } = fleetResult;
+  const warnings = keepsDropping ? drops.data?.warnings : undefined;
+  const refresh = useStableCallback(reload);
+  const result = useMemo(
+    (): QueryResult<unknown> => ({
+      fetchedAt,
+      old,
+      failure,
+      fetching,
+      warnings,
+      refresh,
+    }),
+    [fetchedAt, old, failure, fetching, warnings, refresh],
+  );
+
+  return useMemo(
+    () => ({
+      result,
+      fleet,
+      outages,
+      criteria,
+      dropsOf,
+      shown,
+      /** Absent until it is known which hosts pass the filter. */
+      rows: fleet && decided ? rows : undefined,
+      /** Whether `shown` is every host that passes the filter. */
+      complete:
+        fleet?.whole === true &&
+        fleet.unreadable === 0 &&
+        decided &&
+        !result.warnings?.some(hidesData),
+      /** Absent where they cannot be known yet. */
+      counts: fleet && decided ? trueCounts(fleet, criteria, tally) : undefined,
+      /** Changes when the user asks for other rows, and not when the same ones are refreshed. */
+      view: JSON.stringify([
+        { ...filter, outage: filter.outage?.at },
+        field,
+        dir,
+      ]),
+      touch,
+    }),
+    [
+      result,
+      fleet,
+      outages,
+      criteria,
+      dropsOf,
+      shown,
+      decided,
+      rows,
+      tally,
+      filter,
       field,
       dir,
-    ]),
-    touch,
-  };
+      touch,
+    ],
+  );
 }

@@ -1,4 +1,4 @@
-import React, { useCallback, useEffect, useRef } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FilterControl } from '../../components/hosts/HostSearch';
 import type { HostList } from '../../components/hosts/useHostList';
@@ -9,6 +9,7 @@ import Sheet from '../../components/ui/Sheet';
 import ToggleRow from '../../components/ui/ToggleRow';
 import { useHasIndexer } from '../../hooks/query/useHasIndexer';
 import { useNextTask } from '../../hooks/ui/useNextTask';
+import { useStableCallback } from '../../hooks/ui/useStableCallback';
 import { HOST_FACETS, type HostCriteria } from '../../rules/hosts/filter';
 import { KEEPS_DROPPING_FROM } from '../../rules/hosts/history';
 import type { HostFacet } from '../../types/fleet';
@@ -35,14 +36,8 @@ const HostFilterSheet: React.FC<HostFilterSheetProps> = ({
   const system = useNextTask(group, undefined);
   const counted = { group, system, node: useNextTask(system, undefined) };
 
-  const latest = useRef({ filter, onChange });
-  useEffect(() => {
-    latest.current = { filter, onChange };
-  });
-  const choose = useCallback(
-    (facet: HostFacet, value?: string) =>
-      latest.current.onChange({ ...latest.current.filter, [facet]: value }),
-    [],
+  const choose = useStableCallback((facet: HostFacet, value?: string) =>
+    onChange({ ...filter, [facet]: value }),
   );
 
   function clear() {

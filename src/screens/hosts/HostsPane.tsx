@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import React, { memo } from 'react';
+import React, { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import FleetList from '../../components/hosts/FleetList';
 import HostSearch from '../../components/hosts/HostSearch';
@@ -57,6 +57,20 @@ const HostsPane: React.FC<HostsPaneProps> = ({
   const list = useHostList(control.filter, sort, params?.countedAt);
   const hasHosts = (list.fleet?.hosts.length ?? 0) > 0;
 
+  const { onChange } = control;
+  const rows = useMemo(
+    () => (
+      <FleetList
+        list={list}
+        selectedId={selectedId}
+        onPick={onPick}
+        onClear={() => onChange({})}
+        header={<OutageNotices list={list} onChange={onChange} />}
+      />
+    ),
+    [list, selectedId, onPick, onChange],
+  );
+
   return (
     <Page
       title={t('common.tabs.Hosts')}
@@ -70,13 +84,7 @@ const HostsPane: React.FC<HostsPaneProps> = ({
           <AppliedFilters {...control} />
         </>
       )}
-      <FleetList
-        list={list}
-        selectedId={selectedId}
-        onPick={onPick}
-        onClear={() => control.onChange({})}
-        header={<OutageNotices {...control} list={list} />}
-      />
+      {rows}
     </Page>
   );
 };

@@ -49,11 +49,9 @@ function noticeFor(t: TFunction, outage: Outage, time: string) {
  * Says which hosts dropped or went quiet together, unless the user is looking at other hosts altogether.
  * Of many outages, the latest and the largest show and the rest unfold.
  */
-const OutageNotices: React.FC<FilterControl & { list: HostList }> = ({
-  list: { outages, criteria },
-  filter,
-  onChange,
-}) => {
+const OutageNotices: React.FC<
+  Pick<FilterControl, 'onChange'> & { list: HostList }
+> = ({ list: { outages, criteria }, onChange }) => {
   const { t } = useTranslation();
   const { moment } = useClock();
   const [unfolded, setUnfolded] = useState(false);
@@ -73,7 +71,7 @@ const OutageNotices: React.FC<FilterControl & { list: HostList }> = ({
       : relevant.filter(outage => foremost.includes(outage));
   const count = relevant.length - told.length;
 
-  return filter.outage ? null : (
+  return criteria.outage ? null : (
     <>
       {told.map(outage => (
         <Notice

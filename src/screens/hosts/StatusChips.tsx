@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FilterControl } from '../../components/hosts/HostSearch';
 import Chip from '../../components/ui/Chip';
@@ -46,4 +46,4 @@ const StatusChips: React.FC<FilterControl & { counts?: StatusCounts }> = ({
   );
 };
 
-export default StatusChips;
+export default memo(StatusChips);

@@ -1,6 +1,7 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useChangePreferences } from '../../hooks/query/usePreferences';
 import { usePresetState } from '../../hooks/ui/usePreset';
+import { useStableCallback } from '../../hooks/ui/useStableCallback';
 import { HOST_FACETS } from '../../rules/hosts/filter';
 import type { HostFilter } from '../../types/fleet';
 import type { HostSort, Preferences } from '../../types/preferences';
@@ -23,29 +24,19 @@ export function useHostChoices(
   );
 
   // The choice is drawn first, and saved in a task of its own.
-  const remember = useCallback(
-    (choices: Partial<RememberedChoices>) =>
-      setTimeout(() => changePreferences(choices)),
-    [changePreferences],
-  );
+  const remember = (choices: Partial<RememberedChoices>) =>
+    setTimeout(() => changePreferences(choices));
 
-  const onChange = useCallback(
-    (next: HostFilter) => {
-      setFilter(next);
-      if (HOST_FACETS.some(facet => next[facet] !== filter[facet])) {
-        const { group, system, node } = next;
-        remember({ hostFilter: { group, system, node } });
-      }
-    },
-    [remember, filter, setFilter],
-  );
-
-  const sortBy = useCallback(
-    (hostSort: HostSort) => {
-      setSort(hostSort);
-      remember({ hostSort });
-    },
-    [remember],
-  );
+  const onChange = useStableCallback((next: HostFilter) => {
+    setFilter(next);
+    if (HOST_FACETS.some(facet => next[facet] !== filter[facet])) {
+      const { group, system, node } = next;
+      remember({ hostFilter: { group, system, node } });
+    }
+  });
+  const sortBy = useStableCallback((hostSort: HostSort) => {
+    setSort(hostSort);
+    remember({ hostSort });
+  });
   return { control: { filter, onChange }, sort, sortBy };
 }
