@@ -114,9 +114,9 @@ export interface VulnerabilityReads {
     ranges: NameRange[],
     signal?: AbortSignal,
   ): Promise<{ whole: string; each?: string[] }>;
-  /** The packages in these ranges that reach a severity or have one of these names, with their change tokens. */
+  /** The packages in these ranges that reach a severity or are among `keys`, with their change tokens. */
   packageTokens(
-    wanted: { ranges: NameRange[]; minSeverity: Severity; names: string[] },
+    wanted: { ranges: NameRange[]; minSeverity: Severity; keys: PackageKey[] },
     from?: Cursor,
     signal?: AbortSignal,
   ): Promise<Page<{ key: PackageKey; changeToken: string }>>;

@@ -130,6 +130,23 @@ describe('with 1,000 packages', () => {
     },
   );
 
+  test('a mild version of a stored package is not fetched along with it', async () => {
+    const inbox = await startInbox({
+      findings: [
+        newCve(1, { name: 'curl', version: '1' }),
+        newCve(1, { name: 'zlib', version: '2' }),
+        newCve(2, { name: 'curl', version: '2', severity: 'Low' }),
+      ],
+    });
+    await inbox.refreshPackages();
+    inbox.indexer.log.length = 0;
+    inbox.state.findings.push(newCve(3, { name: 'zlib', version: '2' }));
+    await inbox.refreshPackages();
+
+    const [{ body }] = inbox.indexer.requests(asksForCveIds);
+    expect(body).not.toContain('curl');
+  });
+
   test('a refresh that is cut off keeps what it has stored', async () => {
     const inbox = await startInbox({ findings: fleet() });
     const { indexer } = inbox;

@@ -43,7 +43,7 @@ const READS = {
     affectedHosts: [{ key }],
     hostNames: [[key], 10],
     changeTokens: [[]],
-    packageTokens: [{ ranges: [{ from: '' }], minSeverity: 'High', names: [] }],
+    packageTokens: [{ ranges: [{ from: '' }], minSeverity: 'High', keys: [] }],
     packageContents: [[key], []],
   },
 };

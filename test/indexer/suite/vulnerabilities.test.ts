@@ -250,7 +250,7 @@ test.each([
   const wanted = {
     ranges: [{ from: '', to: 'm' }, { from: 'm' }],
     minSeverity: atLeast,
-    names: [],
+    keys: [],
   };
 
   const { items } = await indexer.client.packageTokens(wanted);

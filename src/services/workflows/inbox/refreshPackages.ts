@@ -24,7 +24,7 @@ import type { Runtime } from '../runtime';
 import { inSteps, type Steps } from './steps';
 
 const PACKAGES_PER_REQUEST = 100;
-const NAMES_PER_LISTING = 500;
+const PACKAGES_PER_LISTING = 500;
 
 const rangesFrom = (starts: string[]): NameRange[] =>
   starts.map((from, place) => ({ from, to: starts[place + 1] }));
@@ -88,11 +88,11 @@ async function refresh(
     const unlisted = new Set(
       tracked.filter(one => ranges.some(range => isIn(range, one))),
     );
-    const names = Array.from(unlisted, ({ key }) => key.name);
+    const keys = Array.from(unlisted, ({ key }) => key);
     let from: Cursor | undefined;
     do {
       const page = await ask((indexer, signal) =>
-        indexer.packageTokens({ ranges, minSeverity, names }, from, signal),
+        indexer.packageTokens({ ranges, minSeverity, keys }, from, signal),
       );
       const changed = page.items.filter(({ key, changeToken }) => {
         const [known] = trackedAmong([key]);
@@ -128,7 +128,7 @@ async function refresh(
     const changed = ranges.filter(range => range.changeToken !== range.wanted);
     for (const batch of batchesOf(
       changed,
-      NAMES_PER_LISTING,
+      PACKAGES_PER_LISTING,
       range => tracked.filter(one => isIn(range, one)).length,
     )) {
       const missed = await compare(batch.map(({ from, to }) => ({ from, to })));

@@ -76,7 +76,7 @@ export async function readPackageTokens(
   {
     ranges,
     minSeverity,
-    names,
+    keys,
   }: Parameters<VulnerabilityReads['packageTokens']>[0],
   from?: Cursor,
 ) {
@@ -89,16 +89,22 @@ export async function readPackageTokens(
     {
       query: all(
         either(ranges.map(inRange)),
-        either([severe, isOneOf(VULNERABILITY.packageName, names)]),
+        either([severe, ofPackages(keys)]),
       ),
       by: BY_PACKAGE,
-      aggregation: CHANGE_TOKEN,
+      aggregation: together({
+        changeToken: CHANGE_TOKEN,
+        severe: filtered('v', severe, DOCUMENTS),
+      }),
     },
     TOKENS_PER_PAGE,
     cursorStateOf<Position>(from),
   );
+  const isAsked = allAmong(keys);
   return pageOf(
-    groups.map(({ key, value }) => ({ key, changeToken: value })),
+    groups
+      .filter(({ key, value }) => value.severe > 0 || isAsked([key]))
+      .map(({ key, value: { changeToken } }) => ({ key, changeToken })),
     next,
   );
 }
