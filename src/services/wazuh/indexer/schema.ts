@@ -10,6 +10,8 @@ export interface TextFields {
   phrase: string[];
   /** Searched from the start of the value. */
   fromStart: string[];
+  /** Like `fromStart`, but their values hold no spaces, so a text that has one skips them. */
+  unspaced: string[];
 }
 
 /** Where one generation of Wazuh keeps its data, and what its fields are called. */
@@ -101,10 +103,12 @@ const WAZUH_4: Schema = {
         data.win.eventdata.*rocessName data.win.eventdata.*ommandLine data.office365.UserId
         data.gcp.*Email data.aws.userIdentity.arn data.docker.*image data.audit.exe`),
       phrase: names('full_log data.*ip data.*Ip data.*ddr*'),
-      fromStart: names(`
-        agent.ip predecoder.program_name data.win.system.eventID
-        data.*ip data.*Ip data.*ddr* data.*IP data.*actor
-        data.*mail data.*name data.*Name data.*host data.*Host data.*command`),
+      fromStart: names(
+        'predecoder.program_name data.*actor data.*name data.*Name data.*command',
+      ),
+      unspaced: names(`
+        agent.ip data.win.system.eventID data.*ip data.*Ip data.*ddr* data.*IP
+        data.*mail data.*host data.*Host`),
     },
   },
   levels: numericLevels('rule.level'),
@@ -145,9 +149,10 @@ const WAZUH_5: Schema = {
         wazuh.agent.name message host.name *.hostname user.*name user.*email file.path
         process.*executable process.*command_line container.image.name`),
       phrase: names('message error.message *.ip'),
-      fromStart: names(`
-        event.code user.id *user.name *user.email process.*name container.name observer.name
-        related.user related.hosts *.address *.domain`),
+      fromStart: names(
+        'user.id *user.name process.*name container.name observer.name related.user *.domain',
+      ),
+      unspaced: names('event.code *user.email related.hosts *.address'),
     },
   },
   levels: namedLevels('wazuh.rule.level', 'wazuh.rule.tags'),

@@ -23,7 +23,10 @@ export function mentions(
   text: string,
   narrowed?: NarrowSearch,
 ): Clause {
-  const { anywhere, phrase, fromStart } = alert.text;
+  const { anywhere, phrase, unspaced } = alert.text;
+  const fromStart = alert.text.fromStart.concat(
+    text.includes(' ') ? [] : unspaced,
+  );
   const usable = (fields: string[]) =>
     narrowed === 'tooManyFields'
       ? fields.filter(field => !field.includes('*'))
