@@ -70,6 +70,8 @@ function ViewList<Screen extends ViewScreen, Item>({
     count && rows.warnings?.some(hidesData)
       ? t('views.found', { count: rows.data?.length, found: count })
       : count ?? (rows.fetching && t('common.loading')),
+    // Inside another screen, the failure's own panel can be below the fold.
+    !title && !rows.data && rows.failure && t('host.listNotRead'),
     rows.fetchedAt !== undefined &&
       t('views.asOf', { time: moment(rows.fetchedAt) }),
   );
