@@ -1,19 +1,14 @@
 /** `npm run screenshots`: redraws the README's pictures from the preview and its invented data. */
 import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
+import { addPastDays } from '../dev/panel/pastDays';
 import { startProductionPreview } from '../dev/preview/built';
 import { chromiumOptions } from '../dev/preview/chromium';
 import { deviceOf, launchApp, openTab } from '../dev/preview/drive';
-import { startStandIns, type StandIns } from '../dev/servers/startStandIns';
+import { type StandIns, startStandIns } from '../dev/servers/startStandIns';
 
 const FOLDER = path.resolve(__dirname, '../docs/screenshots');
 const SETTLE_MS = 1500;
-
-const EARLIER_DAYS = `
-  WITH RECURSIVE days(ago) AS (SELECT 1 UNION ALL SELECT ago + 1 FROM days WHERE ago < 29)
-  INSERT INTO daily_snapshots (date, alerts_total, alerts_high)
-  SELECT date('now', -ago || ' days'), 1350 + ago * 137 % 300 - 600 * (ago % 7 IN (4, 5)), 50 + ago * 53 % 70
-  FROM days`;
 
 async function photograph(page: Page, { manager, setup }: StandIns) {
   const press = (name: string) =>
@@ -26,7 +21,7 @@ async function photograph(page: Page, { manager, setup }: StandIns) {
 
   await launchApp(page, {
     setup: setup(),
-    beforeLaunch: () => deviceOf(page).sql(EARLIER_DAYS),
+    beforeLaunch: () => deviceOf(page).sql(addPastDays(13)),
   });
   await page.getByText('Manager healthy').waitFor();
   await shoot('dashboard');

@@ -6,7 +6,7 @@ import type { Stage } from '../bridge/protocol';
 import { BARE, PAUSED, type PreviewHandle } from '../preview/handle';
 import Choice from './Choice';
 import DeviceSwitches from './DeviceSwitches';
-import { ADD_PAST_DAYS } from './pastDays';
+import { addPastDays } from './pastDays';
 
 import './workbench.css';
 
@@ -80,7 +80,7 @@ export default function Workbench() {
         {preview && <DeviceSwitches preview={preview} />}
         <button
           onClick={async () => {
-            await preview?.device.sql(ADD_PAST_DAYS);
+            await preview?.device.sql(addPastDays());
             relaunch();
           }}
         >
