@@ -21,7 +21,7 @@ test('rows that are replaced in steps never repeat a key, and end as the last vi
         rerender({ rows, name: String(turn % 2) });
         for (
           let task = 0;
-          task < (turn === views.length - 1 ? 6 : tasks);
+          task < (turn === views.length - 1 ? 8 : tasks);
           task += 1
         ) {
           act(() => jest.runOnlyPendingTimers());

@@ -45,8 +45,17 @@ const FleetList: React.FC<FleetListProps> = ({
 }) => {
   const { t } = useTranslation();
   const { result, fleet, touch, dropsOf } = list;
-  const { rows, revision, revisionAt } = useRowsInSteps(list.rows, list.view);
   const scroller = useRef<FlashListRef<Row>>(null);
+  const isScrolled = useCallback(
+    () =>
+      (scroller.current?.getAbsoluteLastScrollOffset() ?? 0) > DRAW_DISTANCE,
+    [],
+  );
+  const { rows, revision, revisionAt } = useRowsInSteps(
+    list.rows,
+    list.view,
+    isScrolled,
+  );
 
   useLayoutEffect(() => {
     scroller.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
+import { inOwnTask } from '../../utils/tasks';
 
-const ROWS_PER_STEP = 4;
+const ROWS_PER_STEP = 3;
 /** About as many rows as a list mounts. Replacing those after them costs nothing. */
-const TOP_ROWS = 20;
+const TOP_ROWS = 18;
 
 interface Drawn<Row> {
   rows?: readonly Row[];
@@ -47,6 +48,7 @@ function stepTowards<Row>(
 export function useRowsInSteps<Row>(
   rows: readonly Row[] | undefined,
   view: string,
+  isScrolled?: () => boolean,
 ) {
   const [drawn, setDrawn] = useState<Drawn<Row>>({
     rows,
@@ -61,11 +63,16 @@ export function useRowsInSteps<Row>(
   }
 
   useEffect(() => {
-    const timer = settled
-      ? undefined
-      : setTimeout(() => setDrawn(stepTowards(drawn, rows, view)));
-    return () => clearTimeout(timer);
-  }, [settled, drawn, rows, view]);
+    if (settled) {
+      return undefined;
+    }
+    return inOwnTask(() => {
+      // Old rows only fill the gap if they are drawn already.
+      const from =
+        drawn.view !== view && isScrolled?.() ? { ...drawn, rows: [] } : drawn;
+      setDrawn(stepTowards(from, rows, view));
+    });
+  }, [settled, drawn, rows, view, isScrolled]);
 
   const { revision, revisions } = drawn;
   const revisionAt = useCallback(

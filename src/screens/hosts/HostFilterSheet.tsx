@@ -7,7 +7,6 @@ import Button from '../../components/ui/Button';
 import ButtonRow from '../../components/ui/ButtonRow';
 import Sheet from '../../components/ui/Sheet';
 import ToggleRow from '../../components/ui/ToggleRow';
-import { useHasIndexer } from '../../hooks/query/useHasIndexer';
 import { useNextTask } from '../../hooks/ui/useNextTask';
 import { useStableCallback } from '../../hooks/ui/useStableCallback';
 import { HOST_FACETS, type HostCriteria } from '../../rules/hosts/filter';
@@ -17,21 +16,23 @@ import FacetChoices from './FacetChoices';
 
 interface HostFilterSheetProps extends FilterControl {
   list: HostList;
+  hasIndexer: boolean;
   onClose(): void;
 }
 
 /** Each choice applies at once. */
 const HostFilterSheet: React.FC<HostFilterSheetProps> = ({
   list,
+  hasIndexer,
   filter,
   onChange,
   onClose,
 }) => {
   const { t } = useTranslation();
   const { fleet, shown, complete } = list;
-  const hasIndexer = useHasIndexer();
 
-  // Each facet counts through the whole fleet, so they take turns.
+  // The body fills in while the sheet fades in. Each facet counts through the whole fleet, so they take turns.
+  const opened = useNextTask(true, false);
   const group = useNextTask<HostCriteria | undefined>(list.criteria, undefined);
   const system = useNextTask(group, undefined);
   const counted = { group, system, node: useNextTask(system, undefined) };
@@ -50,18 +51,24 @@ const HostFilterSheet: React.FC<HostFilterSheetProps> = ({
       title={t('hosts.filter.title')}
       onClose={onClose}
       footer={
-        <ButtonRow align="flex-end">
-          <Button look="bare" label={t('hosts.filter.clear')} onPress={clear} />
-          <Button
-            look="filled"
-            label={
-              complete
-                ? t('hosts.filter.show', { count: shown.length })
-                : t('hosts.filter.done')
-            }
-            onPress={onClose}
-          />
-        </ButtonRow>
+        opened && (
+          <ButtonRow align="flex-end">
+            <Button
+              look="bare"
+              label={t('hosts.filter.clear')}
+              onPress={clear}
+            />
+            <Button
+              look="filled"
+              label={
+                complete
+                  ? t('hosts.filter.show', { count: shown.length })
+                  : t('hosts.filter.done')
+              }
+              onPress={onClose}
+            />
+          </ButtonRow>
+        )
       }
     >
       {!fleet?.whole && (
@@ -69,13 +76,15 @@ const HostFilterSheet: React.FC<HostFilterSheetProps> = ({
           {t('hosts.filter.incomplete')}
         </AppText>
       )}
-      <ToggleRow
-        label={t('hosts.filter.outdated')}
-        note={t('hosts.filter.outdatedNote')}
-        value={filter.outdated ?? false}
-        onChange={outdated => onChange({ ...filter, outdated })}
-      />
-      {hasIndexer && (
+      {opened && (
+        <ToggleRow
+          label={t('hosts.filter.outdated')}
+          note={t('hosts.filter.outdatedNote')}
+          value={filter.outdated ?? false}
+          onChange={outdated => onChange({ ...filter, outdated })}
+        />
+      )}
+      {opened && hasIndexer && (
         <ToggleRow
           label={t('hosts.filter.keepsDropping')}
           note={t('hosts.filter.keepsDroppingNote', {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { HostList } from '../../components/hosts/useHostList';
 import RefreshButton from '../../components/query/RefreshButton';
 import GlyphButton from '../../components/ui/GlyphButton';
+import { useHasIndexer } from '../../hooks/query/useHasIndexer';
 import { HOST_FACETS } from '../../rules/hosts/filter';
 import CopyHostsButton from './CopyHostsButton';
 import HostFilterSheet from './HostFilterSheet';
@@ -22,6 +23,7 @@ const HostListButtons: React.FC<HostListButtonsProps> = ({
 }) => {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'filter' | 'sort'>();
+  const hasIndexer = useHasIndexer();
   const { filter } = control;
   const hasHosts = (list.fleet?.hosts.length ?? 0) > 0;
   const closeSheet = useCallback(() => setSheet(undefined), []);
@@ -48,7 +50,12 @@ const HostListButtons: React.FC<HostListButtonsProps> = ({
       />
       <RefreshButton result={list.result} />
       {sheet === 'filter' && (
-        <HostFilterSheet {...control} list={list} onClose={closeSheet} />
+        <HostFilterSheet
+          {...control}
+          list={list}
+          hasIndexer={hasIndexer}
+          onClose={closeSheet}
+        />
       )}
       {sheet === 'sort' && (
         <HostSortSheet sort={sort} onChange={sortBy} onClose={closeSheet} />
