@@ -1,4 +1,12 @@
 /** The invented data in the form that Wazuh 5 stores, so that one environment serves both generations. */
+import { createHash } from 'node:crypto';
+import { isIP } from 'node:net';
+import { isAtLeast } from '../../src/rules/versions';
+import type { IndexedDocument } from '../opensearch/mapping';
+import { type FleetAgent, MANAGER_NAME } from './agent';
+import type { AlertDocument } from './alerts';
+import type { VulnerabilityDocument } from './findings';
+import { INVENTORY, type InventoryKind, type InventoryRow } from './inventory';
 
 export const CLUSTER_NAME = 'wazuh';
 
@@ -251,11 +259,3 @@ export function inventoryDocuments(
     }),
   );
 }
-import { createHash } from 'node:crypto';
-import { isIP } from 'node:net';
-import { isAtLeast } from '../../src/rules/versions';
-import type { IndexedDocument } from '../opensearch/mapping';
-import { type FleetAgent, MANAGER_NAME } from './agent';
-import type { AlertDocument } from './alerts';
-import type { VulnerabilityDocument } from './findings';
-import { INVENTORY, type InventoryKind, type InventoryRow } from './inventory';

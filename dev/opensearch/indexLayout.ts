@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { kindOf, UNINDEXED } from './mapping';
+
 export interface IndexLayout {
   settings?: object;
   mappings?: object;
@@ -39,6 +43,3 @@ export function layoutOf(index: string): IndexLayout {
     },
   };
 }
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { kindOf, UNINDEXED } from './mapping';

@@ -1,3 +1,12 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import React, { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryList from '../../components/query/QueryList';
+import SectionHeading from '../../components/ui/SectionHeading';
+import { type QueryResult, withData } from '../../hooks/query/queryResult';
+import type { InboxRow } from '../../types/inbox';
+import ItemRow from './ItemRow';
+
 interface InboxListProps
   extends Pick<
     React.ComponentProps<typeof QueryList>,
@@ -50,11 +59,3 @@ const InboxList: React.FC<InboxListProps> = ({ result, headed, ...list }) => {
 };
 
 export default InboxList;
-import type { ListRenderItemInfo } from '@shopify/flash-list';
-import React, { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import QueryList from '../../components/query/QueryList';
-import SectionHeading from '../../components/ui/SectionHeading';
-import { type QueryResult, withData } from '../../hooks/query/queryResult';
-import type { InboxRow } from '../../types/inbox';
-import ItemRow from './ItemRow';

@@ -1,3 +1,16 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { startOfHour } from 'date-fns/startOfHour';
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/ui/Button';
+import Dialog from '../../components/ui/Dialog';
+import { useSnack } from '../../contexts/SnackContext';
+import { useClock } from '../../hooks/query/useClock';
+import { useWorkflow } from '../../hooks/ui/useWorkflow';
+import { removeReviewedAlertsBefore } from '../../services/storage/inbox/items';
+import { useOldReviewedAlertsQuery } from '../../store/inboxApi';
+import Note from './Note';
+
 const KEPT_DAYS = 30;
 
 /** Deletes reviewed alerts that are over 30 days old, after a question. Nothing else ever deletes them. */
@@ -45,15 +58,3 @@ const ClearReviewedButton: React.FC = () => {
 };
 
 export default ClearReviewedButton;
-import { millisecondsInDay } from 'date-fns/constants';
-import { startOfHour } from 'date-fns/startOfHour';
-import React, { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import Button from '../../components/ui/Button';
-import Dialog from '../../components/ui/Dialog';
-import { useSnack } from '../../contexts/SnackContext';
-import { useClock } from '../../hooks/query/useClock';
-import { useWorkflow } from '../../hooks/ui/useWorkflow';
-import { removeReviewedAlertsBefore } from '../../services/storage/inbox/items';
-import { useOldReviewedAlertsQuery } from '../../store/inboxApi';
-import Note from './Note';
