@@ -23,10 +23,12 @@ export const shortRuleId = (ruleId: string): string =>
 
 /** The filters that were saved for another generation of Wazuh, and cannot apply as they stand. */
 export function outdatedFilters(
-  { ruleId, minLevel, maxLevel }: AlertCriteria,
+  { ruleId, hiddenRules = [], minLevel, maxLevel }: AlertCriteria,
   { numbered, bands }: Capabilities,
 ): ('rule' | 'level')[] {
-  const otherRule = ruleId !== undefined && /^\d+$/.test(ruleId) !== numbered;
+  const otherRule = hiddenRules
+    .concat(ruleId ?? [])
+    .some(id => /^\d+$/.test(id) !== numbered);
   const insideBand =
     bands.every(band => band.minLevel !== (minLevel ?? 0)) ||
     bands.every(band => band.maxLevel !== maxLevel);
@@ -35,6 +37,12 @@ export function outdatedFilters(
     ...(insideBand && !numbered ? ['level' as const] : []),
   ];
 }
+
+/** An address without the port, brackets or IPv6 prefix that Windows and cloud events give it. */
+export const bareAddress = (value: string): string =>
+  value
+    .replace(/^\[(.+)\](:\d+)?$/, '$1')
+    .replace(/^(?:::ffff:)?(\d+(?:\.\d+){3})(:\d+)?$/i, '$1');
 
 export interface EventField {
   /** Like `data.win.system.channel`, or `items[2].name` inside a list of objects. */

@@ -43,10 +43,9 @@ export const isCveId = (text: string): boolean =>
 
 /** A package name or a CVE id as the indexer has it, from text that may have been pasted from a web page. */
 export function tidyVulnText(typed: string): string {
-  const text = tidyPasted(typed.normalize('NFKC')).replace(
-    /[\u2010-\u2015\u2212]/g,
-    '-',
-  );
+  const text = tidyPasted(typed)
+    .replace(/[\uff01-\uff5e]/g, fullWidth => fullWidth.normalize('NFKC'))
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
   const id = /^\W*CVE[\s_-]*(\d{4})[\s_-]*(\d*)\W*$/i.exec(text);
   return id ? `CVE-${id[1]}-${id[2]}` : text.replace(/^cve-(?=\d*$)/i, 'CVE-');
 }

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import { eventFields, parseRuleId } from '../../src/rules/alerts';
+import {
+  eventFields,
+  outdatedFilters,
+  parseRuleId,
+} from '../../src/rules/alerts';
 import { capabilitiesOf } from '../../src/rules/versions';
 import { admitsRows, allAmong } from '../../src/rules/vulnerabilities';
 import { excerpt } from '../../src/utils/text';
@@ -111,4 +115,10 @@ test('a list filtered by review is searched again exactly when it could gain a r
     ),
     SEEDED,
   );
+});
+
+test('a rule that was hidden on Wazuh 4 cannot apply on Wazuh 5', () => {
+  const view = { hiddenRules: ['5710'] };
+  expect(outdatedFilters(view, capabilitiesOf('4.14.7'))).toEqual([]);
+  expect(outdatedFilters(view, capabilitiesOf('5.0.0'))).toEqual(['rule']);
 });

@@ -6,6 +6,7 @@ import Card from '../../components/ui/Card';
 import FactRow from '../../components/ui/FactRow';
 import Tappable from '../../components/ui/Tappable';
 import { useCopy } from '../../hooks/ui/useCopy';
+import { bareAddress } from '../../rules/alerts';
 import type { AlertDetail, EvidenceKind } from '../../types/alert';
 import { excerpt } from '../../utils/text';
 import { EVIDENCE_ROWS } from './alertSummary';
@@ -52,7 +53,13 @@ const AlertEvidence: React.FC<{ alert: AlertDetail }> = ({ alert }) => {
               key={`${kind} ${value}`}
               label={t(`alerts.evidence.${kind}`)}
               value={excerpt(value, LONGEST_VALUE)}
-              onOpen={filter && (() => related.show({ [filter]: value }))}
+              onOpen={
+                filter &&
+                (() =>
+                  related.show({
+                    [filter]: filter === 'address' ? bareAddress(value) : value,
+                  }))
+              }
             />
           );
         }),

@@ -124,6 +124,7 @@ describe('the text filter', () => {
     ['192.0.2.70', ['cloud']],
     ['deployment-robot-of-billing', ['cloud']],
     ['j.doe', ['sysmon']],
+    ['doe', ['sysmon']],
     ['dc01', ['sysmon']],
     ['fw-edge', ['firewall']],
     ['FILTERLOG', ['firewall']],

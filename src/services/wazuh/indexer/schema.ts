@@ -101,7 +101,8 @@ const WAZUH_4: Schema = {
         agent.name full_log predecoder.hostname syscheck.path data.*user data.*User data.message
         data.win.system.message data.win.system.computer data.win.eventdata.*mage
         data.win.eventdata.*rocessName data.win.eventdata.*ommandLine data.office365.UserId
-        data.gcp.*Email data.aws.userIdentity.arn data.docker.*image data.audit.exe`),
+        data.gcp.*Email data.aws.userIdentity.arn data.docker.*image data.audit.exe
+        data.win.eventdata.*UserName`),
       phrase: names('full_log data.*ip data.*Ip data.*ddr*'),
       fromStart: names(
         'predecoder.program_name data.*actor data.*name data.*Name data.*command',

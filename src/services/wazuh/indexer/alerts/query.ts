@@ -20,7 +20,7 @@ import {
 } from '../query/clauses';
 import { type Schema, SHIPPER_TIME } from '../schema';
 import type { Search } from '../search';
-import { mentions } from './text';
+import { involves, mentions } from './text';
 
 /** Enough for a node whose clock was set by hand in the wrong time zone. */
 const MOST_CLOCK_LEAD_MS = hoursToMilliseconds(24);
@@ -59,8 +59,7 @@ export function alertsMatching(
     schema.levels.between(minLevel, maxLevel),
     ofHost(schema, filter),
     device && hasPhrase(schema.alert.device, device),
-    address &&
-      hasPhrase([...evidence.source, ...evidence.destination], address),
+    address && involves(schema, address),
     user && either(evidence.user.flatMap(field => isInAnyCase(field, user))),
     hiddenRules && not(isOneOf(schema.alert.ruleId, hiddenRules)),
     ruleId && is(schema.alert.ruleId, ruleId),

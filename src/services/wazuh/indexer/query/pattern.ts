@@ -6,8 +6,12 @@ function inAnyCase(character: string): string {
   return cases.length > 1 ? `[${cases.join('')}]` : `\\${character}`;
 }
 
-/** Messages break lines where people type a space, and Windows events double their backslashes. */
-const RUNS: Record<string, string> = { ' ': '[ \t\r\n\u00a0]+', '\\': '\\\\+' };
+/** Messages break lines where people type a space, Windows events double their backslashes, and names use any dash. */
+const LOOSE: Record<string, string> = {
+  ' ': '[ \t\r\n\u00a0]+',
+  '\\': '\\\\+',
+  '-': '[-\u2010-\u2015\u2212]',
+};
 
 /**
  * A Lucene regular expression for this text in any case. Nothing in the text has a special meaning.
@@ -16,5 +20,5 @@ const RUNS: Record<string, string> = { ' ': '[ \t\r\n\u00a0]+', '\\': '\\\\+' };
 export const literalPattern = (text: string): string =>
   Array.from(
     text.replace(/([ \\])\1+/g, '$1'),
-    character => RUNS[character] ?? inAnyCase(character),
+    character => LOOSE[character] ?? inAnyCase(character),
   ).join('');
