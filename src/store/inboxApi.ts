@@ -12,6 +12,7 @@ import {
 } from '../services/storage/inbox/rows';
 import { refreshAlerts } from '../services/workflows/inbox/refreshAlerts';
 import { refreshPackages } from '../services/workflows/inbox/refreshPackages';
+import type { Warned } from '../types/dataWarning';
 import type { AlertCheck, OpenAlerts, PackageProgress } from '../types/inbox';
 import type { PackageKey } from '../types/vulnerability';
 import { fromWorkflow } from './fromWorkflow';
@@ -45,18 +46,17 @@ export const {
   },
 });
 
-/** The thresholds are the arguments, so a result always belongs to the current ones. */
+/** The thresholds are the arguments, and a result goes as soon as its threshold is changed. */
 export const { useAlertRefreshQuery, usePackageRefreshQuery } =
   remoteApi.injectEndpoints({
     endpoints: build => ({
       alertRefresh: build.query<AlertCheck, number>({
         queryFn: fromWorkflow(refreshAlerts),
+        keepUnusedDataFor: 0,
       }),
-      packageRefresh: build.query<null, PackageProgress['minSeverity']>({
-        queryFn: fromWorkflow<PackageProgress['minSeverity'], null>(
-          (runtime, minSeverity, signal) =>
-            refreshPackages(runtime, minSeverity, signal).then(() => null),
-        ),
+      packageRefresh: build.query<Warned, PackageProgress['minSeverity']>({
+        queryFn: fromWorkflow(refreshPackages),
+        keepUnusedDataFor: 0,
       }),
     }),
   });

@@ -80,6 +80,8 @@ export type BucketTokens = Record<string, string>;
 export interface AlertProgress {
   /** When a refresh last came to its end, on the server's clock. */
   checkedAt?: number;
+  /** When one last ended with no broken index, or else when the first did. */
+  unbrokenAt?: number;
   /** The threshold and the start of the period that are being watched. */
   minLevel: number;
   since: number;

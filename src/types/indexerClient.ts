@@ -10,6 +10,7 @@ import type {
   AlertSort,
   TimeWindow,
 } from './alert';
+import type { Warned } from './dataWarning';
 import type { Subject } from './failure';
 import type { IndexerHealth } from './health';
 import type { HostHistoryReads } from './hostHistory';
@@ -33,8 +34,11 @@ export type IndexedSubject = Exclude<Subject, 'agents' | 'health'>;
 
 export interface AlertReads {
   alertCounts(window: TimeWindow, signal?: AbortSignal): Promise<AlertCounts>;
-  /** The time of the newest alert of any age; undefined when there is none. */
-  newestAlertAt(signal?: AbortSignal): Promise<number | undefined>;
+  /** The time of the newest alert of any age, leaving out any dated after `until`. */
+  newestAlertAt(
+    signal?: AbortSignal,
+    until?: number,
+  ): Promise<number | undefined>;
   /** The names of the five hosts with most alerts, busiest first. */
   topHosts(window: TimeWindow, signal?: AbortSignal): Promise<string[]>;
   /** 50 at a time. */
@@ -113,7 +117,7 @@ export interface VulnerabilityReads {
   changeTokens(
     ranges: NameRange[],
     signal?: AbortSignal,
-  ): Promise<{ whole: string; each?: string[] }>;
+  ): Promise<Warned & { whole: string; each?: string[] }>;
   /** The packages in these ranges that reach a severity or are among `keys`, with their change tokens. */
   packageTokens(
     wanted: { ranges: NameRange[]; minSeverity: Severity; keys: PackageKey[] },

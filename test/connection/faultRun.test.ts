@@ -116,7 +116,7 @@ test('under seeded faults every read ends in the right answer or a named failure
     const app = await relaunch();
     const outcomes = await Promise.allSettled([
       ...readAll(app),
-      refreshInbox(app).then(() => undefined),
+      refreshInbox(app),
     ]);
 
     const answers = outcomes.map((outcome, place) =>

@@ -2,6 +2,7 @@ import { alertDocument } from '../../dev/environment/alerts';
 import { inboxOf } from '../inbox/inboxPage';
 import { burst, cveId, cves, host, newCve } from '../inbox/support';
 import { expect, test } from '../support/browser';
+import { listsOn } from '../support/lists';
 
 test.use({
   environment: {
@@ -90,4 +91,49 @@ test('an alert and a group that the indexer has lost say so, and can be reviewed
   await expect(clear).toBeVisible();
   await show('Reviewed');
   await expect(rows).toHaveCount(2);
+});
+
+test('a CVE that arrives after its package’s review is not shown as reviewed', async ({
+  page,
+  standIns,
+  connect,
+  openTab,
+}) => {
+  const { radio, rows } = listsOn(page);
+  const { state } = standIns.indexer;
+  state.findings = cves([1]);
+  await connect();
+  await openTab('Inbox');
+  await inboxOf(page).tap(/^Mark reviewed: openssl/);
+  await openTab('Vulnerabilities');
+  await expect(rows('vuln')).toHaveText([/Reviewed/]);
+
+  state.findings.push(...cves([2]));
+  await radio('By CVE').click();
+  await expect(
+    rows('vuln').filter({ hasText: 'CVE-2026-900002' }),
+  ).toContainText('Not reviewed');
+});
+
+test('a threshold that is raised and lowered again is checked again', async ({
+  page,
+  standIns,
+  connect,
+  openTab,
+}) => {
+  const { rows, clear } = inboxOf(page);
+  async function changeThreshold(from, to) {
+    await expect(clear).toBeVisible();
+    await openTab('Settings');
+    await listsOn(page).choose(`Alerts to add: Level ${from} and above`, to);
+  }
+  await connect();
+  await openTab('Inbox');
+  await changeThreshold('12', '15');
+  await openTab('Inbox');
+  await changeThreshold('15', '12');
+  standIns.indexer.state.alerts.push(...burst(1));
+
+  await openTab('Inbox');
+  await expect(rows).toHaveCount(1);
 });

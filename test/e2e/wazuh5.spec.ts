@@ -50,6 +50,7 @@ test('levels are words, and informational alerts are counted and listed', async 
 
 test('a 4.x agent’s inventory and vulnerabilities are unknown, never none', async ({
   page,
+  device,
   connect,
   openTab,
 }) => {
@@ -70,6 +71,12 @@ test('a 4.x agent’s inventory and vulnerabilities are unknown, never none', as
 
   await openTab('Inbox');
   await expect(text('One agent is not scanned')).toBeVisible();
+  await page.getByTestId('inbox-row').filter({ hasText: 'openssl' }).click();
+  await expect(text('Highest severity')).toBeVisible();
+  await expect(text('One agent is not scanned')).toBeVisible();
+  expect(await device.sql('SELECT vuln_critical FROM daily_snapshots')).toEqual(
+    [[null]],
+  );
 });
 
 test('without an indexer, inventory says that it needs one', async ({

@@ -8,8 +8,10 @@ import {
 } from '../../hooks/query/queryResult';
 import { useReviewed } from '../../hooks/query/useInbox';
 import { usePagedQuery } from '../../hooks/query/useScreenQuery';
+import { useUnscannedWarning } from '../../hooks/query/useUnscannedAgents';
 import { useCopy } from '../../hooks/ui/useCopy';
 import { useWorkflow } from '../../hooks/ui/useWorkflow';
+import { describeFailure } from '../../localization/describeFailure';
 import { useAffectedHostsInfiniteQuery } from '../../store/vulnerabilitiesApi';
 import type {
   AffectedHost,
@@ -60,13 +62,14 @@ const VulnDetail: React.FC<VulnDetailProps> = ({
   const kind = 'key' in subject ? 'group' : 'cve';
   const whole = result.data;
 
-  const rows =
+  const rows = useUnscannedWarning(
     whole && tab === 'hosts'
       ? joinResults<Member[]>(hosts, result)
       : alsoOnRefresh(
           withData(result, whole === null ? NO_MEMBERS : members),
           hosts.refresh,
-        );
+        ),
+  );
   const hostCount =
     hosts.data && !hosts.more ? hosts.data.length : whole?.hostCount;
 
@@ -82,6 +85,10 @@ const VulnDetail: React.FC<VulnDetailProps> = ({
       const lines = [
         t('vulnerabilities.copyHosts.heading', { what }),
         ...all.map(({ id, name = '' }) => `${name}\t${id}`),
+        ...(rows.warnings ?? []).map(
+          warning =>
+            describeFailure(t, { ...warning, endpoint: 'indexer' }).title,
+        ),
       ];
       copy(
         lines.join('\n'),

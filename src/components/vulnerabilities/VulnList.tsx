@@ -20,7 +20,7 @@ const VulnList: React.FC<ListOptions<'vulns'> & Placement> = props => {
   const { t } = useTranslation();
   const control = useListView(USUAL_VULN_VIEW, props);
   const { rows, firstPage } = useVulnPages(control.view, props.countedAt);
-  const check = usePackageRefresh();
+  const check = usePackageRefresh(rows.fetchedAt);
   const isReviewed = useReviewed();
 
   const { by, severity, agentId, review, text } = control.view.filters;

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo, useState } from 'react';
 import { allAmong } from '../../rules/vulnerabilities';
 import {
@@ -6,6 +7,7 @@ import {
   usePackageRefreshQuery,
   useReviewedGroupsQuery,
 } from '../../store/inboxApi';
+import type { Warned } from '../../types/dataWarning';
 import type { AlertCheck } from '../../types/inbox';
 import type { PackageKey } from '../../types/vulnerability';
 import type { QueryResult } from './queryResult';
@@ -13,29 +15,29 @@ import { usePreferences } from './usePreferences';
 import { useScreenQuery } from './useScreenQuery';
 
 /** A threshold that changes in Settings applies when the user comes back, not at each tap there. */
-function useWhileFocused<Value>(value: Value): Value {
+function useThreshold<Value>(value: Value) {
   const [held, setHeld] = useState(value);
   const focused = useIsFocused();
   if (focused && held !== value) {
     setHeld(value);
   }
-  return focused ? value : held;
+  return focused || held === value ? value : skipToken;
 }
 
 /** Screens that use it share one refresh, which carries on when the user leaves. */
 export function useAlertRefresh(): QueryResult<AlertCheck> {
   const query = useAlertRefreshQuery(
-    useWhileFocused(usePreferences().inboxMinLevel),
+    useThreshold(usePreferences().inboxMinLevel),
   );
   return useScreenQuery(query, 'inbox', { keepRunning: true });
 }
 
 /** Like `useAlertRefresh`. It also reopens the reviewed packages that have a new CVE. */
-export function usePackageRefresh(): QueryResult<null> {
+export function usePackageRefresh(notOlderThan?: number): QueryResult<Warned> {
   const query = usePackageRefreshQuery(
-    useWhileFocused(usePreferences().inboxMinSeverity),
+    useThreshold(usePreferences().inboxMinSeverity),
   );
-  return useScreenQuery(query, 'inbox', { keepRunning: true });
+  return useScreenQuery(query, 'inbox', { keepRunning: true, notOlderThan });
 }
 
 /** A test of whether all of some packages are reviewed. Absent until the reviews have been read. */

@@ -23,6 +23,15 @@ export const isAmong = (
   bucket: AlertBucket,
 ): boolean => tokens?.[bucketKey(bucket)] === bucket.changeToken;
 
+/** Whether a day's hours hold as many alerts as it does. They are read later, when an index may have broken. */
+export const addsUp = (day: AlertBucket, hours: AlertBucket[]): boolean =>
+  hours
+    .filter(
+      ({ minLevel, from }) =>
+        minLevel === day.minLevel && from >= day.from && from <= day.to,
+    )
+    .reduce((sum, { count }) => sum + count, 0) === day.count;
+
 /** A week before the latest alert. It moves in whole days from `previous`, so that buckets keep their bounds. */
 export function watchStart(latestAt: number, previous?: number): number {
   const start = Math.floor(latestAt) - WATCHED_MS;
@@ -46,8 +55,8 @@ export const isBacklog = (
     (bucket.maxLevel ?? Infinity) >= before.minLevel
   );
 
-const PACKAGES_PER_RANGE = 20;
-const MOST_RANGES = 96;
+const PACKAGES_PER_RANGE = 12;
+const MOST_RANGES = 256;
 
 /** Where to cut these names into ranges. The cuts are ASCII, where JavaScript and the indexer sort alike. */
 export function rangeStarts(names: string[]): string[] {

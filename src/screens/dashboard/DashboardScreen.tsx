@@ -34,7 +34,6 @@ const DashboardScreen: React.FC = () => {
   const accessQuery = useAccessQuery(undefined, { skip: !tiles.agents.data });
   const access = useScreenQuery(accessQuery, 'managerStatus');
   const inbox = joinResults(useAlertRefresh(), usePackageRefresh());
-  const notSaved = useHistoryWriter(tiles);
   const { updatedAt, countsReadAt } = useLastUpdate(tiles);
 
   const shown = {
@@ -44,6 +43,7 @@ const DashboardScreen: React.FC = () => {
       ...useUnscannedWarning(tiles.vulnerabilities),
     },
   };
+  const notSaved = useHistoryWriter(shown);
   const { daemons, ...others } = shown;
   const result = alsoOnRefresh(
     joinResults(daemons, ...Object.values(others)),

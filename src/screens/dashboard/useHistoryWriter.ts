@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../hooks/query/useApp';
-import { hidesData } from '../../rules/failures';
 import {
   recordAgents,
   recordAlerts,
@@ -13,9 +12,9 @@ import type { Tile, Tiles } from './useTiles';
 
 function useRecorder<T>(
   record: Recorder<T>,
-  { data, fetchedAt: at, warnings }: Tile<T>,
+  { data, fetchedAt: at, warnings, fetching }: Tile<T>,
 ): Failure | undefined {
-  const value = warnings?.some(hidesData) ? undefined : data;
+  const value = fetching || warnings?.length ? undefined : data;
   const runtime = useRuntime();
   const [failure, setFailure] = useState<Failure>();
 

@@ -4,11 +4,12 @@ import { joinResults, type QueryResult } from '../../hooks/query/queryResult';
 import { formatAge } from '../../localization/format';
 import { hidesData } from '../../rules/failures';
 import { allClearBy } from '../../rules/inbox/intake';
+import type { Warned } from '../../types/dataWarning';
 import type { AlertCheck, InboxListing } from '../../types/inbox';
 
 export interface InboxChecks {
   alerts: QueryResult<AlertCheck>;
-  vulnerabilities: QueryResult<null>;
+  vulnerabilities: QueryResult<Warned>;
 }
 
 const STYLES = {

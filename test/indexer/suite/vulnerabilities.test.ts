@@ -92,6 +92,26 @@ test('a first page counts its findings, and gives its names before their counts'
   ]);
 });
 
+test('each range of names has a change token, which starts with its count', async () => {
+  const ranges = ['', 'a', 'c', 'l', 'o', 't', 'w'].map(
+    (from, place, starts) => ({ from, to: starts[place + 1] }),
+  );
+  const { whole, each } = await indexer.client.changeTokens(ranges);
+
+  expect([whole, ...each].map(token => parseInt(token, 10))).toEqual(
+    [{ from: '' }, ...ranges].map(
+      ({ from, to }) =>
+        FINDINGS.filter(
+          ({
+            _source: {
+              package: { name },
+            },
+          }) => name >= from && !(name >= to),
+        ).length,
+    ),
+  );
+});
+
 test('a CVE is found by its id as pasted, and with patterns off a package by its whole name', async () => {
   const { cveId } = rows[0];
   const find = (by, typed) =>

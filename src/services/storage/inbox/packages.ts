@@ -5,7 +5,7 @@ import type { PackageKey, ReportedPackage } from '../../../types/vulnerability';
 import type { Db } from '../database';
 import { among, eachOf } from '../longLists';
 import { inboxItems as items } from '../schema';
-import { isItem } from './items';
+import { isItem, type StoredItem } from './items';
 
 /** A rescan deletes a package's documents and then writes them again, so one miss proves nothing. */
 export const MISSES_UNTIL_GONE = 2;
@@ -15,7 +15,7 @@ const isPackage = eq(items.kind, 'cveGroup');
 /** A stored package without its CVE ids, of which there can be thousands. */
 export interface TrackedPackage {
   key: PackageKey;
-  reviewed: boolean;
+  state: StoredItem['state'];
   changeToken: string | null;
   hasIds: boolean;
   misses: number;
@@ -25,7 +25,7 @@ export async function readTrackedPackages(db: Db): Promise<TrackedPackage[]> {
   const rows = await db
     .select({
       subject: items.subject,
-      reviewed: sql`state = 'reviewed'`.mapWith(Boolean),
+      state: items.state,
       changeToken: sql<string | null>`contents ->> 'changeToken'`,
       hasIds: sql`json_type(contents, '$.cveIds') notnull`.mapWith(Boolean),
       misses: items.misses,

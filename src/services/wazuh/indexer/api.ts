@@ -51,11 +51,11 @@ interface Install {
   tooOld?: string;
   /** This manager's cluster, where documents must be limited to it. */
   cluster?: string;
-  /** The clusters present, where there are several and it is not known which is this manager's. */
+  /** The clusters present, where it is in doubt whether their data is this manager's. */
   clusters?: string[];
 }
 
-function requireWhole(warnings: DataWarning[]): void {
+export function requireWhole(warnings: DataWarning[]): void {
   const missing = warnings.find(hidesData);
   if (missing) {
     throw new FailureError({ ...missing, endpoint });
@@ -154,7 +154,7 @@ export function createApi({
       ? await manager.cluster(signal)
       : undefined;
     if (
-      known ||
+      (known && known === lastInstalls.get(subject)?.cluster) ||
       facts.tooOld ||
       !(schema.sharedIndices || subject === 'vulnerabilities')
     ) {
@@ -165,7 +165,7 @@ export function createApi({
       searchOf(targetOf(subject, schema, options)),
       valuesOf(CLUSTER_NAME, 20, BY_NAME),
     );
-    if (clusters.length < 2) {
+    if (clusters.length < (known ? 1 : 2)) {
       return facts;
     }
     const cluster = await manager.cluster(signal);

@@ -4,7 +4,7 @@ import type { BrokenIndex, DataWarning } from '../../../types/dataWarning';
 import type { IndexedSubject } from '../../../types/indexerClient';
 import type { HttpReply } from '../../../types/transport';
 import type { Query } from '../http/createHttp';
-import { daysOfSeriesBefore, seriesOf } from './indexDates';
+import { daysOfSeriesBefore, mayCover, seriesOf } from './indexDates';
 import { brokenIndicesIn, refusalOf } from './refusals';
 
 /** A request line may hold 4 kB. */
@@ -120,10 +120,14 @@ export function createIndexWorkarounds() {
   }
 
   return async (search: IndexSearch): Promise<Outcome> => {
-    const { pattern } = search;
+    const { pattern, period } = search;
+    // One inside the period may have been repaired, so it is tried again.
     const harmless = await notMattering(
       search,
-      Array.from(knownBroken).filter(index => isPartOf(pattern, index)),
+      Array.from(knownBroken).filter(
+        index =>
+          isPartOf(pattern, index) && !(period && mayCover(index, period)),
+      ),
     );
     const hadClosed = patternsWithClosed.has(pattern);
     const [outcome, closed] = await Promise.all([

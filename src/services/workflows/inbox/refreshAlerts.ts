@@ -1,7 +1,12 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { hidesData } from '../../../rules/failures';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+} from 'date-fns/constants';
+import { distinctWarnings } from '../../../rules/failures';
 import { alertFacts } from '../../../rules/inbox/facts';
 import {
+  addsUp,
   bucketStart,
   isAmong,
   isBacklog,
@@ -17,6 +22,12 @@ import type { Runtime } from '../runtime';
 import { inSteps, type Steps } from './steps';
 import { takeAlerts } from './takeAlerts';
 
+/** Servers' clocks differ a little. */
+const CLOCK_SLACK_MS = 5 * millisecondsInMinute;
+
+const lastUnbroken = (progress: AlertProgress | null) =>
+  progress?.unbrokenAt ?? progress?.checkedAt;
+
 /** Compares days first, which costs a few kilobytes, and then the hours of the days that changed. */
 async function findChanges(
   { ask }: Steps,
@@ -26,7 +37,7 @@ async function findChanges(
   now: number,
 ) {
   const recent = {
-    ...windowEndingAt(Math.min(now, before?.checkedAt ?? now), '24h'),
+    ...windowEndingAt(Math.min(now, lastUnbroken(before) ?? now), '24h'),
     to: now,
   };
   const read = (periods: TimeWindow[], intervalMs: number) =>
@@ -34,20 +45,35 @@ async function findChanges(
       indexer.alertBuckets({ minLevel, periods, intervalMs, recent }, signal),
     );
 
-  const { items: days, warnings } = await read(
-    [{ ...recent, from: since }],
-    millisecondsInDay,
-  );
-  const changedDays = days.filter(day => !isAmong(before?.done, day));
+  const days = await read([{ ...recent, from: since }], millisecondsInDay);
+  const changedDays = days.items.filter(day => !isAmong(before?.done, day));
   const periods = Array.from(
     new Map(changedDays.map(({ from, to }) => [from, { from, to }])).values(),
   );
-  const hours =
-    periods.length > 0 ? (await read(periods, millisecondsInHour)).items : [];
+  const { items: hours, warnings = [] } =
+    periods.length > 0
+      ? await read(periods, millisecondsInHour)
+      : { items: [] };
   return {
-    days: changedDays,
+    days: changedDays.filter(day => addsUp(day, hours)),
     hours: hours.filter(hour => !isAmong(before?.done, hour)),
-    warnings,
+    warnings: distinctWarnings(warnings.concat(days.warnings ?? [])),
+  };
+}
+
+/** An alert that is dated in the future is watched, but does not show that alerts still arrive. */
+async function readTimes({ clock }: Runtime, { ask }: Steps) {
+  const newestUntil = (until?: number) =>
+    ask((indexer, signal) => indexer.newestAlertAt(signal, until));
+  // This also lets the clock learn the server's time.
+  const last = await newestUntil();
+  const now = clock.now();
+  const end = Math.max(now, last ?? now);
+  const until = now + CLOCK_SLACK_MS;
+  return {
+    now,
+    end,
+    newestAlertAt: end > until ? await newestUntil(until) : last,
   };
 }
 
@@ -76,25 +102,25 @@ export const refreshAlerts = (
   outer?: AbortSignal,
 ): Promise<AlertCheck> =>
   inSteps(runtime, outer, async steps => {
-    // This also lets the clock learn the server's time.
-    const newestAlertAt = await steps.ask((indexer, signal) =>
-      indexer.newestAlertAt(signal),
-    );
-    const now = runtime.clock.now();
+    const { now, end, newestAlertAt } = await readTimes(runtime, steps);
+    // A device's clock that the manager has not corrected may be ahead.
+    const present =
+      runtime.clock.lead.current() === undefined ? newestAlertAt ?? now : now;
     const { alerts: before } = await runtime.database.read(readProgress);
     const since = Math.min(
       before?.since ?? Infinity,
-      watchStart(now, before?.since),
+      watchStart(present, before?.since),
     );
     const { days, hours, warnings } = await findChanges(
       steps,
       before,
       minLevel,
       since,
-      Math.max(now, newestAlertAt ?? 0),
+      end,
     );
+    const broken = warnings.some(({ kind }) => kind === 'brokenIndex');
 
-    const backlog = hours.filter(hour => isBacklog(hour, before, now));
+    const backlog = hours.filter(hour => isBacklog(hour, before, present));
     const progress: AlertProgress = {
       waiting: {},
       remaining: 0,
@@ -117,7 +143,7 @@ export const refreshAlerts = (
       Math.min(now, newestAlertAt ?? 0, firstRemaining),
       since,
     );
-    const start = warnings?.some(hidesData) ? since : Math.max(since, moved);
+    const start = broken ? since : Math.max(since, moved);
     const finished = days.filter(
       day =>
         !remainingIn || day.to < remainingIn.from || day.from > remainingIn.to,
@@ -133,6 +159,7 @@ export const refreshAlerts = (
           since: start,
           done: Object.fromEntries(done),
           checkedAt: now,
+          unbrokenAt: broken ? lastUnbroken(before) ?? now : now,
         },
       }),
     );

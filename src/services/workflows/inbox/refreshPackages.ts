@@ -3,6 +3,7 @@ import { groupFacts } from '../../../rules/inbox/facts';
 import { rangeStarts } from '../../../rules/inbox/intake';
 import { reaches } from '../../../rules/severity';
 import { allAmong, packageRefKey } from '../../../rules/vulnerabilities';
+import type { Warned } from '../../../types/dataWarning';
 import type { PackageProgress } from '../../../types/inbox';
 import type { Cursor } from '../../../types/paging';
 import type {
@@ -24,6 +25,7 @@ import type { Runtime } from '../runtime';
 import { inSteps, type Steps } from './steps';
 
 const PACKAGES_PER_REQUEST = 100;
+const LARGE_PACKAGES_PER_STEP = 5;
 const PACKAGES_PER_LISTING = 500;
 
 const rangesFrom = (starts: string[]): NameRange[] =>
@@ -32,15 +34,15 @@ const rangesFrom = (starts: string[]): NameRange[] =>
 const isIn = ({ from, to }: NameRange, { key: { name } }: TrackedPackage) =>
   name >= from && (to === undefined || name < to);
 
+/** A large package gets its CVE ids only once it is reviewed. */
+const awaitsIds = ({ state, changeToken, hasIds }: TrackedPackage) =>
+  state === 'reviewed' && changeToken !== null && !hasIds;
+
 /** Whether the Inbox knows too little of a package to go by change tokens. */
-const needsAsking = ({
-  changeToken,
-  reviewed,
-  hasIds,
-  misses,
-}: TrackedPackage) =>
-  misses < MISSES_UNTIL_GONE &&
-  (misses > 0 || !changeToken || (reviewed && !hasIds));
+const needsAsking = (one: TrackedPackage) =>
+  one.misses > 0
+    ? one.misses < MISSES_UNTIL_GONE || one.state === 'open'
+    : !one.changeToken || awaitsIds(one);
 
 async function refresh(
   { database, clock }: Runtime,
@@ -54,9 +56,15 @@ async function refresh(
   const unasked = new Set(tracked.filter(needsAsking));
 
   async function fetchContents(keys: PackageKey[]) {
-    for (const batch of batchesOf(keys, PACKAGES_PER_REQUEST)) {
+    const weightOf = (key: PackageKey) =>
+      trackedAmong([key]).some(awaitsIds)
+        ? PACKAGES_PER_REQUEST / LARGE_PACKAGES_PER_STEP
+        : 1;
+    for (const batch of batchesOf(keys, PACKAGES_PER_REQUEST, weightOf)) {
       const known = trackedAmong(batch);
-      const reviewed = known.filter(one => one.reviewed).map(({ key }) => key);
+      const reviewed = known
+        .filter(({ state }) => state === 'reviewed')
+        .map(({ key }) => key);
       const found = await ask((indexer, signal) =>
         indexer.packageContents(batch, reviewed, signal),
       );
@@ -174,7 +182,7 @@ async function refresh(
 
   const { packages } = await database.read(readProgress);
   const before = packages?.minSeverity === minSeverity ? packages : undefined;
-  const { whole } = await ask((indexer, signal) =>
+  const { whole, warnings } = await ask((indexer, signal) =>
     indexer.changeTokens([], signal),
   );
   const startedAt = clock.now();
@@ -183,6 +191,7 @@ async function refresh(
     await store(db => writeProgress(db, { packages: progress }));
   }
   await fetchContents(Array.from(unasked, ({ key }) => key));
+  return { warnings };
 }
 
 /** Adds the packages that reach `minSeverity`, and brings every stored one and its review up to date. */
@@ -190,7 +199,7 @@ export const refreshPackages = (
   runtime: Runtime,
   minSeverity: PackageProgress['minSeverity'],
   signal?: AbortSignal,
-): Promise<void> =>
+): Promise<Warned> =>
   inSteps(runtime, signal, steps => refresh(runtime, steps, minSeverity));
 
 /** The same for one package, if the Inbox has it. */

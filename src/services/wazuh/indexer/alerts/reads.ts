@@ -2,6 +2,7 @@ import { spanOf, windowEndingAt } from '../../../../rules/time';
 import type { ServerClock } from '../../../../types/connection';
 import type { AlertReads } from '../../../../types/indexerClient';
 import type { IndexerApi } from '../api';
+import { mayCover } from '../indexDates';
 import {
   readAlertBuckets,
   readNewestOfEachPair,
@@ -22,9 +23,9 @@ export function alertReads(
         signal,
       }),
     // An alert that is missed in a broken index can only make the flow look slower than it is.
-    newestAlertAt: async signal =>
+    newestAlertAt: async (signal, until) =>
       (
-        await readPartly('alerts', readNewestTime, {
+        await readPartly('alerts', search => readNewestTime(search, until), {
           period: windowEndingAt(clock.now(), '24h'),
           signal,
         })
@@ -47,7 +48,8 @@ export function alertReads(
       }),
     alertBuckets: (wanted, signal) =>
       readWarned('alerts', search => readAlertBuckets(search, wanted), {
-        period: wanted.recent,
+        period: spanOf(wanted.periods),
+        matters: index => mayCover(index, wanted.recent),
         signal,
       }),
     unseenAlerts: (buckets, knownIds, limit, signal) =>

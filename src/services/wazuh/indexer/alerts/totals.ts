@@ -56,11 +56,12 @@ export const readTopHosts = (search: Search, period: TimeWindow) =>
   );
 
 /** A sort lets the indexer skip the older indices, where a `max` would visit them all. */
-export async function readNewestTime(search: Search) {
+export async function readNewestTime(search: Search, until?: number) {
+  const { schema } = search;
   const [hit] = await findHits(search, {
     size: 1,
-    query: isAlert(search.schema),
-    sort: byTime(search.schema),
+    query: until ? within(schema, { from: 0, to: until }) : isAlert(schema),
+    sort: byTime(schema),
     _source: false,
   });
   return hit?.sort[0];

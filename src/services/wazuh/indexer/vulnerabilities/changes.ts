@@ -7,6 +7,7 @@ import type {
   PackageKey,
   ReportedPackage,
 } from '../../../../types/vulnerability';
+import { batchesOf } from '../../../../utils/batches';
 import {
   aggregateAll,
   BY_NAME,
@@ -53,21 +54,38 @@ const inRange = ({ from, to }: NameRange): Clause =>
     },
   );
 
+/** The indexer tests every document against every filter, so the ranges are asked for as rows and columns of a grid. */
+function tokensOfRanges(ranges: NameRange[]) {
+  const rows = batchesOf(ranges, Math.ceil(Math.sqrt(ranges.length)));
+  const columns = (rows[0] ?? []).map((_, place) =>
+    either(rows.flatMap(row => row[place] ?? []).map(inRange)),
+  );
+  const grid = perFilter(
+    rows.map(row => inRange({ from: row[0]?.from ?? '', to: row.at(-1)?.to })),
+    perFilter(columns, CHANGE_TOKEN),
+  );
+  return mapped(grid, tokens => tokens.flat().slice(0, ranges.length));
+}
+
+/** Each range must start where the one before it ends. */
 export async function readChangeTokens(
   search: Search,
   ranges: NameRange[],
-): Promise<{ whole: string; each?: string[] }> {
+): ReturnType<VulnerabilityReads['changeTokens']> {
+  const whole = filtered('all', all(), CHANGE_TOKEN);
+  if (ranges.length === 0) {
+    return { whole: await aggregateAll(search, whole) };
+  }
   try {
-    const [whole = '', ...each] = await aggregateAll(
+    return await aggregateAll(
       search,
-      perFilter([all(), ...ranges.map(inRange)], CHANGE_TOKEN),
+      together({ whole, each: tokensOfRanges(ranges) }),
     );
-    return { whole, each };
   } catch (error) {
-    if (!hitLimit('noPatterns', error) || ranges.length === 0) {
+    if (!hitLimit('noPatterns', error)) {
       throw error;
     }
-    return { whole: (await readChangeTokens(search, [])).whole };
+    return readChangeTokens(search, []);
   }
 }
 
@@ -119,6 +137,21 @@ const CONTENTS = together({
   ),
 });
 
+async function addCveIds(search: Search, packages: ReportedPackage[]) {
+  for (const { key, contents } of packages) {
+    const cves = await readPackageCves(search, key);
+    contents.cveIds = cves.map(({ cveId }) => cveId);
+  }
+  const keys = packages.map(({ key }) => key);
+  const tokenAfter = await aggregateEach(search, keys, CHANGE_TOKEN);
+  for (const one of packages) {
+    // If the package changed between the requests, the ids belong to neither token.
+    if (tokenAfter(one.key)?.value !== one.contents.changeToken) {
+      one.contents = { cveIds: one.contents.cveIds };
+    }
+  }
+}
+
 export async function readPackageContents(
   search: Search,
   keys: PackageKey[],
@@ -132,23 +165,11 @@ export async function readPackageContents(
     return severity ? [{ key, severity, contents }] : [];
   });
 
-  for (const large of reported.filter(
+  const large = reported.filter(
     ({ key, contents }) => !contents.cveIds && isWantedInFull([key]),
-  )) {
-    const query = ofPackages([large.key]);
-    const cveIds = (await readPackageCves(search, large.key)).map(
-      ({ cveId }) => cveId,
-    );
-    const [tokenAfter] = await aggregateAll(
-      search,
-      perFilter([all()], CHANGE_TOKEN),
-      query,
-    );
-    // If the package changed between the requests, the ids belong to neither token.
-    large.contents =
-      tokenAfter === large.contents.changeToken
-        ? { ...large.contents, cveIds }
-        : { cveIds };
+  );
+  if (large.length > 0) {
+    await addCveIds(search, large);
   }
   return reported;
 }

@@ -1,6 +1,6 @@
 import type { Warned } from '../../../../types/dataWarning';
 import type { VulnerabilityReads } from '../../../../types/indexerClient';
-import type { IndexerApi } from '../api';
+import { type IndexerApi, requireWhole } from '../api';
 import type { Search } from '../search';
 import {
   readChangeTokens,
@@ -40,8 +40,14 @@ export function vulnerabilityReads(api: IndexerApi): VulnerabilityReads {
       whole(search => readEveryAffectedHost(search, of), signal),
     hostNames: (keys, limit, signal) =>
       whole(search => readHostNames(search, keys, limit), signal),
-    changeTokens: (ranges, signal) =>
-      whole(search => readChangeTokens(search, ranges), signal),
+    async changeTokens(ranges, signal) {
+      const tokens = await warned(
+        search => readChangeTokens(search, ranges),
+        signal,
+      );
+      requireWhole(tokens.warnings ?? []);
+      return tokens;
+    },
     packageTokens: (wanted, from, signal) =>
       whole(search => readPackageTokens(search, wanted, from), signal),
     packageContents: (keys, inFull, signal) =>
