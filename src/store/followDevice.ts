@@ -6,7 +6,7 @@ import { statusChanged } from './statusSlice';
 
 /** Keeps the store in step with the device, until the function returned is called. */
 export function followDevice(
-  { dispatch }: AppStore,
+  { dispatch, getState }: AppStore,
   device: DeviceServices,
 ): () => void {
   dispatch(
@@ -23,7 +23,7 @@ export function followDevice(
       dispatch(statusChanged({ network, networkChangedAt: Date.now() })),
     ),
     device.presence.subscribe(presence => {
-      if (presence === 'background') {
+      if (getState().status.presence === 'background') {
         dispatch((_dispatch, _getState, { clients }) => clients.doubtLogins());
       }
       // The lock is updated first, so that no screen starts a reload just before it locks.

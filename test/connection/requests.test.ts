@@ -113,6 +113,7 @@ describe('retries', () => {
     [{ status: 400, body: { title: 'Bad Request' } }, 'serverError'],
     [{ status: 500, body: { error: 3021 } }, 'serverTimeout'],
     [{ status: 403, body: { error: 4000 } }, 'forbidden'],
+    [{ status: 403, body: '' }, 'forbidden'],
     [{ status: 403, body: 'Forbidden' }, 'signInPage'],
   ])('%j is reported as %s without one', async (fault, kind) => {
     const { clients, manager } = await startClients(small);

@@ -176,18 +176,21 @@ test.each(['launch', 'return'])(
   },
 );
 
-test('requests behind the first do not each wait out a silent indexer', async () => {
-  const { clients, controls } = await startClients(small);
-  controls.set({ transportFailure: 'timeout' });
-  const outcomes = await Promise.allSettled(
-    Array.from({ length: 7 }, () => clients.indexer.health()),
-  );
+test.each(['timeout', 'unreachable'])(
+  'requests behind the first share its failure: %s',
+  async kind => {
+    const { clients, controls } = await startClients(small);
+    controls.set({ transportFailure: kind });
+    const outcomes = await Promise.allSettled(
+      Array.from({ length: 7 }, () => clients.indexer.health()),
+    );
 
-  expect(outcomes).toMatchObject(
-    Array(7).fill({ reason: { failure: { kind: 'timeout' } } }),
-  );
-  expect(controls.observed().requests).toHaveLength(2);
-});
+    expect(outcomes).toMatchObject(
+      Array(7).fill({ reason: { failure: { kind } } }),
+    );
+    expect(controls.observed().requests).toHaveLength(2);
+  },
+);
 
 test('one caller leaving does not cancel the login that another waits for', async () => {
   const { clients, manager } = await startClients(small);

@@ -177,3 +177,30 @@ test('a wait for our own request limit is named, with the seconds left', async (
   await expect(form.says('manager', 'OK')).toBeVisible();
   await expect(notice).toHaveCount(0);
 });
+
+test('a reply that arrives in the background does not vouch for the login on return', async ({
+  page,
+  connect,
+  device,
+  standIns: { indexer },
+}) => {
+  await page.clock.install();
+  await connect();
+  await expect(page.getByText('Indexer green')).toBeVisible();
+  const refresh = page.getByRole('button', { name: 'Refresh' });
+  await expect(refresh).toHaveAttribute('aria-busy', 'false');
+  const answer = indexer.faults.hold();
+  await refresh.click();
+  await device.set({ presence: 'background' });
+  answer();
+  await expect(refresh).toHaveAttribute('aria-busy', 'false');
+  await expect
+    .poll(() => indexer.log.splice(0), { intervals: [1000] })
+    .toEqual([]);
+
+  indexer.state.rejectLogins = true;
+  await page.clock.fastForward(600_000);
+  await device.set({ presence: 'active' });
+  await expect(setupTitle(page)).toBeVisible();
+  expect(indexer.log).toHaveLength(1);
+});

@@ -1,3 +1,4 @@
+import { serverDownBy } from '../../../rules/failures';
 import type { Login, LoginGuard } from '../../../types/connection';
 import type { HttpReply } from '../../../types/transport';
 import { cancellable } from '../../../utils/async';
@@ -5,9 +6,9 @@ import { failureOf } from '../../../utils/failure';
 import { basicAuth } from '../http/basicAuth';
 import type { Http } from '../http/createHttp';
 
-/** Requests in line would each wait as long again for a server that is silent, so they share its timeout. */
-function shareTimeout(error: unknown): void {
-  if (failureOf(error).kind === 'timeout') {
+/** Requests in line would each wait as long again for a server that is down, so they share its failure. */
+function shareOutage(error: unknown): void {
+  if (serverDownBy(failureOf(error))) {
     throw error;
   }
 }
@@ -45,7 +46,7 @@ export function withBasicAuth(
     if (ahead) {
       await cancellable(
         signal,
-        () => ahead.catch(shareTimeout),
+        () => ahead.catch(shareOutage),
         () => {},
       );
       return send(request, signal);

@@ -47,8 +47,10 @@ export function limitOf(reply: HttpReply): 'shared' | 'perAddress' | undefined {
 
 /** `subject` is what the request was for, where reading it takes a permission. */
 export function refusalOf(reply: HttpReply, subject?: Subject): ManagerRefusal {
+  // iOS drops the body of a 403 from a server that asked for a client certificate.
+  const emptyRefusal = reply.status === 403 && reply.body === '';
   const {
-    error: code,
+    error: code = emptyRefusal ? 4000 : undefined,
     detail,
     dapi_errors: byNode = {},
   } = tryJson(Problem, reply) ?? {};
