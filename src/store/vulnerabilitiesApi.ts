@@ -1,4 +1,4 @@
-import { readPackageAndFollow } from '../services/workflows/inbox/refreshPackages';
+import { readPackageAndFollow } from '../services/workflows/inbox/onePackage';
 import type { Warned } from '../types/dataWarning';
 import type {
   AffectedHost,

@@ -113,11 +113,13 @@ export interface VulnerabilityReads {
     limit: number,
     signal?: AbortSignal,
   ): Promise<string[][]>;
-  /** A change token for the whole index, and one for each range unless the indexer forbids ranges. */
-  changeTokens(
+  /** The change token of all vulnerabilities. */
+  wholeToken(signal?: AbortSignal): Promise<Warned & { changeToken: string }>;
+  /** A change token for each range, unless the indexer forbids ranges. Each must start where the last one ends. */
+  rangeTokens(
     ranges: NameRange[],
     signal?: AbortSignal,
-  ): Promise<Warned & { whole: string; each?: string[] }>;
+  ): Promise<string[] | undefined>;
   /** The packages in these ranges that reach a severity or are among `keys`, with their change tokens. */
   packageTokens(
     wanted: { ranges: NameRange[]; minSeverity: Severity; keys: PackageKey[] },

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { groupFacts } from '../../src/rules/inbox/facts';
 import { readRowAlerts } from '../../src/services/storage/inbox/rows';
-import { readPackageAndFollow } from '../../src/services/workflows/inbox/refreshPackages';
+import { readPackageAndFollow } from '../../src/services/workflows/inbox/onePackage';
 import { startInbox } from './startInbox';
 import { burst, host, HOUR, newCve, OPENSSL } from './support';
 

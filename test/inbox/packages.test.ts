@@ -1,5 +1,5 @@
 import { reopenReason, unreviewedCves } from '../../src/rules/inbox/reopening';
-import { refreshPackage } from '../../src/services/workflows/inbox/refreshPackages';
+import { refreshPackage } from '../../src/services/workflows/inbox/onePackage';
 import { asksForCveIds, startInbox } from './startInbox';
 import { cveId, cves, HOUR, newCve, OPENSSL } from './support';
 

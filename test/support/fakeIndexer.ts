@@ -143,7 +143,8 @@ export const cannedIndexer = (): IndexerClient => ({
   cve: async id => CVE_GROUPS.find(({ cveId }) => cveId === id),
   affectedHosts: async () => ({ items: [HOST] }),
   hostNames: async keys => keys.map(() => [HOST.name]),
-  changeTokens: async () => ({ whole: 'canned' }),
+  wholeToken: async () => ({ changeToken: 'canned' }),
+  rangeTokens: async () => undefined,
   packageTokens: async () => ({
     items: [{ key: CANNED_GROUP.key, changeToken: 'canned' }],
   }),

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnack } from '../../contexts/SnackContext';
 import { describeTarget } from '../../localization/describeInbox';
-import { refreshPackage } from '../../services/workflows/inbox/refreshPackages';
+import { refreshPackage } from '../../services/workflows/inbox/onePackage';
 import {
   type ReviewTarget,
   setReviewState,

@@ -42,7 +42,8 @@ const READS = {
     cve: [cveId],
     affectedHosts: [{ key }],
     hostNames: [[key], 10],
-    changeTokens: [[]],
+    wholeToken: [],
+    rangeTokens: [[{ from: '' }]],
     packageTokens: [{ ranges: [{ from: '' }], minSeverity: 'High', keys: [] }],
     packageContents: [[key], []],
   },
@@ -87,7 +88,7 @@ test('empty indices are zero', async () => {
   expect(
     await indexer.client.alertBuckets(...READS.alerts.alertBuckets),
   ).toEqual({ items: [] });
-  expect((await indexer.client.changeTokens([])).whole).toMatch(/^0 /);
+  expect((await indexer.client.wholeToken()).changeToken).toMatch(/^0 /);
   expect(await indexer.client.searchVulns({ by: 'cve', sort })).toEqual({
     items: [],
   });

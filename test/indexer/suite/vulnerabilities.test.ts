@@ -96,7 +96,8 @@ test('each range of names has a change token, which starts with its count', asyn
   const ranges = ['', 'a', 'c', 'l', 'o', 't', 'w'].map(
     (from, place, starts) => ({ from, to: starts[place + 1] }),
   );
-  const { whole, each } = await indexer.client.changeTokens(ranges);
+  const { changeToken: whole } = await indexer.client.wholeToken();
+  const each = await indexer.client.rangeTokens(ranges);
 
   expect([whole, ...each].map(token => parseInt(token, 10))).toEqual(
     [{ from: '' }, ...ranges].map(

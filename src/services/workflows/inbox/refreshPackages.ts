@@ -1,4 +1,3 @@
-import { hidesData } from '../../../rules/failures';
 import { groupFacts } from '../../../rules/inbox/facts';
 import { rangeStarts } from '../../../rules/inbox/intake';
 import { reaches } from '../../../rules/severity';
@@ -6,13 +5,9 @@ import { allAmong, packageRefKey } from '../../../rules/vulnerabilities';
 import type { Warned } from '../../../types/dataWarning';
 import type { PackageProgress } from '../../../types/inbox';
 import type { Cursor } from '../../../types/paging';
-import type {
-  NameRange,
-  PackageDetail,
-  PackageKey,
-} from '../../../types/vulnerability';
+import type { NameRange, PackageKey } from '../../../types/vulnerability';
 import { batchesOf } from '../../../utils/batches';
-import { addItems, readItem } from '../../storage/inbox/items';
+import { addItems } from '../../storage/inbox/items';
 import {
   MISSES_UNTIL_GONE,
   notePackagesMissed,
@@ -54,6 +49,9 @@ async function refresh(
   const trackedAmong = (keys: PackageKey[]) =>
     keys.flatMap(key => byKey.get(packageRefKey(key)) ?? []);
   const unasked = new Set(tracked.filter(needsAsking));
+  const wholeToken = () => ask((indexer, signal) => indexer.wholeToken(signal));
+  const rangeTokens = (cuts: string[]) =>
+    ask((indexer, signal) => indexer.rangeTokens(rangesFrom(cuts), signal));
 
   async function fetchContents(keys: PackageKey[]) {
     const weightOf = (key: PackageKey) =>
@@ -121,16 +119,11 @@ async function refresh(
     const cuts =
       before?.ranges.map(({ from }) => from) ??
       rangeStarts(tracked.map(({ key }) => key.name));
-    const now =
-      cuts.length > 1
-        ? await ask((indexer, signal) =>
-            indexer.changeTokens(rangesFrom(cuts), signal),
-          )
-        : { whole, each: undefined };
-    const ranges = rangesFrom(now.each ? cuts : ['']).map((range, place) => ({
+    const tokens = cuts.length > 1 ? await rangeTokens(cuts) : undefined;
+    const ranges = rangesFrom(tokens ? cuts : ['']).map((range, place) => ({
       ...range,
-      wanted: now.each?.[place] ?? now.whole,
-      changeToken: now.each && before?.ranges[place]?.changeToken,
+      wanted: tokens?.[place] ?? whole,
+      changeToken: tokens && before?.ranges[place]?.changeToken,
     }));
 
     const changed = ranges.filter(range => range.changeToken !== range.wanted);
@@ -146,10 +139,7 @@ async function refresh(
         await writeProgress(db, { packages: progressOf(ranges) });
       });
     }
-    return progressOf(
-      (await recut(ranges.length, now.whole)) ?? ranges,
-      now.whole,
-    );
+    return progressOf((await recut(ranges.length, whole)) ?? ranges, whole);
   }
 
   /** More ranges, once the Inbox has outgrown the old ones. Their tokens count only if nothing changed meanwhile. */
@@ -157,14 +147,9 @@ async function refresh(
     const cuts = rangeStarts(
       (await database.read(readTrackedPackages)).map(({ key }) => key.name),
     );
-    const now =
-      cuts.length > 2 * count
-        ? await ask((indexer, signal) =>
-            indexer.changeTokens(rangesFrom(cuts), signal),
-          )
-        : undefined;
-    return now?.whole === whole
-      ? now.each?.map((changeToken, place) => ({
+    const tokens = cuts.length > 2 * count && (await rangeTokens(cuts));
+    return tokens && (await wholeToken()).changeToken === whole
+      ? tokens.map((changeToken, place) => ({
           from: cuts[place] ?? '',
           changeToken,
         }))
@@ -182,9 +167,7 @@ async function refresh(
 
   const { packages } = await database.read(readProgress);
   const before = packages?.minSeverity === minSeverity ? packages : undefined;
-  const { whole, warnings } = await ask((indexer, signal) =>
-    indexer.changeTokens([], signal),
-  );
+  const { changeToken: whole, warnings } = await wholeToken();
   const startedAt = clock.now();
   if (whole !== before?.changeToken) {
     const progress = await followChanges(whole, before);
@@ -201,48 +184,3 @@ export const refreshPackages = (
   signal?: AbortSignal,
 ): Promise<Warned> =>
   inSteps(runtime, signal, steps => refresh(runtime, steps, minSeverity));
-
-/** The same for one package, if the Inbox has it. */
-export const refreshPackage = (
-  runtime: Runtime,
-  key: PackageKey,
-  signal?: AbortSignal,
-): Promise<void> =>
-  inSteps(runtime, signal, async ({ ask, store }) => {
-    const found = await ask((indexer, inner) =>
-      indexer.packageContents([key], [key], inner),
-    );
-    await store(db => updatePackages(db, found, runtime.clock.now()));
-  });
-
-/** Reads a package's detail, and lets its Inbox item follow so that the two never disagree. */
-export async function readPackageAndFollow(
-  runtime: Runtime,
-  key: PackageKey,
-  signal?: AbortSignal,
-): Promise<PackageDetail | null> {
-  const { clients, database, clock } = runtime;
-  return clients.withIndexer(async (indexer, inner) => {
-    const detail = await indexer.packageGroup(key, inner);
-    const item = await database.read(db =>
-      readItem(db, groupFacts(key, undefined, 0)),
-    );
-    const cveIds = detail?.cves.map(({ cveId }) => cveId).sort();
-    const unchanged =
-      item?.severity === detail?.severity &&
-      String(item?.contents?.cveIds?.slice().sort()) === String(cveIds);
-    if (detail && item && !unchanged && !detail.warnings?.some(hidesData)) {
-      // A review without ids can be compared only by token, which the detail lacks.
-      const found =
-        item.review && !item.review.cveIds
-          ? await indexer.packageContents([key], [key], inner)
-          : [{ key, severity: detail.severity, contents: { cveIds } }];
-      await database.write(
-        ['inbox'],
-        db => updatePackages(db, found, clock.now()),
-        inner,
-      );
-    }
-    return detail ?? null;
-  }, signal);
-}

@@ -1,5 +1,6 @@
 import { reaches, SEVERITIES } from '../../../../rules/severity';
 import { allAmong } from '../../../../rules/vulnerabilities';
+import type { Warned } from '../../../../types/dataWarning';
 import type { VulnerabilityReads } from '../../../../types/indexerClient';
 import type { Cursor } from '../../../../types/paging';
 import type {
@@ -32,6 +33,9 @@ import { BY_PACKAGE, HIGHEST_SEVERITY, ofPackages, ofSeverity } from './query';
 
 const TOKENS_PER_PAGE = 500;
 
+/** The indexer tests each document against every range of its request. */
+const RANGES_PER_REQUEST = 48;
+
 /** Beyond this many CVEs, such as in a kernel, the ids cost too much to fetch after every rescan. */
 const MOST_IDS = 100;
 
@@ -54,38 +58,34 @@ const inRange = ({ from, to }: NameRange): Clause =>
     },
   );
 
-/** The indexer tests every document against every filter, so the ranges are asked for as rows and columns of a grid. */
-function tokensOfRanges(ranges: NameRange[]) {
-  const rows = batchesOf(ranges, Math.ceil(Math.sqrt(ranges.length)));
-  const columns = (rows[0] ?? []).map((_, place) =>
-    either(rows.flatMap(row => row[place] ?? []).map(inRange)),
+export const readWholeToken = (
+  search: Search,
+): Promise<Warned & { changeToken: string }> =>
+  aggregateAll(
+    search,
+    together({ changeToken: filtered('all', all(), CHANGE_TOKEN) }),
   );
-  const grid = perFilter(
-    rows.map(row => inRange({ from: row[0]?.from ?? '', to: row.at(-1)?.to })),
-    perFilter(columns, CHANGE_TOKEN),
-  );
-  return mapped(grid, tokens => tokens.flat().slice(0, ranges.length));
-}
 
-/** Each range must start where the one before it ends. */
-export async function readChangeTokens(
+export async function readRangeTokens(
   search: Search,
   ranges: NameRange[],
-): ReturnType<VulnerabilityReads['changeTokens']> {
-  const whole = filtered('all', all(), CHANGE_TOKEN);
-  if (ranges.length === 0) {
-    return { whole: await aggregateAll(search, whole) };
-  }
+): Promise<string[] | undefined> {
   try {
-    return await aggregateAll(
-      search,
-      together({ whole, each: tokensOfRanges(ranges) }),
+    const tokens = await Promise.all(
+      batchesOf(ranges, RANGES_PER_REQUEST).map(batch =>
+        aggregateAll(
+          search,
+          perFilter(batch.map(inRange), CHANGE_TOKEN),
+          inRange({ from: batch[0]?.from ?? '', to: batch.at(-1)?.to }),
+        ),
+      ),
     );
+    return tokens.flat();
   } catch (error) {
     if (!hitLimit('noPatterns', error)) {
       throw error;
     }
-    return readChangeTokens(search, []);
+    return undefined;
   }
 }
 

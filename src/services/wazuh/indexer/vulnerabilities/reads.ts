@@ -3,9 +3,10 @@ import type { VulnerabilityReads } from '../../../../types/indexerClient';
 import { type IndexerApi, requireWhole } from '../api';
 import type { Search } from '../search';
 import {
-  readChangeTokens,
   readPackageContents,
   readPackageTokens,
+  readRangeTokens,
+  readWholeToken,
 } from './changes';
 import { readCveDetail, readPackageDetail } from './details';
 import {
@@ -40,14 +41,13 @@ export function vulnerabilityReads(api: IndexerApi): VulnerabilityReads {
       whole(search => readEveryAffectedHost(search, of), signal),
     hostNames: (keys, limit, signal) =>
       whole(search => readHostNames(search, keys, limit), signal),
-    async changeTokens(ranges, signal) {
-      const tokens = await warned(
-        search => readChangeTokens(search, ranges),
-        signal,
-      );
-      requireWhole(tokens.warnings ?? []);
-      return tokens;
+    async wholeToken(signal) {
+      const token = await warned(readWholeToken, signal);
+      requireWhole(token.warnings ?? []);
+      return token;
     },
+    rangeTokens: (ranges, signal) =>
+      whole(search => readRangeTokens(search, ranges), signal),
     packageTokens: (wanted, from, signal) =>
       whole(search => readPackageTokens(search, wanted, from), signal),
     packageContents: (keys, inFull, signal) =>
