@@ -26,7 +26,7 @@ const sha1 = (text: string) => createHash('sha1').update(text).digest('hex');
 export const ruleUuid = (ruleId: string) =>
   sha1(ruleId).replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
 
-export const levelWord = (level = 0) =>
+const levelWord = (level = 0) =>
   ['informational', 'low', 'medium', 'high', 'critical'][
     [4, 7, 12, 15].filter(from => level >= from).length
   ]!;
@@ -69,7 +69,7 @@ const EVENT_FIELDS: Record<string, string[]> = {
   'wazuh.agent.name': ['agent.name'],
 };
 
-export const fieldOf = (source: unknown, field: string): unknown =>
+const fieldOf = (source: unknown, field: string): unknown =>
   field
     .split('.')
     .reduce(

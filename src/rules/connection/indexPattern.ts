@@ -1,6 +1,6 @@
 import { tidyPasted } from '../../utils/text';
 
-export const LONGEST_INDEX_PATTERN = 500;
+const LONGEST_INDEX_PATTERN = 500;
 
 const NAME = String.raw`[a-z\d*][a-z\d*._+-]*`;
 const ITEM = String.raw`(?:[A-Za-z\d*][\w*.-]*:)?-?\.?${NAME}`;

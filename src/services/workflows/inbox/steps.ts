@@ -7,7 +7,7 @@ import type { Runtime } from '../runtime';
 const LONGEST_WAIT_MS = 2000;
 
 /** The two kinds of step in a refresh. Each request first lets the screen in front finish its own. */
-export const stepsOf = (
+const stepsOf = (
   { clients, database, requestScope }: Runtime,
   signal?: AbortSignal,
 ) => ({
