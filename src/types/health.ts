@@ -15,6 +15,8 @@ export interface Daemon {
   reason?: string;
   /** While it runs, the manager is one of several nodes that hosts are known to report to. */
   joinsNodes?: boolean;
+  /** There may be other nodes behind it, and nothing would show that one is missing. */
+  hidesNodes?: boolean;
 }
 
 export interface ClusterNodes {

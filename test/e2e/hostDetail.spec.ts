@@ -1,6 +1,7 @@
 import { makeAgent } from '../../dev/environment/agent';
 import { alertDocument } from '../../dev/environment/alerts';
 import { INVENTORY } from '../../dev/environment/inventory';
+import { LOGINS } from '../../dev/logins';
 import { expect, test } from '../support/browser';
 import { hostsList } from './hostsList';
 
@@ -245,4 +246,58 @@ test('a worker’s alert does not open the master, and one host’s saved view d
   await button('Back').click();
   await row('till-1').click();
   await expect(text(/^0 alerts/)).toBeVisible();
+});
+
+test.describe('in a large fleet', () => {
+  test.use({ environment: { alerts: 0, findings: 0, fleetSize: 5000 } });
+
+  test('a selected host that is deleted is not put back by its detail', async ({
+    page,
+    standIns: { manager },
+    connect,
+    openTab,
+  }) => {
+    const { row, search, button, text } = hostsList(page);
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await connect();
+    await openTab('Hosts');
+    await expect(text(/^5,000 hosts/)).toBeVisible();
+    await search.fill('DC01');
+    await row('DC01').click();
+    await expect(text(/^Scanned/)).toBeVisible();
+    await expect(button('Refresh').first()).not.toHaveAttribute(
+      'aria-busy',
+      'true',
+    );
+    manager.state.agents.splice(3, 1);
+    manager.log.length = 0;
+    await button('Refresh').first().click();
+    await expect(text('No longer enrolled')).toBeVisible();
+    await expect(text(/^4,999 hosts/)).toBeVisible();
+    await expect(button('Refresh').first()).not.toHaveAttribute(
+      'aria-busy',
+      'true',
+    );
+    await expect(row('DC01')).toHaveCount(0);
+    expect(manager.requests('q=id!=000&sort=id')).toEqual([]);
+  });
+});
+
+test('an account that is limited to groups is told that a host may be gone', async ({
+  page,
+  standIns: { manager },
+  connect,
+  openTab,
+}) => {
+  const { row, button, text } = hostsList(page);
+  await connect({ manager: LOGINS.manager.oneGroup });
+  await openTab('Hosts');
+  await expect(text(/^It may read the hosts in group/)).toBeVisible();
+  await expect(button('Refresh')).not.toHaveAttribute('aria-busy', 'true');
+  manager.state.agents.shift();
+  await row('web-1').click();
+  await expect(
+    text('No longer enrolled, or outside this account’s groups'),
+  ).toBeVisible();
+  await expect(text(/^No permission/)).toHaveCount(0);
 });

@@ -29,6 +29,16 @@ test.describe('a cluster whose worker died eight minutes ago', () => {
     ).toBeVisible();
     await checkAccessibility();
 
+    const mend = manager.faults.always(
+      { status: 500, body: { title: 'Wazuh Internal Error' } },
+      '/cluster/nodes',
+    );
+    await button('Refresh').click();
+    await expect(text('Not every other node could be checked')).toBeVisible();
+    await expect(text(/^At .+: Node worker01 has left/)).toBeVisible();
+    await expect(text('Manager needs attention')).toBeVisible();
+    mend();
+
     const quiet = button(/^\d+ quiet hosts$/);
     const count = parseInt(await quiet.getAttribute('aria-label'), 10);
     await quiet.click();

@@ -166,3 +166,15 @@ test('a host that appears unexplained, as when a role is widened, leads to a ful
   manager.state.agents.push(hidden);
   expect((await read()).total).toBe(12);
 });
+
+test('a role that is narrowed or removed is not taken for hosts that were deleted', async () => {
+  const { manager, read, steps } = await startLarge();
+  const { policies } = manager.state.accounts.readonly;
+  policies['agent:read']['agent:id:002'] = 'deny';
+  expect(await read()).toMatchObject({ total: 11, access: { agents: 'some' } });
+  delete policies['agent:read'];
+  await expect(read()).rejects.toThrow('forbidden');
+  expect(
+    steps.filter(({ total, access }) => total < 12 && access?.agents === 'all'),
+  ).toEqual([]);
+});

@@ -101,3 +101,10 @@ test.each([
   const data = { ...records, ...connectionHistory(records, agent) };
   expect(historyGist(String, { data }, '7d').text).toBe(`host.history.${key}`);
 });
+
+test('a quiet host is connected until its last keep-alive, whatever later snapshots say', () => {
+  const agent = { status: 'active', lastKeepAlive: at(26), readAt: NOW };
+  expect(
+    historyOf({ absences: [], signs: [35, 20, 5] }, agent).connected,
+  ).toEqual([{ from: at(35), to: at(26) }]);
+});

@@ -1,3 +1,4 @@
+import { listFleet } from '../../dev/environment/fleet';
 import { managerHealth } from '../../src/rules/dashboard/health';
 import { filterHosts, prepareHost } from '../../src/rules/hosts/filter';
 import { startClients } from '../support/harness';
@@ -40,6 +41,24 @@ test('a stopped cluster daemon is a fault only in a cluster, even if the account
   await expect(health()).rejects.toThrow('serverError');
 });
 
+test.each([
+  ['manager:read', true, { verdict: 'faulty' }],
+  ['cluster:read', false, { verdict: 'healthy', ownNodeOnly: false }],
+  ['group:read', true, { verdict: 'healthy', ownNodeOnly: true }],
+])(
+  'without cluster:status and %s, hosts on one node and the cluster on: %s, health is %j',
+  async (lacking, cluster, expected) => {
+    const { policies, health } = await start({
+      cluster,
+      daemons: { clusterd: 'stopped' },
+      agents: listFleet([{ node: 'worker01' }]),
+    });
+    delete policies['cluster:status'];
+    delete policies[lacking];
+    expect(await health()).toMatchObject(expected);
+  },
+);
+
 test('a worker that has left is named with its hosts, and one that was retired long ago is not', async () => {
   const { manager, client } = await start({ cluster: true });
   expect(await client.clusterNodes()).toEqual({
@@ -74,6 +93,7 @@ test('on Wazuh 5 a daemon that is not ready has its reason, and a later read tak
   );
   expect(await health()).toMatchObject({
     verdict: 'notReady',
+    ownNodeOnly: true,
     unhealthy: [
       { reason: 'vulnerability-detector failed' },
       { reason: 'status endpoint unreachable' },

@@ -86,7 +86,7 @@ test('what they share is named, and a bystander does not erase it', () => {
     outagesOf([...together, ...drops([31], { ip: '192.168.1.4' })]),
   ).toMatchObject([{ shared }]);
   expect(
-    outagesOf(drops([9, 9, 9], { ip: '2001:db8::17', node: 'only' })),
+    outagesOf(drops([9, 9, 9], { ip: '2001:db8::17', node: 'node01' })),
   ).toMatchObject([{ shared: [{ value: '2001:db8::/64' }] }]);
 });
 
@@ -152,4 +152,24 @@ test('an outage that is open follows its hosts as more join it and as they retur
   expect(after(drops(Array(8).fill(30)))).toHaveLength(8);
   expect(valuesOf(after([{}, {}, ...drops([30])]))).toEqual(['003']);
   expect(after([{}, {}, {}])).toEqual([]);
+});
+
+test('two subnets that drop minutes apart are both named', () => {
+  const branch = (ago, ip) => drops(Array(8).fill(ago), { ip });
+  expect(
+    outagesOf([...branch(33, '10.1.0.9'), ...branch(30, '10.2.0.9')]),
+  ).toMatchObject([
+    {
+      shared: [
+        { value: '10.1.0.0/24', count: 8 },
+        { value: '10.2.0.0/24', count: 8 },
+      ],
+    },
+  ]);
+});
+
+test('a worker is named when the master has no hosts', () => {
+  expect(
+    outagesOf(quiet(Array(50).fill(8), { node: 'worker01' })),
+  ).toMatchObject([{ shared: [{ value: 'worker01' }] }]);
 });

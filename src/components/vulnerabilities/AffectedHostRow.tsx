@@ -12,7 +12,9 @@ import RoundGlyph from '../ui/RoundGlyph';
 const AffectedHostRow: React.FC<{ host: AffectedHost }> = ({ host }) => {
   const { t } = useTranslation();
   const open = useOpen();
-  const gone = useStoreState(state => isGone(selectFleet(state), host));
+  const gone = useStoreState(state =>
+    isGone(selectFleet(state), host, state.clock.deviceTime),
+  );
 
   return (
     <ListRow

@@ -7,6 +7,8 @@ const CLOCK_SLACK_MS = 5 * millisecondsInMinute;
 
 export interface ManagerHealth {
   verdict: 'healthy' | 'starting' | 'notReady' | 'faulty';
+  /** The verdict cannot speak for other nodes, if there are any. */
+  ownNodeOnly: boolean;
   running: number;
   optionalStopped: number;
   /** Every daemon that is in neither count. */
@@ -34,6 +36,7 @@ export function managerHealth(daemons: Daemon[]): ManagerHealth {
   );
   return {
     verdict: verdictOn(unhealthy),
+    ownNodeOnly: daemons.some(({ hidesNodes }) => hidesNodes),
     running: daemons.filter(isRunning).length,
     optionalStopped: daemons.filter(isOffByChoice).length,
     unhealthy,

@@ -8,6 +8,7 @@ import type {
   DropCounts,
 } from '../../types/hostHistory';
 import { orderBy } from '../../utils/naturalOrder';
+import { attentionGroupOf } from './status';
 
 /** A host with this many drops in a week keeps dropping. */
 export const KEEPS_DROPPING_FROM = 3;
@@ -130,9 +131,15 @@ export function connectionHistory(
     ...records.starts,
     ...keepAlives.filter(at => at !== undefined),
   ]);
-  const signs = [...new Set([...certain, ...records.signsOfLife])].sort(
-    (a, b) => a - b,
-  );
+  // The manager goes on listing a quiet host as active.
+  const silentFrom =
+    (agent && attentionGroupOf(agent) === 'quiet' && lastKeepAlive) || Infinity;
+  const signs = [
+    ...new Set([
+      ...certain,
+      ...records.signsOfLife.filter(at => at <= silentFrom),
+    ]),
+  ].sort((a, b) => a - b);
 
   const absences = distinctAbsences(known, signs).map((absence, place, all) => {
     const next = all[place + 1];

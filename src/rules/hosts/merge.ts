@@ -1,5 +1,6 @@
 import type { Agent, HostLink, HostRef } from '../../types/agent';
 import type { Fleet, Host } from '../../types/fleet';
+import { freshnessOf, isOlderThan } from '../freshness';
 import { attentionGroupOf, CHECKED_IN_WITHIN_MS, MANAGER_ID } from './status';
 
 /** How many of the hosts, which are in order of id, have an id up to this number. */
@@ -27,13 +28,25 @@ export const isSameHost = (
   { id, name }: HostLink,
 ): boolean => agent?.id === id && (name === undefined || agent.name === name);
 
-/** Whether the fleet shows that a host is no longer enrolled. A list that may lack hosts cannot. */
-export function isGone(fleet: Fleet | undefined, link: HostLink): boolean {
-  const listed = fleet && hostById(fleet.hosts, link.id);
+/** Whether the fleet shows that a host is no longer enrolled. One that is old, or may lack hosts, cannot. */
+export function isGone(
+  fleet: Fleet | undefined,
+  link: HostLink,
+  deviceTime: number,
+): boolean {
+  if (
+    !fleet ||
+    isOlderThan(freshnessOf('hosts').oldAfter, fleet.fetchedAt, deviceTime)
+  ) {
+    return false;
+  }
+  const listed = hostById(fleet.hosts, link.id);
+  const mayBeNew = Number(link.id) > (fleet.hosts.at(-1)?.serial ?? 0);
   return listed
     ? !isSameHost(listed.agent, link)
     : link.id !== MANAGER_ID &&
-        fleet?.whole === true &&
+        !mayBeNew &&
+        fleet.whole &&
         fleet.unreadable === 0 &&
         fleet.access?.agents === 'all';
 }

@@ -14,6 +14,12 @@ const MOST = 2 / 3;
 /** Hosts are in this group unless someone took them out, so sharing it says nothing. */
 const EVERYONE = 'default';
 
+/** What a manager without a cluster calls itself, unless it was renamed. */
+const ONLY_NODE = 'node01';
+
+/** With nothing in common, an outage is described by this many subnets or groups, if they hold most of it. */
+const MOST_PARTS = 3;
+
 const timeOf = ({ agent }: Host) => agent.lastKeepAlive ?? 0;
 
 const TRAITS: [SharedTrait['kind'], (host: Host) => (string | undefined)[]][] =
@@ -76,20 +82,36 @@ function setsAmong(hosts: Host[]): Host[][] {
     : [];
 }
 
+function traitsOfMost(hosts: Host[], clustered: boolean) {
+  const traits = byTrait(hosts).filter(
+    ({ kind }) => clustered || kind !== 'node',
+  );
+  const largestOf = (wanted: SharedTrait['kind']) =>
+    traits
+      .filter(({ kind }) => kind === wanted)
+      .sort((a, b) => b.members.length - a.members.length)
+      .slice(0, MOST_PARTS);
+  const holdMost = (parts: typeof traits) =>
+    new Set(parts.flatMap(({ members }) => members)).size >=
+    MOST * hosts.length;
+  return (
+    [
+      traits.filter(trait => holdMost([trait])),
+      largestOf('subnet'),
+      largestOf('group'),
+    ].find(holdMost) ?? []
+  );
+}
+
 const outageOf = (hosts: Host[], clustered: boolean): Outage => ({
   hosts,
   at: hosts[0] ? timeOf(hosts[0]) : 0,
   quiet: hosts.filter(({ attention }) => attention === 'quiet').length,
-  shared: byTrait(hosts)
-    .filter(
-      ({ kind, members }) =>
-        members.length >= MOST * hosts.length && (clustered || kind !== 'node'),
-    )
-    .map(({ kind, value, members }) => ({
-      kind,
-      value: kind === 'subnet' ? subnetNameOf(value) : value,
-      count: members.length,
-    })),
+  shared: traitsOfMost(hosts, clustered).map(({ kind, value, members }) => ({
+    kind,
+    value: kind === 'subnet' ? subnetNameOf(value) : value,
+    count: members.length,
+  })),
 });
 
 /**
@@ -107,9 +129,8 @@ export function findOutages({
     hosts.filter(host => isSilent(host) && host.agent.reason !== 'stopped'),
     timeOf,
   );
-  const node = silent.find(({ agent }) => agent.node)?.agent.node;
   const clustered = hosts.some(
-    ({ agent }) => agent.node && agent.node !== node,
+    ({ agent }) => agent.node && agent.node !== ONLY_NODE,
   );
   return setsAmong(silent)
     .map(members => outageOf(members, clustered))

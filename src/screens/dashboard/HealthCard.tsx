@@ -3,9 +3,11 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_STYLES } from '../../components/ui/StatusLine';
 import type { QueryResult } from '../../hooks/query/queryResult';
+import { useClock } from '../../hooks/query/useClock';
 import { describeDaemon } from '../../localization/describeFailure';
 import { clusterVerdict, managerHealth } from '../../rules/dashboard/health';
 import type { ClusterNodes, Daemon, IndexerHealth } from '../../types/health';
+import { formatMoment } from '../../utils/format';
 import NewestAlert from './NewestAlert';
 import ServerStatus, { type Verdict } from './ServerStatus';
 import { TileCard } from './TileRow';
@@ -26,12 +28,20 @@ const STYLES = {
 /** One node's daemons cannot speak for a cluster, so until the other nodes are known only that node is called healthy. */
 function ofNodes(
   t: TFunction,
-  { data, failure, old }: QueryResult<ClusterNodes>,
+  { data, failure, old, fetchedAt = 0 }: QueryResult<ClusterNodes>,
+  now: number,
 ) {
+  const faults = (data?.missing ?? []).map(({ name, hosts }) =>
+    t('dashboard.nodes.missing', { name, count: hosts }),
+  );
   if (!data || old) {
     return {
       known: false,
-      faults: [],
+      faults,
+      // A node that was missing stays a fault until a later check finds it.
+      dated: faults.map(what =>
+        t('common.before', { time: formatMoment(fetchedAt, now), what }),
+      ),
       note: t(
         failure ? 'dashboard.nodes.unchecked' : 'dashboard.nodes.checking',
       ),
@@ -39,9 +49,7 @@ function ofNodes(
   }
   return {
     known: !data.unchecked,
-    faults: data.missing.map(({ name, hosts }) =>
-      t('dashboard.nodes.missing', { name, count: hosts }),
-    ),
+    faults,
     note: data.unchecked
       ? t('dashboard.nodes.unchecked')
       : t('dashboard.nodes.listed', { count: data.listed }),
@@ -50,16 +58,23 @@ function ofNodes(
 
 function ofManager(
   t: TFunction,
+  now: number,
   daemons: Daemon[],
   nodes?: QueryResult<ClusterNodes>,
 ): Verdict {
   const {
     verdict: own,
+    ownNodeOnly,
     running,
     optionalStopped,
     unhealthy,
   } = managerHealth(daemons);
-  const { known = true, faults = [], note } = nodes ? ofNodes(t, nodes) : {};
+  const {
+    known = !ownNodeOnly,
+    faults = [],
+    dated = faults,
+    note = ownNodeOnly ? t('dashboard.nodes.hidden') : undefined,
+  } = nodes ? ofNodes(t, nodes, now) : {};
   const verdict =
     faults.length > 0
       ? 'faulty'
@@ -70,24 +85,21 @@ function ofManager(
     running: t('dashboard.manager.running', { count: running }),
     count: optionalStopped,
   });
-  const named = unhealthy
-    .map(daemon =>
-      [
-        describeDaemon(t, daemon),
-        daemon.reason &&
-          t('dashboard.manager.reason', { reason: daemon.reason }),
-        daemon.joinsNodes && t('dashboard.nodes.cutOff'),
-      ]
-        .filter(Boolean)
-        .join('')
-        .trim(),
-    )
-    .concat(faults);
+  const named = unhealthy.map(daemon =>
+    [
+      describeDaemon(t, daemon),
+      daemon.reason && t('dashboard.manager.reason', { reason: daemon.reason }),
+      daemon.joinsNodes && t('dashboard.nodes.cutOff'),
+    ]
+      .filter(Boolean)
+      .join('')
+      .trim(),
+  );
   return {
     mark: STYLES[verdict],
     title: t(`dashboard.manager.${verdict}`),
-    details: [...named, counts, ...(note ? [note] : [])],
-    gist: named.join(' ') || counts,
+    details: [...named, ...dated, counts, ...(note ? [note] : [])],
+    gist: [...named, ...faults].join(' ') || counts,
   };
 }
 
@@ -107,6 +119,7 @@ const HealthCard: React.FC<{ tiles: Tiles; onRetry(): void }> = ({
   onRetry,
 }) => {
   const { t } = useTranslation();
+  const { now } = useClock();
   const explained =
     cluster.unexplained && newestAlert.failure && !newestAlert.unexplained;
 
@@ -115,7 +128,7 @@ const HealthCard: React.FC<{ tiles: Tiles; onRetry(): void }> = ({
       <ServerStatus
         server="manager"
         tile={daemons}
-        verdict={daemons.data && ofManager(t, daemons.data, daemons.nodes)}
+        verdict={daemons.data && ofManager(t, now, daemons.data, daemons.nodes)}
         onRetry={onRetry}
       />
       <ServerStatus

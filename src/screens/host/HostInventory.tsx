@@ -88,6 +88,12 @@ const HostInventory: React.FC<HostInventoryProps> = ({
       };
 
   function whyEmpty(): StatePanelProps {
+    if (agent.refused) {
+      return {
+        glyph: 'package-variant-remove',
+        title: t('host.inventoryOfNode.title'),
+      };
+    }
     if (gone) {
       return {
         glyph: 'package-variant-remove',

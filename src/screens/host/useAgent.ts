@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import type { QueryResult } from '../../hooks/query/queryResult';
 import { useStoreDispatch, useStoreState } from '../../hooks/query/useApp';
 import { useScreenQuery } from '../../hooks/query/useScreenQuery';
@@ -14,6 +14,8 @@ import type { AgentDetail, HostLink, HostRef } from '../../types/agent';
 export interface AgentResult extends QueryResult<AgentDetail | null> {
   /** The host that has this id now, where that is another. */
   successor?: HostRef;
+  /** The account may not read it, which is also what one that is limited to groups is told of a deleted host. */
+  refused?: boolean;
 }
 
 /**
@@ -35,7 +37,6 @@ export function useAgent(link: HostLink): AgentResult {
     (own === undefined ||
       listed.readAt > (own?.readAt ?? askedAt + serverLead));
   const listedSince = fleet !== undefined && fleet.fetchedAt > askedAt;
-  // An account that is limited to groups is refused a host that was deleted.
   const refused =
     query.error !== undefined && queryFailure(query.error).kind === 'forbidden';
   const settled = id !== MANAGER_ID && !query.isFetching;
@@ -46,10 +47,14 @@ export function useAgent(link: HostLink): AgentResult {
       (listed ? own === null : fleet.whole && Boolean(own)),
     query.refetch,
   );
+  const appliedRequest = useRef<string>(undefined);
   useEffect(() => {
     if (!fleet || !settled) {
       return;
     }
+    // Only a new reply adds a row, or it would put back one that a refresh has removed since.
+    const isNew = appliedRequest.current !== query.requestId;
+    appliedRequest.current = query.requestId;
     if (refused || own === null) {
       if (listed && listed.readAt <= askedAt + serverLead) {
         dispatch(
@@ -58,7 +63,9 @@ export function useAgent(link: HostLink): AgentResult {
       }
     } else if (
       own &&
-      (listed ? own.readAt > listed.readAt : !listedSince && !query.error)
+      (listed
+        ? own.readAt > listed.readAt
+        : isNew && !listedSince && !query.error)
     ) {
       dispatch(fleetChanged(withHosts(fleet, [prepareHost(own)])));
     }
@@ -70,6 +77,7 @@ export function useAgent(link: HostLink): AgentResult {
     listedSince,
     own,
     query.error,
+    query.requestId,
     refused,
     serverLead,
     settled,
@@ -86,6 +94,9 @@ export function useAgent(link: HostLink): AgentResult {
       : query,
     'hosts',
   );
+  if (refused && id !== MANAGER_ID) {
+    return { ...result, data: null, failure: undefined, refused };
+  }
   const agent = result.data;
   if (!agent || isSameHost(agent, link)) {
     return result;

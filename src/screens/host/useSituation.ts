@@ -39,6 +39,7 @@ export function useSituation({
   data: agent,
   old,
   successor,
+  refused,
 }: AgentResult): (StatusStyle & { title: string; body: string }) | undefined {
   const { now, moment } = useClock();
   const { t } = useTranslation();
@@ -48,6 +49,13 @@ export function useSituation({
       ...STYLES.manager,
       title: t('host.otherNode.title'),
       body: t('host.otherNode.body', successor),
+    };
+  }
+  if (refused) {
+    return {
+      tone: 'caution',
+      glyph: 'server-off',
+      ...t('host.outOfReach', { returnObjects: true }),
     };
   }
   if (agent === null) {

@@ -11,21 +11,22 @@ import Button from '../../components/ui/Button';
 import Notice from '../../components/ui/Notice';
 import { useClock } from '../../hooks/query/useClock';
 import { passes } from '../../rules/hosts/filter';
-import type { Outage } from '../../types/fleet';
+import type { Outage, SharedTrait } from '../../types/fleet';
 
 function inCommon(t: TFunction, { shared, hosts }: Outage) {
-  const counts = [...new Set(shared.map(({ count }) => count))].sort(
-    (a, b) => b - a,
-  );
-  const sentences = counts.map(count =>
-    t(count === hosts.length ? 'hosts.outage.all' : 'hosts.outage.most', {
-      amount: count,
-      facts: shared
-        .filter(trait => trait.count === count)
-        .map(({ kind, value }) => t(`hosts.outage.trait.${kind}`, { value }))
-        .join(', '),
-    }),
-  );
+  const factOf = ({ kind, value }: SharedTrait) =>
+    t(`hosts.outage.trait.${kind}`, { value });
+  const ofAll = shared.filter(({ count }) => count === hosts.length);
+  const sentences = shared
+    .filter(trait => !ofAll.includes(trait))
+    .map(trait =>
+      t('hosts.outage.most', { amount: trait.count, facts: factOf(trait) }),
+    );
+  if (ofAll.length > 0) {
+    sentences.unshift(
+      t('hosts.outage.all', { facts: ofAll.map(factOf).join(', ') }),
+    );
+  }
   return sentences.join('\n') || t('hosts.outage.nothingShared');
 }
 

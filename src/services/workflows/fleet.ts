@@ -155,7 +155,11 @@ export async function readFleet(
       await addAccess(job);
       return job.current();
     }
-  } else if (isLarge() && (await catchUp(job, sizes.page))) {
+  } else if (
+    isLarge() &&
+    (await catchUp(job, sizes.page)) &&
+    job.current().hosts.length > 0
+  ) {
     if (!job.current().access) {
       await addAccess(job);
     }

@@ -69,7 +69,14 @@ async function applyChanges(
     agents.forEach(({ id }) => reread.add(id));
     const added = await mapInSlices(agents, prepareHost, signal);
     if (added.length > 0 || gone) {
-      update(withHosts(current(), added, gone));
+      const { hosts, access } = current();
+      // A host that vanishes may only have left the account's role, so its reach has to be asked for again.
+      const lost =
+        gone && hosts.some(host => gone(host) && !reread.has(host.agent.id));
+      update({
+        ...withHosts(current(), added, gone),
+        access: lost ? undefined : access,
+      });
     }
   }
   await merge(changes.changed.items);

@@ -12,10 +12,7 @@ const READING_ACTION = /:(read\w*|status)$/;
 const GROUP = 'agent:group:';
 
 /** Any account may ask this. It is the only way to tell "no rights" from "no agents". */
-export async function readAccess(
-  api: ManagerApi,
-  signal?: AbortSignal,
-): Promise<ManagerAccess> {
+export async function readPolicies(api: ManagerApi, signal?: AbortSignal) {
   const { rbac_mode: mode, ...actions } = await api.get(
     { path: '/security/users/me/policies', schema: Policies },
     signal,
@@ -40,6 +37,17 @@ export async function readAccess(
     return allowed.length > 0 ? 'some' : 'none';
   }
 
+  return { actions, allowsByDefault, resources, reach };
+}
+
+export async function readAccess(
+  api: ManagerApi,
+  signal?: AbortSignal,
+): Promise<ManagerAccess> {
+  const { actions, allowsByDefault, resources, reach } = await readPolicies(
+    api,
+    signal,
+  );
   const readable = resources('agent:read', 'allow');
   const namedGroupsOnly =
     !allowsByDefault &&

@@ -3,6 +3,7 @@ import { isAtLeast } from '../../../rules/versions';
 import type { Daemon } from '../../../types/health';
 import { failureOf } from '../../../utils/failure';
 import { excerpt } from '../../../utils/text';
+import { readPolicies } from './access';
 import type { ManagerApi } from './api';
 import { toDaemon } from './daemonRecord';
 import {
@@ -16,8 +17,7 @@ import { listOf, soleItemOf, Text } from './rows';
 
 const subject = 'health';
 const LONGEST_REASON = 200;
-/** Wazuh 5 has another name for it, and does not tell which node a host reports to. */
-const CLUSTER_DAEMON = 'wazuh-clusterd';
+const CLUSTER_DAEMON = { 4: 'wazuh-clusterd', 5: 'wazuh-manager-clusterd' };
 
 const Readiness = v.object({
   running: v.boolean(),
@@ -91,6 +91,7 @@ async function daemonsOfManager(api: ManagerApi, signal?: AbortSignal) {
     daemonsAt(api, '/manager/status', signal),
     Promise.allSettled([isClusterEnabled(api, signal)]),
   ]);
+  /** Undefined where the account cannot find out. */
   async function isCluster({ state }: Daemon) {
     if (state !== 'stopped') {
       return true;
@@ -101,19 +102,37 @@ async function daemonsOfManager(api: ManagerApi, signal?: AbortSignal) {
     if (failureOf(setting.reason).kind !== 'forbidden') {
       throw setting.reason;
     }
-    return (
-      (await readHostNodes(api, signal)).filter(({ active }) => active > 0)
-        .length > 1
+    // The daemons took `cluster:read` in a cluster, and `manager:read` without one.
+    const { reach } = await readPolicies(api, signal);
+    if (reach('manager:read') === 'none' || reach('cluster:read') === 'none') {
+      return reach('manager:read') === 'none';
+    }
+    const inUse = (await readHostNodes(api, signal)).filter(
+      ({ active }) => active > 0,
     );
+    return inUse.length > 1 || undefined;
   }
   return Promise.all(
-    daemons.map(async daemon =>
-      daemon.name === CLUSTER_DAEMON && (await isCluster(daemon))
+    daemons.map(async (daemon): Promise<Daemon> => {
+      const cluster =
+        daemon.name === CLUSTER_DAEMON[4] && (await isCluster(daemon));
+      if (cluster === undefined) {
+        return { ...daemon, hidesNodes: true };
+      }
+      return cluster
         ? { ...daemon, optional: false, joinsNodes: true }
-        : daemon,
-    ),
+        : daemon;
+    }),
   );
 }
+
+/** Wazuh 5 is always a cluster, and does not tell which node a host reports to. */
+const withHiddenNodes = (daemons: Daemon[]): Daemon[] =>
+  daemons.map(daemon =>
+    daemon.name === CLUSTER_DAEMON[5]
+      ? { ...daemon, hidesNodes: true }
+      : daemon,
+  );
 
 /** The daemons of the node that answers. */
 export const readDaemons = (
@@ -124,7 +143,7 @@ export const readDaemons = (
     subject,
     version =>
       isAtLeast(version, '5')
-        ? daemonsOfOwnNode(api, signal)
+        ? daemonsOfOwnNode(api, signal).then(withHiddenNodes)
         : daemonsOfManager(api, signal),
     signal,
   );
