@@ -69,10 +69,10 @@ async function applyChanges(
     agents.forEach(({ id }) => reread.add(id));
     const added = await mapInSlices(agents, prepareHost, signal);
     if (added.length > 0 || gone) {
-      const { hosts, access } = current();
+      const { hosts: before, access } = current();
       // A host that vanishes may only have left the account's role, so its reach has to be asked for again.
       const lost =
-        gone && hosts.some(host => gone(host) && !reread.has(host.agent.id));
+        gone && before.some(host => gone(host) && !reread.has(host.agent.id));
       update({
         ...withHosts(current(), added, gone),
         access: lost ? undefined : access,
