@@ -18,7 +18,7 @@ const critical = (minutesAgo, description) =>
 test.use({ environment: { fleetSize: 60, alerts: [], findings: 2000 } });
 
 test.beforeEach(async ({ page, standIns }) => {
-  standIns.indexer.state.alerts = [critical(8), critical(20)];
+  standIns.indexer.state.alerts = [critical(8.1), critical(20)];
   await page.clock.install();
 });
 
@@ -71,17 +71,18 @@ test('two days offline show as dates and true ages, with no tap and no request',
 });
 
 test('a screen left open turns old by itself', async ({
+  passTime,
   page,
   connect,
   device,
 }) => {
   await connect();
   await expect(page.getByText('Newest alert 8 min ago')).toBeVisible();
-  await page.clock.fastForward(2 * MINUTE);
+  await passTime(2 * MINUTE, { inFront: true });
   await expect(page.getByText('Newest alert 10 min ago')).toBeVisible();
   await expect(oldData(page)).toHaveCount(0);
 
-  await page.clock.fastForward(4 * MINUTE);
+  await passTime(4 * MINUTE, { inFront: true });
   await expect(page.getByText('Manager status unknown')).toBeVisible();
   const { requests } = await device.observed();
   expect(

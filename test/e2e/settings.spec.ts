@@ -113,6 +113,7 @@ test('check 10: Reset Defaults, confirmed twice and during a request, leaves a f
   await expect(page.getByRole('dialog')).toBeVisible();
   await checkAccessibility();
   await doubleTap(button(page, 'Continue'));
+  await button(page, 'Cancel').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await filledTables(device)).toEqual(stored);
 

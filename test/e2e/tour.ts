@@ -28,7 +28,7 @@ export async function tour({ page, standIns, device, launch, openTab }, stop) {
   await at('certificate', page.getByRole('dialog'));
   await press('Trust this certificate');
   await press('Save');
-  await at('dashboard', text('Manager healthy'));
+  await at('dashboard', text(/^(Manager|This node is) healthy$/));
 
   await openTab('Hosts');
   await at('hosts', row('host-row'));

@@ -16,6 +16,7 @@
  *   connect({ manager: LOGINS.manager.oneGroup, indexer: false })
  *   connect({ beforeLaunch: () => device.sql('INSERT INTO …') })
  */
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test as base } from '@playwright/test';
 import { servePreview } from '../../dev/preview/built';
 import {
@@ -47,6 +48,16 @@ interface Fixtures {
   checkAccessibility(): Promise<void>;
   /** `all` is everything printed. A test that expects a problem takes it out of `problems`. */
   pageConsole: { all: string[]; problems: string[] };
+}
+
+/** Waits until the app has sent nothing for half a second. */
+export async function untilQuiet(device: RemoteDevice) {
+  const sent = async () => (await device.observed()).requests.length;
+  let before;
+  do {
+    before = await sent();
+    await sleep(500);
+  } while ((await sent()) > before);
 }
 
 export const test = base.extend<Fixtures, { previewUrl: string }>({
@@ -81,6 +92,8 @@ export const test = base.extend<Fixtures, { previewUrl: string }>({
   openTab: ({ page }, provide) => provide(tab => openTab(page, tab)),
   passTime: ({ page, device, standIns }, provide) =>
     provide(async (ms, options) => {
+      // A reply that was dated before the jump would set the app's clock back.
+      await untilQuiet(device);
       await device.set({
         presence: options?.inFront ? 'active' : 'background',
       });

@@ -60,6 +60,8 @@ describe('with status snapshots', () => {
   });
 
   test('one search counts the drops of every host, as its own history does', async () => {
+    // The first read of all also asks which clusters there are.
+    await historyOf(HOSTS[0].host);
     const before = indexer.requests.length;
     const { hosts } = await indexer.client.dropCounts(WEEK);
     expect(indexer.requests.length - before).toBe(1);
