@@ -9,9 +9,7 @@ import { alsoOnRefresh, joinResults } from '../../hooks/query/queryResult';
 import { useClock } from '../../hooks/query/useClock';
 import { useAlertRefresh, usePackageRefresh } from '../../hooks/query/useInbox';
 import { usePreferences } from '../../hooks/query/usePreferences';
-import { useScreenQuery } from '../../hooks/query/useScreenQuery';
 import { useUnscannedWarning } from '../../hooks/query/useUnscannedAgents';
-import { useAccessQuery } from '../../store/dashboardApi';
 import { GUTTER, space } from '../../styles/tokens';
 import CountTile from './CountTile';
 import HealthCard from './HealthCard';
@@ -30,9 +28,6 @@ const DashboardScreen: React.FC = () => {
   const tiles = useTiles(range);
   const { moment } = useClock();
   const counts = useCounts(tiles, range);
-  // The manager serves one read at a time, so this waits for the counts.
-  const accessQuery = useAccessQuery(undefined, { skip: !tiles.agents.data });
-  const access = useScreenQuery(accessQuery, 'managerStatus');
   const inbox = joinResults(useAlertRefresh(), usePackageRefresh());
   const { updatedAt, countsReadAt } = useLastUpdate(tiles);
 
@@ -47,7 +42,6 @@ const DashboardScreen: React.FC = () => {
   const { daemons, ...others } = shown;
   const result = alsoOnRefresh(
     joinResults(daemons, ...Object.values(others)),
-    access.refresh,
     inbox.refresh,
   );
   const { refresh } = result;
@@ -88,7 +82,7 @@ const DashboardScreen: React.FC = () => {
           <HealthCard tiles={tiles} onRetry={refresh} />
           {countTile(
             'agents',
-            access.data?.agents === 'some'
+            tiles.agents.access.data?.agents === 'some'
               ? t('hosts.limited.title')
               : undefined,
           )}

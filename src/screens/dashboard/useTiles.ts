@@ -7,6 +7,7 @@ import {
 import { useOnBecomeTrue } from '../../hooks/ui/useOnBecomeTrue';
 import { sameCause } from '../../rules/failures';
 import {
+  useAccessQuery,
   useAgentsTileQuery,
   useAlertsTileQuery,
   useClusterNodesQuery,
@@ -86,10 +87,14 @@ export function useTiles(range: TimeRange) {
     useSilentCountsQuery(undefined, { skip: !agents.data }),
     agents,
   );
+  const access = useFollowUp(
+    useAccessQuery(undefined, { skip: !agents.data }),
+    agents,
+  );
   return {
     daemons: { ...daemons, nodes: clustered ? nodes : undefined },
     cluster,
-    agents: { ...agents, silent },
+    agents: { ...agents, silent, access },
     alerts,
     vulnerabilities,
     newestAlert,
