@@ -32,7 +32,7 @@ const historyOf = async host =>
 describe('with status snapshots', () => {
   beforeAll(() =>
     indexer.load({
-      alerts,
+      alerts: [...alerts, alertDocument({ timestamp: WEEK.from - MINUTE })],
       documents: RECORDS.flatMap(part => part.documents),
     }),
   );
