@@ -213,7 +213,7 @@ test('a count opens its own period, and any new query runs to now', async ({
   await connect();
   await expect(button('2 Critical alerts')).toBeVisible();
   await passTime(2 * MINUTE, { inFront: true });
-  indexer.state.alerts.push(...[1, 2, 3, 4].map(() => critical(-1, 'Later')));
+  indexer.state.alerts.push(...[1, 2, 3, 4].map(() => critical(-0.8, 'Later')));
   const heal = indexer.faults.always({ status: 500, body: {} }, ({ body }) =>
     body.includes('"filters"'),
   );

@@ -66,6 +66,7 @@ test('"Certificate changed" opens setup at that endpoint, ready to review, with 
 
 test('a rejection that has passed is cleared by Test, and the next one opens setup after one failed login', async ({
   page,
+  device,
   connect,
   standIns: { indexer },
   passTime,
