@@ -1,7 +1,7 @@
 import { alertDocument } from '../../dev/environment/alerts';
 import { dayKeyOf, daysBefore } from '../../src/rules/time';
 import { HOUR, newCve } from '../inbox/support';
-import { expect, test } from '../support/browser';
+import { expect, test, untilQuiet } from '../support/browser';
 import { inFront, listsOn } from '../support/lists';
 
 const MINUTE = 60_000;
@@ -53,6 +53,7 @@ test('two days offline show as dates and true ages, with no tap and no request',
   await page.getByRole('radio', { name: /^Active/ }).click();
   await expect(text('Last seen just now').first()).toBeVisible();
 
+  await untilQuiet(device);
   await device.set({ network: 'none' });
   const { requests } = await device.observed();
   await passTime(2 * DAY + HOUR);
