@@ -44,33 +44,24 @@ export const shardsFailed = (
     },
   );
 
-export const shardsMissing = (indices: string[]) =>
+const searchRejected = (cause: object) =>
   new Refusal(
     503,
     { type: SEARCH_FAILED, reason: '' },
-    {
-      root_cause: [],
-      failed_shards: [],
-      caused_by: {
-        type: SEARCH_FAILED,
-        reason: `Search rejected due to missing shards [${indices
-          .map(index => `[${index}][0]`)
-          .join(', ')}].`,
-      },
-    },
+    { root_cause: [], failed_shards: [], caused_by: cause },
   );
 
+export const shardsMissing = (indices: string[]) =>
+  searchRejected({
+    type: SEARCH_FAILED,
+    reason: `Search rejected due to missing shards [${indices
+      .map(index => `[${index}][0]`)
+      .join(', ')}].`,
+  });
+
 export const tooManyBuckets = (limit: number) =>
-  new Refusal(
-    503,
-    { type: SEARCH_FAILED, reason: '' },
-    {
-      root_cause: [],
-      failed_shards: [],
-      caused_by: {
-        type: 'too_many_buckets_exception',
-        reason: `Trying to create too many buckets. Must be less than or equal to: [${limit}]`,
-        max_buckets: limit,
-      },
-    },
-  );
+  searchRejected({
+    type: 'too_many_buckets_exception',
+    reason: `Trying to create too many buckets. Must be less than or equal to: [${limit}]`,
+    max_buckets: limit,
+  });
