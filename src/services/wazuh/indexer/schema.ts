@@ -34,6 +34,28 @@ export interface Schema {
     techniques: { id: string; name: string }[];
   };
   levels: AlertLevels;
+  history: HistoryFields;
+}
+
+/** Where a host's connection history is recorded. */
+interface HistoryFields {
+  snapshot: {
+    time: string;
+    id: string;
+    name: string;
+    status: string;
+    code: string;
+    lastSeen: string;
+    /** Present where it is mapped, so that the indexer can group snapshots into outages. */
+    disconnectedAt?: string;
+  };
+  /** The rules of connection alerts, where any are raised. */
+  rules?: {
+    started: string[];
+    silent: string;
+    stopped: string;
+    managerStarted: string;
+  };
 }
 
 export const CLUSTER_NAME = 'wazuh.cluster.name';
@@ -113,6 +135,22 @@ const WAZUH_4: Schema = {
     },
   },
   levels: numericLevels('rule.level'),
+  history: {
+    snapshot: {
+      time: 'timestamp',
+      id: 'id',
+      name: 'name',
+      status: 'status',
+      code: 'status_code',
+      lastSeen: 'lastKeepAlive',
+    },
+    rules: {
+      started: ['501', '503'],
+      silent: '504',
+      stopped: '506',
+      managerStarted: '502',
+    },
+  },
 };
 
 const WAZUH_5: Schema = {
@@ -157,6 +195,17 @@ const WAZUH_5: Schema = {
     },
   },
   levels: namedLevels('wazuh.rule.level', 'wazuh.rule.tags'),
+  history: {
+    snapshot: {
+      time: '@timestamp',
+      id: 'wazuh.agent.id',
+      name: 'wazuh.agent.name',
+      status: 'wazuh.agent.status',
+      code: 'wazuh.agent.status_code',
+      lastSeen: 'wazuh.agent.last_seen',
+      disconnectedAt: 'wazuh.agent.disconnected_at',
+    },
+  },
 };
 
 export const SCHEMAS = { 4: WAZUH_4, 5: WAZUH_5 };

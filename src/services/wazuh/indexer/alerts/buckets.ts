@@ -3,11 +3,11 @@ import type { AlertReads } from '../../../../types/indexerClient';
 import type { Page } from '../../../../types/paging';
 import {
   aggregateAll,
-  bucketsOf,
   DOCUMENTS,
   namedAggregation,
   NUMERIC_KEY,
   perFilter,
+  perInterval,
   sumOf,
   together,
 } from '../query/aggregations';
@@ -37,19 +37,11 @@ export async function readAlertBuckets(
     count: DOCUMENTS,
     times: sumOf('t', alert.time),
   });
-  const histogram = namedAggregation(
-    'by',
-    {
-      date_histogram: {
-        field: alert.time,
-        fixed_interval: `${intervalMs}ms`,
-        offset: `${(periods[0]?.from ?? 0) % intervalMs}ms`,
-        min_doc_count: 1,
-      },
-      aggs: bucket.aggs,
-    },
-    bucket.keep.map(path => `buckets.${path}`),
-    bucketsOf(bucket.read),
+  const histogram = perInterval(
+    alert.time,
+    intervalMs,
+    bucket,
+    periods[0]?.from,
   );
   const { query, foreign } = withForeignCount(
     search,

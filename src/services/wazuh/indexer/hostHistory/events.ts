@@ -8,40 +8,21 @@ import { knownTime } from '../../manager/rows';
 import { byTime, within } from '../alerts/query';
 import {
   aggregateAll,
-  bucketsOf,
   DOCUMENTS,
   extreme,
-  namedAggregation,
+  perInterval,
 } from '../query/aggregations';
 import { all, either, is, isOneOf, not } from '../query/clauses';
 import { allGroups } from '../query/groups';
 import { SOURCES, textAt } from '../query/hits';
 import type { Search } from '../search';
-import { byHostIn, historyFieldsOf, isHost } from './fields';
+import { byHostIn, isHost } from './query';
 
 const MOST_EVENTS = 1000;
 const SAMPLE_MS = 15 * millisecondsInMinute;
 
 /** The manager raises these in a host's name, whether or not it is connected. */
 const RAISED_BY_MANAGER = ['vulnerability-detector', 'virustotal'];
-
-/** The time of the first match in each quarter of an hour. */
-function sampleTimes(field: string) {
-  const { aggs, keep, read } = extreme('min', field);
-  return namedAggregation(
-    'at',
-    {
-      date_histogram: {
-        field,
-        fixed_interval: `${SAMPLE_MS}ms`,
-        min_doc_count: 1,
-      },
-      aggs,
-    },
-    keep.map(path => `buckets.${path}`),
-    bucketsOf(read),
-  );
-}
 
 /** What a host's alerts say of its connection. Undefined where Wazuh raises no connection alerts. */
 export async function readConnectionEvents(
@@ -51,7 +32,7 @@ export async function readConnectionEvents(
 ) {
   const { schema } = search;
   const { time, ruleId, groups } = schema.alert;
-  const { rules } = historyFieldsOf(schema);
+  const { rules } = schema.history;
   if (!rules) {
     return undefined;
   }
@@ -75,7 +56,7 @@ export async function readConnectionEvents(
     ),
     aggregateAll(
       search,
-      sampleTimes(time),
+      perInterval(time, SAMPLE_MS, extreme('min', time)),
       all(
         within(schema, period),
         ofHost,
@@ -105,7 +86,7 @@ export async function readConnectionEvents(
 /** Each host's number of "disconnected" alerts. Undefined where Wazuh raises none. */
 export async function countDropEvents(search: Search, period: TimeWindow) {
   const { schema } = search;
-  const { rules } = historyFieldsOf(schema);
+  const { rules } = schema.history;
   return (
     rules &&
     allGroups(search, {

@@ -14,7 +14,7 @@ import { all, type Clause, is } from '../query/clauses';
 import { allGroups } from '../query/groups';
 import { SOURCES, textAt } from '../query/hits';
 import type { Search } from '../search';
-import { byHostIn, historyFieldsOf, isHost, notBefore } from './fields';
+import { byHostIn, isHost, notBefore } from './query';
 
 const MOST_SNAPSHOTS = 10_000;
 
@@ -47,9 +47,8 @@ const metric = (name: string, kind: 'max' | 'cardinality', field: string) =>
   namedAggregation(name, { [kind]: { field } }, ['value'], Value);
 
 async function readAbsences(search: Search, query: Clause): Promise<Absence[]> {
-  const { time, code, lastSeen, disconnectedAt } = historyFieldsOf(
-    search.schema,
-  ).snapshot;
+  const { time, code, lastSeen, disconnectedAt } =
+    search.schema.history.snapshot;
   if (disconnectedAt) {
     const outages = await allGroups(search, {
       query,
@@ -93,7 +92,7 @@ export async function readStatusSnapshots(
   host: HostRef,
   period: TimeWindow,
 ) {
-  const fields = historyFieldsOf(search.schema).snapshot;
+  const fields = search.schema.history.snapshot;
   const having = (status: AgentStatus) =>
     all(
       isHost(fields, host),
@@ -119,7 +118,7 @@ export async function countDropsInSnapshots(
   search: Search,
   period: TimeWindow,
 ) {
-  const fields = historyFieldsOf(search.schema).snapshot;
+  const fields = search.schema.history.snapshot;
   if (!fields.disconnectedAt) {
     throw new FailureError({
       kind: 'missingIndex',

@@ -169,3 +169,25 @@ export const sumOf = (name: string, field: string) =>
     ),
     ({ value }) => value,
   );
+
+/** One result for each interval that has documents. One of the intervals starts at `origin`. */
+export const perInterval = <Value>(
+  field: string,
+  intervalMs: number,
+  { aggs, keep, read }: Aggregation<Value>,
+  origin = 0,
+) =>
+  namedAggregation(
+    'by',
+    {
+      date_histogram: {
+        field,
+        fixed_interval: `${intervalMs}ms`,
+        offset: `${origin % intervalMs}ms`,
+        min_doc_count: 1,
+      },
+      aggs,
+    },
+    keep.map(path => `buckets.${path}`),
+    bucketsOf(read),
+  );

@@ -37,7 +37,7 @@ export function isOneOf(
   return distinct.has('') ? either([listed, not(has(field))]) : listed;
 }
 
-/** Every manager node reports as agent 000 under its own name, so that id stands for them all. */
+/** An id alone can stand for several machines: ids are given out again, and every manager node is agent 000. */
 export const ofHost = ({ agent }: Schema, { agentId, agentName }: HostChoice) =>
   agentId &&
   all(is(agent.id, agentId), agentName && hasPhrase([agent.name], agentName));
